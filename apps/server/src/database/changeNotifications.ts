@@ -1,0 +1,19 @@
+import type { Audience } from '@airfield/domain/records/access';
+import type { Entity } from '@airfield/domain/records/entities';
+import { sql } from 'kysely';
+import type { Database } from './tables.ts';
+
+export const CHANGE_CHANNEL = 'changes';
+
+/** The NOTIFY payload, which the SQL function `notify_change` also builds. */
+export interface ChangeNotification {
+  airportId: string;
+  entity: Entity;
+  id: string | null;
+  audiences: Audience[];
+}
+
+/** Announces a change that no trigger announces. It is delivered when the transaction commits. */
+export async function publishChange(database: Database, notification: ChangeNotification): Promise<void> {
+  await sql`select pg_notify(${CHANGE_CHANNEL}, ${JSON.stringify(notification)})`.execute(database);
+}

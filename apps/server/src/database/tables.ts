@@ -1,0 +1,41 @@
+import type { Kysely } from 'kysely';
+import type { AccountTables } from '../features/accounts/tables.ts';
+import type { AirportTables } from '../features/airports/tables.ts';
+import type { AlertTables } from '../features/alerts/tables.ts';
+import type { AssetTables } from '../features/assets/tables.ts';
+import type { CategoryTables } from '../features/categories/tables.ts';
+import type { CommentTables } from '../features/comments/tables.ts';
+import type { DiscrepancyTables } from '../features/discrepancies/tables.ts';
+import type { InspectionTables } from '../features/inspections/tables.ts';
+import type { MaintenanceTables } from '../features/maintenance/tables.ts';
+import type { MemberTables } from '../features/members/tables.ts';
+import type { RecordTables } from '../features/records/tables.ts';
+import type { TaskTables } from '../features/tasks/tables.ts';
+import type { TemplateTables } from '../features/templates/tables.ts';
+import type { WorkOrderTables } from '../features/workOrders/tables.ts';
+
+export interface Tables
+  extends
+    AccountTables,
+    AirportTables,
+    AlertTables,
+    AssetTables,
+    CategoryTables,
+    CommentTables,
+    DiscrepancyTables,
+    InspectionTables,
+    MaintenanceTables,
+    MemberTables,
+    RecordTables,
+    TaskTables,
+    TemplateTables,
+    WorkOrderTables {}
+
+export type Database = Kysely<Tables>;
+
+/** The tables created with `like record_columns`. */
+export type RecordTableName = {
+  [Name in keyof Tables]: Tables[Name] extends { id: unknown; version: unknown; airportId: string }
+    ? Name
+    : never;
+}[keyof Tables];

@@ -1,0 +1,20 @@
+import type { ColumnType, Generated } from 'kysely';
+
+export interface AccountTables {
+  users: { id: Generated<string>; email: string; name: string; passwordHash: string };
+  sessions: {
+    id: Generated<string>;
+    userId: string;
+    tokenHash: string;
+    previousTokenHash: string | null;
+    expiresAt: string;
+  };
+  signInAttempts: { email: string; ipAddress: string; attemptedAt: string };
+  idempotencyKeys: {
+    userId: string;
+    key: string;
+    requestHash: string;
+    response: ColumnType<unknown, never, string>;
+    createdAt: string;
+  };
+}

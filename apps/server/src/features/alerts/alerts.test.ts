@@ -1,0 +1,60 @@
+import { reportDiscrepancy } from '@airfield/testing/factories/discrepancies';
+import { createWorkOrder } from '@airfield/testing/factories/workOrders';
+import { it } from '@airfield/testing/server/fixtures';
+import { expect } from 'vitest';
+
+it('lists unread alerts first, then the newest, across pages', async ({ airport }) => {
+  await reportDiscrepancy(airport, { description: 'Oldest' });
+  await reportDiscrepancy(airport, { description: 'Middle' });
+  await reportDiscrepancy(airport, { description: 'Newest' });
+  const [newest] = await airport.supervisor.list('alerts');
+  await airport.supervisor.post(`alerts/${newest.id}/read`);
+
+  const firstPage = await airport.supervisor.get('alerts?limit=2');
+  const secondPage = await airport.supervisor.get(`alerts?limit=2&cursor=${firstPage.nextCursor}`);
+
+  expect([...firstPage.items, ...secondPage.items].map((alert) => alert.body)).toEqual([
+    'Middle',
+    'Oldest',
+    'Newest',
+  ]);
+});
+
+it('does not alert the member who caused the alert', async ({ airport }) => {
+  await airport.supervisor.post('discrepancies', { description: 'Hole', severity: 'high' });
+
+  expect(await airport.supervisor.list('alerts')).toEqual([]);
+});
+
+it('leaves alerts after createdThrough unread when marking all read', async ({ server, airport }) => {
+  server.clock.setNow('2027-03-01T12:00:00Z');
+  await reportDiscrepancy(airport, { description: 'Seen' });
+  server.clock.setNow('2027-03-01T13:00:00Z');
+  await reportDiscrepancy(airport, { description: 'Not seen' });
+
+  await airport.supervisor.post('alerts/read-all', { createdThrough: '2027-03-01T12:00:00Z' });
+
+  expect(await airport.supervisor.list('alerts')).toMatchObject([
+    { body: 'Not seen', read: false },
+    { body: 'Seen', read: true },
+  ]);
+});
+
+it("refuses to mark a colleague's alert read", async ({ airport }) => {
+  await reportDiscrepancy(airport);
+  const [alert] = await airport.supervisor.list('alerts');
+
+  await expect(airport.manager.post(`alerts/${alert.id}/read`)).rejects.toMatchObject({ status: 404 });
+});
+
+it('hides the alerts of a scope that the member has lost', async ({ airport }) => {
+  await createWorkOrder(airport, { scope: 'non_airfield' });
+
+  await airport.addMember({
+    email: airport.supervisor.tokens.user.email,
+    role: 'supervisor',
+    scopes: ['airfield'],
+  });
+
+  expect(await airport.supervisor.list('alerts')).toEqual([]);
+});

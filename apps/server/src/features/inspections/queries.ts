@@ -1,0 +1,57 @@
+import type { Inspection, InspectionQuery } from '@airfield/domain/inspections/schemas';
+import type { Page } from '@airfield/domain/records/pagination';
+import type { AirportContext, WriteContext } from '../../database/context.ts';
+import { isAnyOf, isRecord } from '../../database/expressions.ts';
+import { fetchPage } from '../../database/fetchPage.ts';
+import { lockRow } from '../../database/lockRow.ts';
+import { groupRows, requireRow } from '../../database/rows.ts';
+import type { InspectionRow } from './tables.ts';
+
+async function buildInspections(context: AirportContext, rows: InspectionRow[]): Promise<Inspection[]> {
+  const ids = rows.map((row) => row.id);
+  const discrepancies = await context.database
+    .selectFrom('discrepancies')
+    .select(['id', 'inspectionId'])
+    .where('airportId', '=', context.airportId)
+    .where(isAnyOf('inspectionId', ids))
+    .execute();
+  const getDiscrepancies = groupRows(discrepancies, (discrepancy) => discrepancy.inspectionId);
+  return rows.map((row) => ({ ...row, discrepancyIds: getDiscrepancies(row.id).map(({ id }) => id) }));
+}
+
+export async function listInspections(
+  context: AirportContext,
+  query: InspectionQuery,
+): Promise<Page<Inspection>> {
+  let inspections = context.database
+    .selectFrom('inspections')
+    .selectAll()
+    .where('airportId', '=', context.airportId);
+  if (query.status) inspections = inspections.where(isAnyOf('status', query.status));
+
+  const page = await fetchPage(inspections, query, { columns: ['dueAt', 'id'], direction: 'desc' });
+  return { ...page, items: await buildInspections(context, page.items) };
+}
+
+export async function getInspection(context: AirportContext, id: string): Promise<Inspection> {
+  const rows = await context.database
+    .selectFrom('inspections')
+    .selectAll()
+    .where(isRecord(context, id))
+    .execute();
+  return requireRow((await buildInspections(context, rows))[0], 'inspection', id);
+}
+
+export async function lockInspection(context: WriteContext, id: string): Promise<Inspection> {
+  await lockRow(context, 'inspections', id);
+  return getInspection(context, id);
+}
+
+export async function updateInspection(
+  context: WriteContext,
+  id: string,
+  changes: Partial<InspectionRow>,
+): Promise<Inspection> {
+  await context.database.updateTable('inspections').set(changes).where(isRecord(context, id)).execute();
+  return getInspection(context, id);
+}

@@ -1,0 +1,8 @@
+import type { Inspection } from '@airfield/domain/inspections/schemas';
+import type { RecordTable } from '../../database/columns.ts';
+
+export type InspectionRow = Omit<Inspection, 'discrepancyIds'>;
+
+export interface InspectionTables {
+  inspections: RecordTable<InspectionRow, 'answers'>;
+}

@@ -1,0 +1,35 @@
+import type { Role, Scope } from '@airfield/domain/members/schemas';
+import type { Database } from '../../database/tables.ts';
+
+interface NewMember {
+  airportId: string;
+  email: string;
+  name: string;
+  role: Role;
+  scopes: Scope[];
+  /** Called only when no user has `email` yet. */
+  getPasswordHash: () => Promise<string>;
+}
+
+/** Adds a user to an airport, or updates their role and scopes there. Returns the user id. */
+export async function addMember(
+  database: Database,
+  { airportId, email, name, role, scopes, getPasswordHash }: NewMember,
+): Promise<string> {
+  const user =
+    (await database.selectFrom('users').select('id').where('email', '=', email).executeTakeFirst()) ??
+    (await database
+      .insertInto('users')
+      .values({ email, name, passwordHash: await getPasswordHash() })
+      .returning('id')
+      .executeTakeFirstOrThrow());
+
+  await database
+    .insertInto('members')
+    .values({ airportId, id: user.id, role, scopes })
+    .onConflict((conflict) =>
+      conflict.columns(['airportId', 'id']).doUpdateSet({ role, scopes, isActive: true }),
+    )
+    .execute();
+  return user.id;
+}

@@ -1,0 +1,20 @@
+import type { SubmissionInput, WorkOrder } from '@airfield/domain/workOrders/schemas';
+import { getPerformedAt, type WriteContext } from '../../database/context.ts';
+import { lockForAction } from './lockForAction.ts';
+import { updateWorkOrder } from './queries.ts';
+
+export async function submitWorkOrder(
+  context: WriteContext,
+  id: string,
+  input: SubmissionInput,
+): Promise<WorkOrder> {
+  await lockForAction(context, id, 'submit', input);
+
+  return updateWorkOrder(context, id, {
+    status: 'in_review',
+    completionNote: input.completionNote,
+    submittedBy: context.userId,
+    submittedAt: getPerformedAt(context, input),
+    sendBackReason: null,
+  });
+}

@@ -1,0 +1,31 @@
+import { readServerConfig } from './config.ts';
+import { connectDatabase } from './database/connectDatabase.ts';
+import { migrateDatabase } from './database/migrateDatabase.ts';
+import { exitWithError } from './exitWithError.ts';
+import { buildServer } from './buildServer.ts';
+import { startJobRunner } from './jobs/startJobRunner.ts';
+import { systemClock, type Services } from './services.ts';
+
+async function startProductionServer(): Promise<void> {
+  const config = readServerConfig(process.env);
+  const services: Services = {
+    ...connectDatabase(config.DATABASE_URL),
+    clock: systemClock,
+    jwtSecret: config.JWT_SECRET,
+    disabledFlags: config.DISABLED_FLAGS,
+  };
+  await migrateDatabase(services.database);
+
+  const server = await buildServer(services, { logger: true, trustProxy: config.TRUSTED_PROXIES });
+  const jobRunner = await startJobRunner(services, server.log);
+  await server.listen({ host: config.HOST, port: config.PORT });
+
+  async function stopServer(): Promise<void> {
+    await Promise.all([server.close(), jobRunner.stop()]);
+    await services.database.destroy();
+  }
+  for (const signal of ['SIGINT', 'SIGTERM'])
+    process.once(signal, () => void stopServer().catch(exitWithError));
+}
+
+await startProductionServer().catch(exitWithError);

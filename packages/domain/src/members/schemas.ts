@@ -1,0 +1,35 @@
+import { z } from 'zod';
+import { recordSchema } from '../records/schemas.ts';
+
+export const ROLES = ['manager', 'supervisor', 'maintenance', 'field'] as const;
+export const roleSchema = z.enum(ROLES);
+export type Role = z.infer<typeof roleSchema>;
+
+export const ROLE_LABELS: Record<Role, string> = {
+  manager: 'Manager',
+  supervisor: 'Supervisor',
+  maintenance: 'Maintenance',
+  field: 'Field staff',
+};
+
+export const SCOPES = ['airfield', 'non_airfield'] as const;
+export const scopeSchema = z.enum(SCOPES);
+export type Scope = z.infer<typeof scopeSchema>;
+
+export const SCOPE_LABELS: Record<Scope, string> = { airfield: 'Airfield', non_airfield: 'Non-airfield' };
+
+/** What one user may do at one airport. */
+export interface Membership {
+  userId: string;
+  role: Role;
+  scopes: Scope[];
+}
+
+/** A member's `id` is their user id. */
+export const memberSchema = recordSchema.extend({
+  name: z.string(),
+  role: roleSchema,
+  scopes: z.array(scopeSchema),
+  isActive: z.boolean(),
+});
+export type Member = z.infer<typeof memberSchema>;

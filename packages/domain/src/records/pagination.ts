@@ -1,0 +1,29 @@
+import { z } from 'zod';
+
+export const MAX_PAGE_SIZE = 200;
+
+export const pageQuerySchema = z.object({
+  cursor: z.string().max(2000).optional(),
+  limit: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(50),
+});
+export type PageQuery = z.infer<typeof pageQuerySchema>;
+
+export interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+export function createPageSchema<Item>(itemSchema: z.ZodType<Item>): z.ZodType<Page<Item>> {
+  return z.object({ items: z.array(itemSchema), nextCursor: z.string().nullable() });
+}
+
+/** A query parameter that takes comma-separated values, such as `status=open,in_progress`. */
+export function createListParameterSchema<Value extends string>(
+  valueSchema: z.ZodType<Value, string>,
+): z.ZodType<Value[], string> {
+  return z
+    .string()
+    .transform((text) => text.split(','))
+    .pipe(z.array(valueSchema))
+    .describe('One value, or several separated by commas');
+}

@@ -1,0 +1,124 @@
+import { z } from 'zod';
+import { commentSchema } from '../comments/schemas.ts';
+import { latitudeSchema, longitudeSchema } from '../geometry/schemas.ts';
+import { roleSchema, scopeSchema } from '../members/schemas.ts';
+import { createListParameterSchema, pageQuerySchema } from '../records/pagination.ts';
+import { prioritySchema } from '../records/priority.ts';
+import {
+  actionSchema,
+  createRequiredTextSchema,
+  idSchema,
+  instantSchema,
+  longTextSchema,
+  MAX_TEXT_LENGTH,
+  MAX_TITLE_LENGTH,
+  recordSchema,
+  titleSchema,
+  versionedActionSchema,
+} from '../records/schemas.ts';
+
+const MAX_ASSET_COUNT = 500;
+export const MAX_SIGNATURE_POINT_COUNT = 5000;
+
+const workOrderStatusSchema = z.enum([
+  'pending_approval',
+  'open',
+  'in_progress',
+  'in_review',
+  'closed',
+  'rejected',
+]);
+export type WorkOrderStatus = z.infer<typeof workOrderStatusSchema>;
+
+export const ACTIVE_WORK_ORDER_STATUSES: WorkOrderStatus[] = [
+  'pending_approval',
+  'open',
+  'in_progress',
+  'in_review',
+];
+
+export const WORK_ORDER_STATUS_LABELS: Record<WorkOrderStatus, string> = {
+  pending_approval: 'Pending approval',
+  open: 'Open',
+  in_progress: 'In progress',
+  in_review: 'In review',
+  closed: 'Closed',
+  rejected: 'Rejected',
+};
+
+const unitIntervalSchema = z.number().min(0).max(1);
+
+/** Strokes of `[x, y]` points, each from 0 to 1. */
+export const signatureSchema = z
+  .array(z.array(z.tuple([unitIntervalSchema, unitIntervalSchema])).min(1))
+  .refine((strokes) => strokes.some((stroke) => stroke.length > 1), 'Sign in the box to continue.')
+  .refine(
+    (strokes) => strokes.flat().length <= MAX_SIGNATURE_POINT_COUNT,
+    'This signature is too long. Clear it and sign again.',
+  );
+export type Signature = z.infer<typeof signatureSchema>;
+
+const reviewStepSchema = z.object({
+  order: z.int(),
+  role: roleSchema,
+  signedBy: idSchema.nullable(),
+  signedAt: instantSchema.nullable(),
+  signature: signatureSchema.nullable(),
+});
+export type ReviewStep = z.infer<typeof reviewStepSchema>;
+
+export const workOrderFieldsSchema = z.object({
+  scope: scopeSchema,
+  title: titleSchema,
+  category: createRequiredTextSchema(MAX_TITLE_LENGTH, 'Choose a category to continue.'),
+  priority: prioritySchema,
+  description: longTextSchema,
+  assetIds: z.array(idSchema).max(MAX_ASSET_COUNT),
+  mapPoint: z.object({ lat: latitudeSchema, lng: longitudeSchema }).nullable(),
+  dueAt: instantSchema.nullable(),
+  part139: z.boolean(),
+});
+
+export const workOrderSchema = recordSchema.extend({
+  ...workOrderFieldsSchema.shape,
+  /** Null only on a phone, until the server has received the work order. */
+  number: z.int().nullable(),
+  status: workOrderStatusSchema,
+  locationName: z.string().nullable(),
+  discrepancyId: idSchema.nullable(),
+  inspectionId: idSchema.nullable(),
+  approvedBy: idSchema.nullable(),
+  approvedAt: instantSchema.nullable(),
+  rejectionReason: z.string().nullable(),
+  assigneeId: idSchema.nullable(),
+  completionNote: z.string().nullable(),
+  submittedBy: idSchema.nullable(),
+  submittedAt: instantSchema.nullable(),
+  sendBackReason: z.string().nullable(),
+  closedAt: instantSchema.nullable(),
+  reviewSteps: z.array(reviewStepSchema),
+  comments: z.array(commentSchema),
+});
+export type WorkOrder = z.infer<typeof workOrderSchema>;
+
+export const newWorkOrderSchema = workOrderFieldsSchema
+  .partial()
+  .required({ scope: true, title: true, category: true })
+  .extend({ id: idSchema.optional() });
+export type NewWorkOrder = z.infer<typeof newWorkOrderSchema>;
+
+export const assignmentSchema = actionSchema.extend({ assigneeId: idSchema });
+export type AssignmentInput = z.infer<typeof assignmentSchema>;
+
+export const submissionSchema = actionSchema.extend({
+  completionNote: createRequiredTextSchema(MAX_TEXT_LENGTH, 'Say what was done.'),
+});
+export type SubmissionInput = z.infer<typeof submissionSchema>;
+
+export const signOffSchema = versionedActionSchema.extend({ signature: signatureSchema });
+export type SignOffInput = z.infer<typeof signOffSchema>;
+
+export const workOrderQuerySchema = pageQuerySchema.extend({
+  status: createListParameterSchema(workOrderStatusSchema).optional(),
+});
+export type WorkOrderQuery = z.infer<typeof workOrderQuerySchema>;
