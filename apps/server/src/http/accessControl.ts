@@ -36,7 +36,8 @@ export function registerAccessControl(server: Server): void {
     if (!config?.permission) throw new Error(`route ${String(method)} ${url} declares no config.permission`);
     server.routeDescriptions.push({ method: String(method), url, permission: config.permission });
   });
-  server.addHook('onRequest', async (request, reply) => {
+  // Runs before the body is read, so a refused request costs no parsing.
+  server.addHook('preParsing', async (request, reply) => {
     // Keeps responses out of the phone's HTTP cache, which a sign-out does not clear.
     reply.header('cache-control', 'no-store');
     await authorizeRequest(request);

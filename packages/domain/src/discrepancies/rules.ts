@@ -9,6 +9,11 @@ export function isUnresolved(discrepancy: Pick<Discrepancy, 'status'>): boolean 
   return UNRESOLVED_STATUSES.includes(discrepancy.status);
 }
 
+/** A converted discrepancy is neither resolved nor unresolved: its work order decides. */
+export function isResolved({ status }: Pick<Discrepancy, 'status'>): boolean {
+  return status === 'corrected' || status === 'dismissed';
+}
+
 /** A new discrepancy needs attention; a high or Part 139 one does until it has a work order. */
 export function needsAttention({
   status,

@@ -55,6 +55,8 @@ export const discrepancySchema = recordSchema.extend({
 });
 export type Discrepancy = z.infer<typeof discrepancySchema>;
 
+export type Correction = Pick<Discrepancy, 'correctiveAction' | 'correctedBy' | 'correctedAt'>;
+
 export const newDiscrepancySchema = z
   .object({
     id: idSchema.optional(),

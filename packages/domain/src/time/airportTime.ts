@@ -38,3 +38,9 @@ export function addMinutes(instant: string, minuteCount: number): string {
 export function isValidTimezone(timezone: string): boolean {
   return IANAZone.isValidZone(timezone);
 }
+
+/** Orders instants from earliest to latest, with null last. */
+export function compareInstants(first: string | null, second: string | null): number {
+  if (first === null || second === null) return Number(first === null) - Number(second === null);
+  return Date.parse(first) - Date.parse(second);
+}

@@ -1,3 +1,4 @@
+import type { Correction } from '../discrepancies/schemas.ts';
 import { hasPermission, type Permission } from '../members/permissions.ts';
 import type { Membership } from '../members/schemas.ts';
 import { assertStatus } from '../records/rules.ts';
@@ -40,4 +41,13 @@ export function isWorkOrderOverdue(
 
 export function formatWorkOrderNumber({ number }: Pick<WorkOrder, 'number'>): string {
   return number === null ? 'New work order' : `WO-${number}`;
+}
+
+/** Returns what a closed work order records on its discrepancy: how it was corrected, by whom and when. */
+export function getCorrection(workOrder: WorkOrder): Correction {
+  return {
+    correctiveAction: workOrder.completionNote,
+    correctedBy: workOrder.submittedBy,
+    correctedAt: workOrder.submittedAt,
+  };
 }

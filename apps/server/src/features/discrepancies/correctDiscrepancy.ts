@@ -1,9 +1,7 @@
-import type { CorrectionInput, Discrepancy } from '@airfield/domain/discrepancies/schemas';
+import type { Correction, CorrectionInput, Discrepancy } from '@airfield/domain/discrepancies/schemas';
 import { getPerformedAt, type WriteContext } from '../../database/context.ts';
 import { lockUnresolvedDiscrepancy } from './lockUnresolvedDiscrepancy.ts';
 import { updateDiscrepancy } from './queries.ts';
-
-type Correction = Pick<Discrepancy, 'correctiveAction' | 'correctedBy' | 'correctedAt'>;
 
 /** Records who corrected a discrepancy, when and how: on the spot, or by its work order. */
 export function recordCorrection(

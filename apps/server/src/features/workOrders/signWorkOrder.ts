@@ -1,4 +1,5 @@
 import { getSignableStep, isFinalSignature } from '@airfield/domain/workOrders/reviewSteps';
+import { getCorrection } from '@airfield/domain/workOrders/rules';
 import type { SignOffInput, WorkOrder } from '@airfield/domain/workOrders/schemas';
 import { getPerformedAt, type WriteContext } from '../../database/context.ts';
 import { toJsonb } from '../../database/expressions.ts';
@@ -12,11 +13,7 @@ async function closeWorkOrder(
   closedAt: string,
 ): Promise<WorkOrder> {
   if (workOrder.discrepancyId) {
-    await recordCorrection(context, workOrder.discrepancyId, {
-      correctiveAction: workOrder.completionNote,
-      correctedBy: workOrder.submittedBy,
-      correctedAt: workOrder.submittedAt,
-    });
+    await recordCorrection(context, workOrder.discrepancyId, getCorrection(workOrder));
   }
   return updateWorkOrder(context, workOrder.id, { status: 'closed', closedAt });
 }

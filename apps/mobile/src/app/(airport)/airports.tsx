@@ -1,0 +1,1 @@
+export { SwitchAirportScreen as default } from '../../features/airports/SwitchAirportScreen.tsx';

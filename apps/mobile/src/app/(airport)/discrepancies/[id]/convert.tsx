@@ -1,0 +1,1 @@
+export { ConvertDiscrepancyScreen as default } from '../../../../features/discrepancies/ConvertDiscrepancyScreen.tsx';

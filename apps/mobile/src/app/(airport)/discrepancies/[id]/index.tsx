@@ -1,0 +1,1 @@
+export { DiscrepancyScreen as default } from '../../../../features/discrepancies/DiscrepancyScreen.tsx';

@@ -1,0 +1,50 @@
+import { isResolved, isUnresolved } from '@airfield/domain/discrepancies/rules';
+import type { Discrepancy } from '@airfield/domain/discrepancies/schemas';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { ButtonRow } from '../../ui/Button.tsx';
+import { Card } from '../../ui/Card.tsx';
+import { Column, Row } from '../../ui/layout.tsx';
+import { LocationBadge } from '../../ui/LocationBadge.tsx';
+import { Text } from '../../ui/Text.tsx';
+import { SPACING } from '../../ui/theme.ts';
+import { Touchable } from '../../ui/Touchable.tsx';
+import { SyncBadge } from '../sync/SyncBadge.tsx';
+import { DiscrepancyStatusBadge, SeverityBadge } from './DiscrepancyBadges.tsx';
+import { ResolutionNote, WorkOrderLinkRow } from './DiscrepancyOutcome.tsx';
+import { TriageButtons } from './TriageButtons.tsx';
+
+/** A discrepancy inside an inspection review, with its decisions at hand. */
+export function DiscrepancyCard({ discrepancy }: { discrepancy: Discrepancy }): ReactElement {
+  return (
+    <Card>
+      <Column gap="md" padding="lg">
+        <Touchable
+          onPress={() => router.push(`/discrepancies/${discrepancy.id}`)}
+          hitSlop={SPACING.md}
+          style={{ gap: SPACING.sm }}
+        >
+          <Row align="flex-start" justify="space-between">
+            <Text variant="heading" numberOfLines={4}>
+              {discrepancy.description}
+            </Text>
+            <SeverityBadge severity={discrepancy.severity} />
+          </Row>
+          <Row wrap>
+            <LocationBadge locationName={discrepancy.locationName} />
+            {discrepancy.status === 'triaged' && <DiscrepancyStatusBadge status="triaged" />}
+            <SyncBadge recordId={discrepancy.id} />
+            <Text variant="caption">{discrepancy.fieldLabel}</Text>
+          </Row>
+        </Touchable>
+        {isUnresolved(discrepancy) && (
+          <ButtonRow>
+            <TriageButtons discrepancy={discrepancy} convertVariant="tinted" />
+          </ButtonRow>
+        )}
+      </Column>
+      {isResolved(discrepancy) && <ResolutionNote discrepancy={discrepancy} />}
+      {discrepancy.workOrderId ? <WorkOrderLinkRow workOrderId={discrepancy.workOrderId} /> : null}
+    </Card>
+  );
+}

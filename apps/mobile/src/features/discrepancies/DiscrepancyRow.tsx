@@ -1,0 +1,37 @@
+import type { Discrepancy } from '@airfield/domain/discrepancies/schemas';
+import { formatAge } from '@airfield/domain/time/format';
+import { router } from 'expo-router';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { memo, type ReactElement } from 'react';
+import { useAirportClock } from '../../sync/airportContext.ts';
+import { IconTile } from '../../ui/IconTile.tsx';
+import { Row } from '../../ui/layout.tsx';
+import { ListRow } from '../../ui/ListRow.tsx';
+import { LocationBadge } from '../../ui/LocationBadge.tsx';
+import { Text } from '../../ui/Text.tsx';
+import { SyncBadge } from '../sync/SyncBadge.tsx';
+import { SEVERITY_TONES, SeverityBadge } from './DiscrepancyBadges.tsx';
+
+export const DiscrepancyRow = memo(function DiscrepancyRow({
+  discrepancy,
+}: {
+  discrepancy: Discrepancy;
+}): ReactElement {
+  const clock = useAirportClock();
+  return (
+    <ListRow
+      title={discrepancy.description}
+      leading={<IconTile icon={TriangleAlert} tone={SEVERITY_TONES[discrepancy.severity]} size={48} />}
+      onPress={() => router.push(`/discrepancies/${discrepancy.id}`)}
+    >
+      <Row wrap>
+        <LocationBadge locationName={discrepancy.locationName} />
+        <SeverityBadge severity={discrepancy.severity} />
+        <SyncBadge
+          recordId={discrepancy.id}
+          fallback={<Text variant="caption">{formatAge(discrepancy.reportedAt, clock)}</Text>}
+        />
+      </Row>
+    </ListRow>
+  );
+});

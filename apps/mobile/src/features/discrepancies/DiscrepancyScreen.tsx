@@ -1,0 +1,121 @@
+import {
+  getDiscrepancyRetentionEndDate,
+  isResolved,
+  isUnresolved,
+} from '@airfield/domain/discrepancies/rules';
+import type { Discrepancy } from '@airfield/domain/discrepancies/schemas';
+import { formatDayAndTime } from '@airfield/domain/time/format';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useState, type ReactElement } from 'react';
+import { useAirportClock, usePermission } from '../../sync/airportContext.ts';
+import { Avatar } from '../../ui/Avatar.tsx';
+import { Badge } from '../../ui/Badge.tsx';
+import { BottomBar } from '../../ui/BottomBar.tsx';
+import { Card } from '../../ui/Card.tsx';
+import { IconTile } from '../../ui/IconTile.tsx';
+import { ListRow } from '../../ui/ListRow.tsx';
+import { LocationBadge } from '../../ui/LocationBadge.tsx';
+import { OverflowMenu } from '../../ui/OverflowMenu.tsx';
+import { Screen } from '../../ui/Screen.tsx';
+import { ScrollContent } from '../../ui/ScrollContent.tsx';
+import { CommentSection } from '../comments/CommentSection.tsx';
+import { InspectionLinkRow } from '../inspections/InspectionLinkRow.tsx';
+import { useMemberNames } from '../members/queries.ts';
+import { RecordHeading } from '../records/RecordHeading.tsx';
+import { RouteRecord } from '../records/RouteRecord.tsx';
+import { useDeleteMenuItem } from '../records/useDeleteMenuItem.tsx';
+import { DiscrepancyStatusBadge, SeverityBadge } from './DiscrepancyBadges.tsx';
+import { ResolutionNote, WorkOrderLinkRow } from './DiscrepancyOutcome.tsx';
+import { CorrectionSheet } from './DiscrepancySheets.tsx';
+import { discrepancyCollection } from './queries.ts';
+import { TriageButtons } from './TriageButtons.tsx';
+
+function CorrectionPrompt({ discrepancy }: { discrepancy: Discrepancy }): ReactElement {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <Card>
+        <ListRow
+          title="Fixed on the spot?"
+          subtitle="Record what was done, with no work order"
+          leading={<IconTile icon={CircleCheck} tone="success" />}
+          onPress={() => setIsOpen(true)}
+        />
+      </Card>
+      {isOpen && <CorrectionSheet discrepancy={discrepancy} onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}
+
+function DiscrepancyDetail({
+  discrepancy,
+  onRefresh,
+}: {
+  discrepancy: Discrepancy;
+  onRefresh: () => Promise<unknown>;
+}): ReactElement {
+  const clock = useAirportClock();
+  const canManage = usePermission('inspection:manage');
+  const reporterName = useMemberNames()(discrepancy.createdBy) ?? 'Field staff';
+  const deleteItem = useDeleteMenuItem(
+    discrepancyCollection,
+    discrepancy,
+    getDiscrepancyRetentionEndDate(discrepancy, clock.timezone),
+  );
+  const title = discrepancyCollection.getTitle(discrepancy);
+  const canDecide = canManage && isUnresolved(discrepancy);
+
+  return (
+    <Screen
+      title="Discrepancy"
+      actions={
+        <OverflowMenu title={title} items={[canManage && discrepancy.status !== 'converted' && deleteItem]} />
+      }
+    >
+      <ScrollContent onRefresh={onRefresh}>
+        <RecordHeading recordId={discrepancy.id} title={discrepancy.description}>
+          <LocationBadge locationName={discrepancy.locationName} />
+          <SeverityBadge severity={discrepancy.severity} />
+          <DiscrepancyStatusBadge status={discrepancy.status} />
+          {discrepancy.part139 && <Badge label="Part 139" />}
+        </RecordHeading>
+        {!isUnresolved(discrepancy) && (
+          <Card>
+            {isResolved(discrepancy) && <ResolutionNote discrepancy={discrepancy} />}
+            {discrepancy.workOrderId ? <WorkOrderLinkRow workOrderId={discrepancy.workOrderId} /> : null}
+          </Card>
+        )}
+        <Card>
+          <ListRow
+            title={reporterName}
+            subtitle={`Reported ${formatDayAndTime(discrepancy.reportedAt, clock)}`}
+            leading={<Avatar name={reporterName} />}
+          />
+          {canManage && discrepancy.inspectionId ? (
+            <InspectionLinkRow inspectionId={discrepancy.inspectionId} detail={discrepancy.fieldLabel} />
+          ) : null}
+        </Card>
+        {canDecide && <CorrectionPrompt discrepancy={discrepancy} />}
+        <CommentSection
+          entity="discrepancy"
+          recordId={discrepancy.id}
+          recordTitle={title}
+          comments={discrepancy.comments}
+        />
+      </ScrollContent>
+      {canDecide && (
+        <BottomBar>
+          <TriageButtons discrepancy={discrepancy} convertVariant="filled" />
+        </BottomBar>
+      )}
+    </Screen>
+  );
+}
+
+export function DiscrepancyScreen(): ReactElement {
+  return (
+    <RouteRecord collection={discrepancyCollection}>
+      {(discrepancy, refetch) => <DiscrepancyDetail discrepancy={discrepancy} onRefresh={refetch} />}
+    </RouteRecord>
+  );
+}

@@ -1,0 +1,32 @@
+import type { Discrepancy } from '@airfield/domain/discrepancies/schemas';
+import { router } from 'expo-router';
+import Wrench from 'lucide-react-native/icons/wrench';
+import { useState, type ReactElement } from 'react';
+import { Button } from '../../ui/Button.tsx';
+import { DismissalSheet } from './DiscrepancySheets.tsx';
+import { useDiscrepancyMutations } from './mutations.ts';
+
+interface TriageButtonsProps {
+  discrepancy: Discrepancy;
+  convertVariant: 'filled' | 'tinted';
+}
+
+/** The decisions on an unresolved discrepancy, for a ButtonRow or a BottomBar. */
+export function TriageButtons({ discrepancy, convertVariant }: TriageButtonsProps): ReactElement {
+  const { triageDiscrepancy } = useDiscrepancyMutations(discrepancy);
+  const [isDismissing, setIsDismissing] = useState(false);
+  return (
+    <>
+      <Button label="Dismiss" variant="muted" onPress={() => setIsDismissing(true)} />
+      {discrepancy.status === 'new' && <Button label="Triage" variant="muted" onPress={triageDiscrepancy} />}
+      <Button
+        label="Work order"
+        accessibilityLabel="Convert to work order"
+        icon={Wrench}
+        variant={convertVariant}
+        onPress={() => router.push(`/discrepancies/${discrepancy.id}/convert`)}
+      />
+      {isDismissing && <DismissalSheet discrepancy={discrepancy} onClose={() => setIsDismissing(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,66 @@
+import { getInheritedFields } from '@airfield/domain/discrepancies/conversion';
+import type { ConversionInput, Discrepancy } from '@airfield/domain/discrepancies/schemas';
+import { useMembership } from '../../sync/airportContext.ts';
+import { useRecordMutations } from '../../sync/useRecordMutations.ts';
+import { buildUnsentWorkOrder } from '../workOrders/buildUnsentWorkOrder.ts';
+import { discrepancyCollection } from './queries.ts';
+
+interface DiscrepancyMutations {
+  triageDiscrepancy: () => boolean;
+  dismissDiscrepancy: (reason: string) => boolean;
+  correctDiscrepancy: (correctiveAction: string) => boolean;
+  convertDiscrepancy: (workOrderId: string, input: ConversionInput) => boolean;
+}
+
+export function useDiscrepancyMutations(discrepancy: Discrepancy): DiscrepancyMutations {
+  const { userId } = useMembership();
+  const { performAction } = useRecordMutations(discrepancyCollection);
+
+  return {
+    triageDiscrepancy: () =>
+      performAction(discrepancy, 'triage', {
+        label: 'Triage discrepancy',
+        confirmation: 'Discrepancy triaged',
+        optimisticFields: { status: 'triaged' },
+      }),
+    dismissDiscrepancy: (reason) =>
+      performAction(discrepancy, 'dismiss', {
+        label: 'Dismiss discrepancy',
+        confirmation: 'Discrepancy dismissed',
+        body: { reason },
+        optimisticFields: {
+          status: 'dismissed',
+          dismissalReason: reason,
+          dismissedBy: userId,
+          dismissedAt: new Date().toISOString(),
+        },
+      }),
+    correctDiscrepancy: (correctiveAction) =>
+      performAction(discrepancy, 'correct', {
+        label: 'Record correction',
+        confirmation: 'Correction recorded',
+        body: { correctiveAction },
+        optimisticFields: {
+          status: 'corrected',
+          correctiveAction,
+          correctedBy: userId,
+          correctedAt: new Date().toISOString(),
+        },
+      }),
+    convertDiscrepancy(workOrderId, input) {
+      const workOrder = buildUnsentWorkOrder(workOrderId, userId, {
+        ...input,
+        ...getInheritedFields(discrepancy, input),
+        locationName: discrepancy.locationName,
+      });
+      return performAction(discrepancy, 'convert', {
+        label: 'Convert to work order',
+        confirmation: 'Work order submitted for approval',
+        isUrgent: workOrder.priority === 'urgent',
+        body: { ...input, workOrderId },
+        optimisticFields: { status: 'converted', workOrderId },
+        sideEffects: [{ type: 'create', entity: 'work_order', recordId: workOrderId, fields: workOrder }],
+      });
+    },
+  };
+}

@@ -1,0 +1,37 @@
+import { suggestTitle } from '@airfield/domain/discrepancies/conversion';
+import { compareDiscrepancies } from '@airfield/domain/discrepancies/rules';
+import {
+  ACTIVE_DISCREPANCY_STATUSES,
+  DISCREPANCY_STATUS_LABELS,
+  type Discrepancy,
+  type DiscrepancyStatus,
+} from '@airfield/domain/discrepancies/schemas';
+import { PRIORITY_LABELS } from '@airfield/domain/records/priority';
+import { selectByStatus, type Collection } from '../../sync/collection.ts';
+import { useRecordList } from '../../sync/useRecordList.ts';
+import type { LoadState } from '../../ui/loadState.ts';
+
+export const discrepancyCollection: Collection<Discrepancy> = {
+  entity: 'discrepancy',
+  permission: 'inspection:run',
+  activeSet: selectByStatus(ACTIVE_DISCREPANCY_STATUSES),
+  getTitle: suggestTitle,
+  fields: {
+    description: { label: 'Description' },
+    severity: { label: 'Severity', format: PRIORITY_LABELS },
+    status: { label: 'Status', format: DISCREPANCY_STATUS_LABELS },
+    reason: { label: 'Reason' },
+    correctiveAction: { label: 'What was done' },
+    title: { label: 'Work order title' },
+    category: { label: 'Category' },
+  },
+};
+
+export function useDiscrepancies(status: DiscrepancyStatus): LoadState<Discrepancy[]> {
+  return useRecordList(discrepancyCollection, {
+    source: ACTIVE_DISCREPANCY_STATUSES.includes(status) ? 'active' : 'history',
+    query: { status },
+    matches: (discrepancy) => discrepancy.status === status,
+    compare: compareDiscrepancies,
+  });
+}

@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+import { RecordList } from '../../ui/RecordList.tsx';
+import { Screen } from '../../ui/Screen.tsx';
+import { NothingNeedsAttention } from './NothingNeedsAttention.tsx';
+import { useAttentionItems } from './useAttentionItems.ts';
+
+export function AttentionScreen(): ReactElement {
+  return (
+    <Screen title="Needs attention">
+      <RecordList
+        state={useAttentionItems()}
+        renderRow={(item) => item.row}
+        empty={<NothingNeedsAttention />}
+      />
+    </Screen>
+  );
+}

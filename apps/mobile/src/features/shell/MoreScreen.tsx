@@ -1,0 +1,54 @@
+import { hasPermission } from '@airfield/domain/members/permissions';
+import { ROLE_LABELS } from '@airfield/domain/members/schemas';
+import { joinDetails } from '@airfield/domain/text/format';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useAccount } from '../../sync/accountContext.ts';
+import { useAirport } from '../../sync/airportContext.ts';
+import { Avatar } from '../../ui/Avatar.tsx';
+import { Card } from '../../ui/Card.tsx';
+import { IconTile } from '../../ui/IconTile.tsx';
+import { ListRow } from '../../ui/ListRow.tsx';
+import { Screen } from '../../ui/Screen.tsx';
+import { ScrollContent } from '../../ui/ScrollContent.tsx';
+import { Section } from '../../ui/Section.tsx';
+import { SignOutButton } from '../accounts/SignOutButton.tsx';
+import { MORE_SECTIONS } from './moreLinks.ts';
+
+export function MoreScreen(): ReactElement {
+  const { user } = useAccount();
+  const airport = useAirport();
+  const sections = MORE_SECTIONS.map(({ title, links }) => ({
+    title,
+    links: links.filter((link) => hasPermission(airport, link.permission)),
+  })).filter(({ links }) => links.length > 0);
+
+  return (
+    <Screen title="More" variant="tab">
+      <ScrollContent>
+        <Card>
+          <ListRow
+            title={user.name}
+            subtitle={joinDetails(ROLE_LABELS[airport.role], airport.name)}
+            leading={<Avatar name={user.name} size={48} />}
+          />
+        </Card>
+        {sections.map(({ title, links }) => (
+          <Section key={title} title={title}>
+            <Card>
+              {links.map((link) => (
+                <ListRow
+                  key={link.path}
+                  title={link.title}
+                  leading={<IconTile icon={link.icon} tone={link.tone} size={36} />}
+                  onPress={() => router.push(link.path)}
+                />
+              ))}
+            </Card>
+          </Section>
+        ))}
+        <SignOutButton />
+      </ScrollContent>
+    </Screen>
+  );
+}

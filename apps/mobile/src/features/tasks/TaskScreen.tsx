@@ -1,0 +1,87 @@
+import { isTaskActive, isTaskOverdue } from '@airfield/domain/tasks/rules';
+import type { Task } from '@airfield/domain/tasks/schemas';
+import { capitalizeText, joinDetails } from '@airfield/domain/text/format';
+import { formatDay, formatDayAndTime, formatTime } from '@airfield/domain/time/format';
+import Check from 'lucide-react-native/icons/check';
+import type { ReactElement } from 'react';
+import { useAirportClock } from '../../sync/airportContext.ts';
+import { Badge } from '../../ui/Badge.tsx';
+import { BottomBar } from '../../ui/BottomBar.tsx';
+import { Button } from '../../ui/Button.tsx';
+import { Card } from '../../ui/Card.tsx';
+import { DetailRow } from '../../ui/DetailRow.tsx';
+import { Screen } from '../../ui/Screen.tsx';
+import { ScrollContent } from '../../ui/ScrollContent.tsx';
+import { Text } from '../../ui/Text.tsx';
+import { CommentSection } from '../comments/CommentSection.tsx';
+import { useMemberNames } from '../members/queries.ts';
+import { PriorityBadge } from '../records/PriorityBadge.tsx';
+import { RecordHeading } from '../records/RecordHeading.tsx';
+import { RouteRecord } from '../records/RouteRecord.tsx';
+import { useTaskMutations } from './mutations.ts';
+import { taskCollection } from './queries.ts';
+import { TaskMenu } from './TaskMenu.tsx';
+import { TaskStatusBadge } from './TaskStatusBadge.tsx';
+
+function TaskActions({ task }: { task: Task }): ReactElement {
+  const { setTaskStatus } = useTaskMutations();
+  return (
+    <BottomBar>
+      {task.status === 'open' && (
+        <Button label="Start" variant="muted" onPress={() => setTaskStatus(task, 'in_progress')} />
+      )}
+      {isTaskActive(task) ? (
+        <Button label="Mark done" icon={Check} onPress={() => setTaskStatus(task, 'done')} />
+      ) : (
+        <Button label="Reopen" variant="muted" onPress={() => setTaskStatus(task, 'open')} />
+      )}
+    </BottomBar>
+  );
+}
+
+export function TaskScreen(): ReactElement {
+  const clock = useAirportClock();
+  const getMemberName = useMemberNames();
+  return (
+    <RouteRecord collection={taskCollection}>
+      {(task, refetch) => (
+        <Screen title="Task" actions={<TaskMenu task={task} />}>
+          <ScrollContent onRefresh={refetch}>
+            <RecordHeading recordId={task.id} title={task.title}>
+              <TaskStatusBadge status={task.status} />
+              <PriorityBadge priority={task.priority} />
+              {isTaskOverdue(task, clock.now) && <Badge label="Overdue" tone="danger" />}
+            </RecordHeading>
+            {task.description ? (
+              <Card isPadded>
+                <Text selectable>{task.description}</Text>
+              </Card>
+            ) : null}
+            <Card>
+              <DetailRow label="Assignee" value={getMemberName(task.assigneeId) ?? 'Unassigned'} />
+              <DetailRow
+                label="Due"
+                value={
+                  task.dueAt
+                    ? `${capitalizeText(formatDay(task.dueAt, clock))}, ${formatTime(task.dueAt, clock.timezone)}`
+                    : 'No due date'
+                }
+              />
+              <DetailRow
+                label="Created"
+                value={joinDetails(getMemberName(task.createdBy), formatDayAndTime(task.createdAt, clock))}
+              />
+            </Card>
+            <CommentSection
+              entity="task"
+              recordId={task.id}
+              recordTitle={task.title}
+              comments={task.comments}
+            />
+          </ScrollContent>
+          <TaskActions task={task} />
+        </Screen>
+      )}
+    </RouteRecord>
+  );
+}

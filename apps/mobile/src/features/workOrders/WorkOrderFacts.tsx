@@ -1,0 +1,38 @@
+import { SCOPE_LABELS } from '@airfield/domain/members/schemas';
+import { joinDetails } from '@airfield/domain/text/format';
+import { formatDateTime, formatDayAndTime } from '@airfield/domain/time/format';
+import type { WorkOrder } from '@airfield/domain/workOrders/schemas';
+import type { ReactElement } from 'react';
+import { useAirportClock } from '../../sync/airportContext.ts';
+import { Card } from '../../ui/Card.tsx';
+import { DetailRow } from '../../ui/DetailRow.tsx';
+import { Section } from '../../ui/Section.tsx';
+import { useMemberNames } from '../members/queries.ts';
+
+export function WorkOrderFacts({ workOrder }: { workOrder: WorkOrder }): ReactElement {
+  const clock = useAirportClock();
+  const getMemberName = useMemberNames();
+  const { dueAt, approvedAt } = workOrder;
+  return (
+    <Section title="Details">
+      <Card>
+        <DetailRow label="Assignee" value={getMemberName(workOrder.assigneeId) ?? 'Unassigned'} />
+        {dueAt ? <DetailRow label="Due" value={formatDateTime(dueAt, clock.timezone)} /> : null}
+        <DetailRow label="Category" value={joinDetails(workOrder.category, SCOPE_LABELS[workOrder.scope])} />
+        <DetailRow
+          label="Raised"
+          value={joinDetails(
+            getMemberName(workOrder.createdBy),
+            formatDayAndTime(workOrder.createdAt, clock),
+          )}
+        />
+        {approvedAt ? (
+          <DetailRow
+            label="Approval"
+            value={joinDetails(getMemberName(workOrder.approvedBy), formatDayAndTime(approvedAt, clock))}
+          />
+        ) : null}
+      </Card>
+    </Section>
+  );
+}

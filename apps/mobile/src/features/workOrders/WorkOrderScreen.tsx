@@ -1,0 +1,62 @@
+import { formatWorkOrderNumber, isWorkOrderOverdue } from '@airfield/domain/workOrders/rules';
+import CircleX from 'lucide-react-native/icons/circle-x';
+import Undo from 'lucide-react-native/icons/undo-2';
+import type { ReactElement } from 'react';
+import { useAirportClock } from '../../sync/airportContext.ts';
+import { Badge } from '../../ui/Badge.tsx';
+import { Banner } from '../../ui/Banner.tsx';
+import { LocationBadge } from '../../ui/LocationBadge.tsx';
+import { Screen } from '../../ui/Screen.tsx';
+import { ScrollContent } from '../../ui/ScrollContent.tsx';
+import { CommentSection } from '../comments/CommentSection.tsx';
+import { PriorityBadge } from '../records/PriorityBadge.tsx';
+import { RecordHeading } from '../records/RecordHeading.tsx';
+import { RouteRecord } from '../records/RouteRecord.tsx';
+import { workOrderCollection } from './queries.ts';
+import { SignOffSection } from './SignOffSection.tsx';
+import { WorkOrderActions } from './WorkOrderActions.tsx';
+import { WorkOrderFacts } from './WorkOrderFacts.tsx';
+import { WorkOrderProgress } from './WorkOrderProgress.tsx';
+import { WorkOrderSummary } from './WorkOrderSummary.tsx';
+
+export function WorkOrderScreen(): ReactElement {
+  const { now } = useAirportClock();
+  return (
+    <RouteRecord collection={workOrderCollection}>
+      {(workOrder, refetch) => (
+        <Screen title={formatWorkOrderNumber(workOrder)}>
+          <ScrollContent onRefresh={refetch}>
+            <RecordHeading recordId={workOrder.id} title={workOrder.title}>
+              <LocationBadge locationName={workOrder.locationName} />
+              <PriorityBadge priority={workOrder.priority} />
+              {workOrder.part139 && <Badge label="Part 139" />}
+              {isWorkOrderOverdue(workOrder, now) && <Badge label="Overdue" tone="danger" />}
+            </RecordHeading>
+            <WorkOrderProgress status={workOrder.status} />
+            {workOrder.rejectionReason ? (
+              <Banner
+                icon={CircleX}
+                tone="danger"
+                title="Reason for rejection"
+                message={workOrder.rejectionReason}
+              />
+            ) : null}
+            {workOrder.sendBackReason ? (
+              <Banner icon={Undo} tone="warning" title="Sent back" message={workOrder.sendBackReason} />
+            ) : null}
+            <WorkOrderSummary workOrder={workOrder} />
+            {workOrder.status !== 'rejected' && <SignOffSection workOrder={workOrder} />}
+            <WorkOrderFacts workOrder={workOrder} />
+            <CommentSection
+              entity="work_order"
+              recordId={workOrder.id}
+              recordTitle={workOrder.title}
+              comments={workOrder.comments}
+            />
+          </ScrollContent>
+          <WorkOrderActions workOrder={workOrder} />
+        </Screen>
+      )}
+    </RouteRecord>
+  );
+}

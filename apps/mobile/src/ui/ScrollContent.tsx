@@ -1,0 +1,36 @@
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SPACING } from './theme.ts';
+import { useRefreshControl } from './useRefreshControl.tsx';
+
+/** Room between a focused field and the keyboard, for the field's error and a form's BottomBar. */
+const KEYBOARD_OFFSET = 112;
+
+interface ScrollContentProps {
+  children: ReactNode;
+  onRefresh?: () => Promise<unknown>;
+  ref?: ComponentProps<typeof KeyboardAwareScrollView>['ref'];
+}
+
+/** A screen's scrolling body, with its margins. It keeps a focused field above the keyboard. */
+export function ScrollContent({ children, onRefresh, ref }: ScrollContentProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
+    <KeyboardAwareScrollView
+      ref={ref}
+      bottomOffset={KEYBOARD_OFFSET}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={useRefreshControl(onRefresh)}
+      style={{ flex: 1 }}
+      contentContainerStyle={{
+        gap: SPACING.md,
+        paddingHorizontal: SPACING.lg,
+        paddingTop: SPACING.sm,
+        paddingBottom: insets.bottom + SPACING.xl,
+      }}
+    >
+      {children}
+    </KeyboardAwareScrollView>
+  );
+}

@@ -1,0 +1,52 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { use, useImperativeHandle, useRef, type ReactElement, type ReactNode, type Ref } from 'react';
+import { View } from 'react-native';
+import { Icon } from '../Icon.tsx';
+import { Row } from '../layout.tsx';
+import { Text } from '../Text.tsx';
+import { SPACING } from '../theme.ts';
+import { ScrollToFieldContext, type ViewInstance } from './FormContent.tsx';
+
+export interface FieldFrameProps {
+  label: string;
+  hint?: string;
+  isOptional?: boolean;
+  errorMessage?: string;
+  /** React Hook Form calls `focus` on the first invalid field, which scrolls it into view. */
+  focusRef?: Ref<{ focus: () => void }>;
+}
+
+/** A field's label, hint and error message around any input. */
+export function FieldFrame({
+  label,
+  hint,
+  isOptional,
+  errorMessage,
+  focusRef,
+  children,
+}: FieldFrameProps & { children: ReactNode }): ReactElement {
+  const viewRef = useRef<ViewInstance>(null);
+  const scrollToField = use(ScrollToFieldContext);
+  useImperativeHandle(focusRef, () => ({ focus: () => viewRef.current && scrollToField(viewRef.current) }), [
+    scrollToField,
+  ]);
+
+  return (
+    <View ref={viewRef} collapsable={false} style={{ gap: SPACING.sm }}>
+      <Row justify="space-between">
+        <Text variant="label">{label}</Text>
+        {isOptional && <Text variant="caption">Optional</Text>}
+      </Row>
+      {children}
+      {errorMessage ? (
+        <Row role="alert" gap="xs">
+          <Icon icon={CircleAlert} size={15} color="danger" />
+          <Text variant="caption" color="danger">
+            {errorMessage}
+          </Text>
+        </Row>
+      ) : null}
+      {hint && !errorMessage ? <Text variant="caption">{hint}</Text> : null}
+    </View>
+  );
+}

@@ -1,0 +1,64 @@
+import { networkInterfaces } from 'node:os';
+import { parseArgs } from 'node:util';
+import { exitWithError } from '@airfield/server/exitWithError';
+import { startJobRunner } from '@airfield/server/jobs/startJobRunner';
+import concurrently from 'concurrently';
+import { DEMO_PASSWORD, DEMO_USERS, getDemoEmail } from './demo/accounts.ts';
+import { METRO_PORT, PREVIEW_PORT, SERVER_PORT } from './ports.ts';
+import { startDevelopmentServer } from './startDevelopmentServer.ts';
+
+function getLanAddress(): string {
+  const lanInterface = Object.values(networkInterfaces())
+    .flat()
+    .find((candidate) => candidate?.family === 'IPv4' && !candidate.internal);
+  if (!lanInterface) throw new Error('--lan needs a network interface with an IPv4 address');
+  return lanInterface.address;
+}
+
+function printAddresses(hostName: string): void {
+  const accountLines = Object.entries(DEMO_USERS).map(
+    ([userKey, { name, role, scopes }]) =>
+      `  ${getDemoEmail(userKey).padEnd(26)}${name}, ${role} (${scopes.join(', ')})`,
+  );
+  console.log(`
+Preview  http://localhost:${PREVIEW_PORT}
+Server   http://${hostName}:${SERVER_PORT}
+Metro    http://${hostName}:${METRO_PORT}
+
+Demo accounts, all with the password ${DEMO_PASSWORD}
+${accountLines.join('\n')}
+`);
+}
+
+async function runDevelopmentEnvironment(): Promise<void> {
+  const { lan: isLan } = parseArgs({ options: { lan: { type: 'boolean' } } }).values;
+  const hostName = isLan ? getLanAddress() : 'localhost';
+  const server = await startDevelopmentServer(isLan ? '0.0.0.0' : 'localhost');
+  const jobRunner = await startJobRunner(server.services, server.fastify.log);
+  printAddresses(hostName);
+
+  const env = {
+    EXPO_PUBLIC_SERVER_URL: `http://${hostName}:${SERVER_PORT}`,
+    EXPO_OFFLINE: '1',
+    EXPO_NO_TELEMETRY: '1',
+    EXPO_UNSTABLE_HEADLESS: '1',
+    EXPO_NO_TYPESCRIPT_SETUP: '1',
+  };
+  const bundlers = concurrently(
+    [
+      {
+        name: 'phone',
+        cwd: 'apps/mobile',
+        env,
+        command: `expo start --port ${METRO_PORT} ${isLan ? '--lan' : '--localhost'}`,
+      },
+      { name: 'preview', cwd: 'dev/preview', env, command: `expo start --port ${PREVIEW_PORT} --localhost` },
+    ],
+    { killOthersOn: ['failure', 'success'] },
+  );
+  await bundlers.result.catch(() => (process.exitCode = 1));
+  await jobRunner.stop();
+  await server.stop();
+}
+
+await runDevelopmentEnvironment().catch(exitWithError);

@@ -1,0 +1,23 @@
+import { createDatabase, getDevelopmentDatabaseUrl, hasDatabase } from '@airfield/testing/server/databases';
+import { startLocalServer, type LocalServer } from '@airfield/testing/server/startLocalServer';
+import { allowPreviewOrigin } from './allowPreviewOrigin.ts';
+import { seedDemoData } from './demo/seedDemoData.ts';
+import { SERVER_PORT } from './ports.ts';
+
+/** Creates the database if it is absent, and seeds it if it has no airport. */
+export async function startDevelopmentServer(host: string): Promise<LocalServer> {
+  const databaseUrl = getDevelopmentDatabaseUrl();
+  const databaseName = decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
+  if (!(await hasDatabase(databaseName))) await createDatabase(databaseName);
+
+  const server = await startLocalServer(databaseUrl, {
+    host,
+    port: SERVER_PORT,
+    extendServer: allowPreviewOrigin,
+  });
+  if (!(await server.services.database.selectFrom('airports').select('id').executeTakeFirst())) {
+    console.log('Writing the demo data…');
+    await seedDemoData(server);
+  }
+  return server;
+}

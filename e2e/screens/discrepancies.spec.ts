@@ -1,0 +1,27 @@
+import { signInAs, test } from '../support/fixtures.ts';
+
+test('an open discrepancy', async ({ app, page }) => {
+  await app.openPath('/discrepancies', await signInAs('supervisor'));
+  await app.captureScreen('discrepancies', 'Hole in pavement, loose stone');
+
+  await app.press('Hole in pavement, loose stone');
+  await app.captureScreen('discrepancy', 'Triage');
+
+  await app.press('Dismiss');
+  await app.captureScreen('discrepancy-dismiss', 'Dismiss discrepancy');
+
+  await page.keyboard.press('Escape');
+  await app.press('Convert to work order');
+  await app.captureScreen('discrepancy-convert', 'Submit for approval');
+});
+
+test('a corrected discrepancy', async ({ app }) => {
+  await app.openPath('/discrepancies', await signInAs('supervisor'));
+  await app.press('Corrected');
+  await app.press('Edge light knocked over by a plow');
+  await app.captureScreen('discrepancy-corrected', 'Corrective action');
+
+  await app.press('More actions');
+  await app.press('Void discrepancy');
+  await app.captureScreen('discrepancy-void', 'Void');
+});

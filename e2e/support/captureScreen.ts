@@ -1,0 +1,47 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+
+const OUTPUT_DIRECTORY = 'screenshots';
+/** Long enough for a sheet's slide and a theme change to finish. */
+const SETTLE_DELAY_MS = 250;
+const ACCESSIBILITY_RULES = [
+  'color-contrast',
+  'button-name',
+  'aria-command-name',
+  'aria-toggle-field-name',
+  'aria-progressbar-name',
+  'label',
+  'image-alt',
+  'role-img-alt',
+  'nested-interactive',
+];
+
+/** Ends on the configured viewport and theme, so the test goes on as it began. */
+const VARIANTS = [
+  { colorScheme: 'light', width: 320, height: 640 },
+  { colorScheme: 'dark', width: 320, height: 640 },
+  { colorScheme: 'dark', width: 390, height: 844 },
+  { colorScheme: 'light', width: 390, height: 844 },
+] as const;
+
+async function findAccessibilityViolations(page: Page): Promise<string[]> {
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .withRules(ACCESSIBILITY_RULES)
+    .analyze();
+  return violations.flatMap(({ id, nodes }) =>
+    nodes.map((node) => `${id}: ${node.failureSummary} ${node.html}`),
+  );
+}
+
+/** Saves the screen in both themes at both widths, and fails on a missing label or low contrast. */
+export async function captureScreen(page: Page, name: string): Promise<void> {
+  for (const { colorScheme, width, height } of VARIANTS) {
+    await page.emulateMedia({ colorScheme });
+    await page.setViewportSize({ width, height });
+    await page.waitForTimeout(SETTLE_DELAY_MS);
+    await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}.${colorScheme}.${width}.png` });
+    if (width === 390)
+      expect.soft(await findAccessibilityViolations(page), `${name}, ${colorScheme} theme`).toEqual([]);
+  }
+}

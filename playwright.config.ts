@@ -1,0 +1,25 @@
+import { defineConfig } from '@playwright/test';
+import which from 'which';
+
+export default defineConfig({
+  globalSetup: './e2e/support/globalSetup.ts',
+  workers: 2,
+  timeout: 240_000,
+  expect: { timeout: 20_000 },
+  reporter: 'list',
+  use: {
+    viewport: { width: 390, height: 844 },
+    deviceScaleFactor: 2,
+    actionTimeout: 20_000,
+    // No demo airport uses this zone, so a time shown in the phone's zone stands out.
+    timezoneId: 'Asia/Kathmandu',
+    launchOptions: {
+      executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
+      args: ['--enable-unsafe-swiftshader'],
+    },
+  },
+  projects: [
+    { name: 'rendering', testDir: 'e2e/rendering' },
+    { name: 'screenshots', testDir: 'e2e/screens' },
+  ],
+});
