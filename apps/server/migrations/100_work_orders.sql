@@ -113,7 +113,7 @@ begin
   if is_status_change and new.status = 'pending_approval' then
     perform create_alerts(
       new.airport_id, new.id, get_approver_ids(new.airport_id), 'work_order_awaiting_approval',
-      'Work order awaiting approval', format_work_order(new), is_urgent => new.priority = 'urgent'
+      'Approval needed', format_work_order(new), is_urgent => new.priority = 'urgent'
     );
   elsif is_status_change and new.status = 'rejected' then
     perform create_alerts(

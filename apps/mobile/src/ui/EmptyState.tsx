@@ -1,9 +1,9 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
-import { Button, ButtonRow, type ButtonProps } from './Button.tsx';
+import { Button, type ButtonProps } from './Button.tsx';
 import type { IconComponent } from './Icon.tsx';
 import { IconTile } from './IconTile.tsx';
-import { Column } from './layout.tsx';
+import { Column, Row } from './layout.tsx';
 import { Text } from './Text.tsx';
 import type { Tone } from './theme.ts';
 
@@ -34,9 +34,9 @@ export function EmptyState({
         </Text>
       </Column>
       {action && (
-        <ButtonRow>
+        <Row style={{ minWidth: 160 }}>
           <Button variant="tinted" {...action} />
-        </ButtonRow>
+        </Row>
       )}
     </Column>
   );

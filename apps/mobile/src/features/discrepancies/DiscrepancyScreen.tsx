@@ -37,7 +37,7 @@ function CorrectionPrompt({ discrepancy }: { discrepancy: Discrepancy }): ReactE
       <Card>
         <ListRow
           title="Fixed on the spot?"
-          subtitle="Record what was done, with no work order"
+          subtitle="Record it without a work order"
           leading={<IconTile icon={CircleCheck} tone="success" />}
           onPress={() => setIsOpen(true)}
         />

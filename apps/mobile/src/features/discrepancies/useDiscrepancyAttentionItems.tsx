@@ -5,6 +5,8 @@ import type { AttentionItem } from '../home/attentionItem.ts';
 import { DiscrepancyRow } from './DiscrepancyRow.tsx';
 import { discrepancyCollection } from './queries.ts';
 
+const LEVELS_BY_SEVERITY = { high: 'critical', medium: 'action', low: 'routine' } as const;
+
 export function useDiscrepancyAttentionItems(): LoadState<AttentionItem[]> {
   return mapLoadState(useActiveRecords(discrepancyCollection), (discrepancies) =>
     discrepancies
@@ -12,7 +14,7 @@ export function useDiscrepancyAttentionItems(): LoadState<AttentionItem[]> {
       .sort(compareDiscrepancies)
       .map((discrepancy) => ({
         id: discrepancy.id,
-        level: discrepancy.severity === 'high' ? 'critical' : 'action',
+        level: LEVELS_BY_SEVERITY[discrepancy.severity],
         row: <DiscrepancyRow discrepancy={discrepancy} />,
       })),
   );

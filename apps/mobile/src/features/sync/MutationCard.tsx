@@ -70,6 +70,7 @@ export function MutationCard({ mutation }: { mutation: QueuedMutation }): ReactE
   );
   const [openSheet, setOpenSheet] = useState<'discard' | 'conflict' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
+  const canRetry = mutation.status !== 'conflict' && mutation.problem?.status !== 404;
   const retryMutation = (): void =>
     mutation.status === 'pending' ? mutationQueue.worker.runNow() : mutationQueue.retryMutation(mutation);
 
@@ -97,11 +98,10 @@ export function MutationCard({ mutation }: { mutation: QueuedMutation }): ReactE
       <ButtonRow>
         <Button label="Discard" variant="muted" onPress={() => setOpenSheet('discard')} />
         {formPath ? <Button label="Edit" variant="muted" onPress={() => router.push(formPath)} /> : null}
-        {mutation.status === 'conflict' ? (
+        {mutation.status === 'conflict' && (
           <Button label="Compare" variant="tinted" onPress={() => setOpenSheet('conflict')} />
-        ) : (
-          <Button label="Retry" variant="tinted" onPress={retryMutation} />
         )}
+        {canRetry && <Button label="Retry" variant="tinted" onPress={retryMutation} />}
       </ButtonRow>
       {openSheet === 'conflict' && <ConflictSheet mutation={mutation} onClose={closeSheet} />}
       {openSheet === 'discard' && (

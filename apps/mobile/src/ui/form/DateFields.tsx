@@ -1,11 +1,9 @@
 import { getAirportDate, toInstant } from '@airfield/domain/time/airportTime';
 import { formatTime, type AirportClock } from '@airfield/domain/time/format';
-import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
-import { IconButton } from '../IconButton.tsx';
-import { Column, Row } from '../layout.tsx';
+import { Row } from '../layout.tsx';
 import { DateTimeInput } from './DateTimeInput.tsx';
 import { FieldFrame } from './FieldFrame.tsx';
 import { useField, type FieldProps } from './useField.ts';
@@ -21,27 +19,15 @@ export function DateField<Values extends FieldValues>({
 }: DateFieldProps<Values>): ReactElement {
   const { value, setValue, isInvalid, frameProps } = useField<Values, string | null>(props);
   return (
-    <FieldFrame {...frameProps}>
-      <Row>
-        <Column fill>
-          <DateTimeInput
-            label={props.label}
-            mode="date"
-            value={value}
-            initialValue={getAirportDate(clock.now, clock.timezone)}
-            isInvalid={isInvalid}
-            onChange={setValue}
-          />
-        </Column>
-        {props.isOptional && value ? (
-          <IconButton
-            icon={X}
-            label={`Clear ${props.label}`}
-            color="textSecondary"
-            onPress={() => setValue(null)}
-          />
-        ) : null}
-      </Row>
+    <FieldFrame {...frameProps} onClear={value ? () => setValue(null) : undefined}>
+      <DateTimeInput
+        label={props.label}
+        mode="date"
+        value={value}
+        initialValue={getAirportDate(clock.now, clock.timezone)}
+        isInvalid={isInvalid}
+        onChange={setValue}
+      />
     </FieldFrame>
   );
 }
@@ -55,7 +41,7 @@ export function InstantField<Values extends FieldValues>({
   const date = getAirportDate(value ?? now, timezone);
   const time = value ? formatTime(value, timezone) : END_OF_WORKDAY;
   return (
-    <FieldFrame {...frameProps}>
+    <FieldFrame {...frameProps} onClear={value ? () => setValue(null) : undefined}>
       <Row>
         <View style={{ flex: 3 }}>
           <DateTimeInput
@@ -78,14 +64,6 @@ export function InstantField<Values extends FieldValues>({
               onChange={(newTime) => setValue(toInstant(date, newTime, timezone))}
             />
           </View>
-        ) : null}
-        {props.isOptional && value ? (
-          <IconButton
-            icon={X}
-            label={`Clear ${props.label}`}
-            color="textSecondary"
-            onPress={() => setValue(null)}
-          />
         ) : null}
       </Row>
     </FieldFrame>

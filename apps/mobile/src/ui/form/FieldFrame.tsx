@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Icon } from '../Icon.tsx';
 import { Row } from '../layout.tsx';
 import { Text } from '../Text.tsx';
+import { TextButton } from '../TextButton.tsx';
 import { SPACING } from '../theme.ts';
 import { ScrollToFieldContext, type ViewInstance } from './FormContent.tsx';
 
@@ -11,6 +12,8 @@ export interface FieldFrameProps {
   label: string;
   hint?: string;
   isOptional?: boolean;
+  /** Offers to empty an optional field that has a value. */
+  onClear?: () => void;
   errorMessage?: string;
   /** React Hook Form calls `focus` on the first invalid field, which scrolls it into view. */
   focusRef?: Ref<{ focus: () => void }>;
@@ -21,6 +24,7 @@ export function FieldFrame({
   label,
   hint,
   isOptional,
+  onClear,
   errorMessage,
   focusRef,
   children,
@@ -35,7 +39,10 @@ export function FieldFrame({
     <View ref={viewRef} collapsable={false} style={{ gap: SPACING.sm }}>
       <Row justify="space-between">
         <Text variant="label">{label}</Text>
-        {isOptional && <Text variant="caption">Optional</Text>}
+        {isOptional && onClear && (
+          <TextButton label="Clear" accessibilityLabel={`Clear ${label}`} onPress={onClear} />
+        )}
+        {isOptional && !onClear && <Text variant="caption">Optional</Text>}
       </Row>
       {children}
       {errorMessage ? (
