@@ -8,6 +8,11 @@ const TRANSFORMED_PACKAGES = [
   '@expo',
   'standard-navigation',
   'lucide-react-native',
+  '@shopify',
+  '@maplibre',
+  'victory-native',
+  'd3-',
+  'internmap',
 ];
 
 function createProject(platform, testMatch) {

@@ -1,5 +1,5 @@
-import { expect, type Page } from '@playwright/test';
 import { reportDiscrepancy } from '@airfield/testing/factories/discrepancies';
+import { expect, type Page } from '@playwright/test';
 import { test } from '../support/fixtures.ts';
 
 async function drawSignature(page: Page) {

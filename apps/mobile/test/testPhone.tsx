@@ -6,12 +6,16 @@ import { getAccountKey, type Session } from '../src/api/sessionManager.ts';
 import type { DateTimePickerProps } from '../src/platform/coreServices.ts';
 import type { Services } from '../src/platform/services.ts';
 import { writeStoredValue, type KeyValueStorage } from '../src/platform/storage.ts';
+import { createTestMap, type TestMap } from './testMap.tsx';
+import { createTestMedia, type TestMedia } from './testMedia.tsx';
 import { createTestNetwork, type TestNetwork } from './testNetwork.ts';
 
 /** One phone's services. Its storage outlives the app, as on a device. */
 export interface TestPhone {
   services: Services;
   network: TestNetwork;
+  map: TestMap;
+  media: TestMedia;
 }
 
 function createMemoryStorage(): KeyValueStorage {
@@ -31,8 +35,12 @@ function TestDateTimePicker({ onConfirm }: DateTimePickerProps): ReactElement {
 
 export function createTestPhone(): TestPhone {
   const network = createTestNetwork();
+  const map = createTestMap(network);
+  const media = createTestMedia(network);
   const services: Services = {
     ...network.services,
+    ...map.services,
+    ...media.services,
     defaultServerUrl: String(process.env.SERVER_URL),
     createId: randomUUID,
     cacheStorage: createMemoryStorage(),
@@ -41,7 +49,7 @@ export function createTestPhone(): TestPhone {
     playSuccessHaptic: () => undefined,
     DateTimePicker: TestDateTimePicker,
   };
-  return { services, network };
+  return { services, network, map, media };
 }
 
 /** Leaves the phone as a sign-in and a choice of airport would. */

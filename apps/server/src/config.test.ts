@@ -1,7 +1,12 @@
 import { expect, it } from 'vitest';
 import { readServerConfig } from './config.ts';
 
-const ENVIRONMENT = { DATABASE_URL: 'postgresql:///airfield', JWT_SECRET: 'x'.repeat(32) };
+const ENVIRONMENT = {
+  DATABASE_URL: 'postgresql:///airfield',
+  JWT_SECRET: 'x'.repeat(32),
+  SMTP_URL: 'smtp://mail.example.com',
+  MAIL_FROM: 'airfield@example.com',
+};
 
 it.each(Object.keys(ENVIRONMENT))('names %s when it is missing', (name) => {
   expect(() => readServerConfig({ ...ENVIRONMENT, [name]: undefined })).toThrow(`${name}: is not set`);

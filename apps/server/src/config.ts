@@ -7,6 +7,10 @@ const databaseConfigSchema = z.object({ DATABASE_URL: requiredTextSchema });
 
 const serverConfigSchema = databaseConfigSchema.extend({
   JWT_SECRET: z.string('is not set').min(32, 'must have at least 32 characters'),
+  SMTP_URL: requiredTextSchema.pipe(
+    z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }),
+  ),
+  MAIL_FROM: requiredTextSchema,
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number('must be a number').int().min(0).max(65535).default(3000),
   TRUSTED_PROXIES: z.string().default('loopback'),

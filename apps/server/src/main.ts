@@ -1,8 +1,9 @@
+import { buildServer } from './buildServer.ts';
 import { readServerConfig } from './config.ts';
 import { connectDatabase } from './database/connectDatabase.ts';
 import { migrateDatabase } from './database/migrateDatabase.ts';
 import { exitWithError } from './exitWithError.ts';
-import { buildServer } from './buildServer.ts';
+import { createSmtpMailer } from './features/mail/mailer.ts';
 import { startJobRunner } from './jobs/startJobRunner.ts';
 import { systemClock, type Services } from './services.ts';
 
@@ -11,6 +12,7 @@ async function startProductionServer(): Promise<void> {
   const services: Services = {
     ...connectDatabase(config.DATABASE_URL),
     clock: systemClock,
+    mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
     jwtSecret: config.JWT_SECRET,
     disabledFlags: config.DISABLED_FLAGS,
   };

@@ -1,6 +1,7 @@
 import type { Flags } from '@airfield/domain/system/schemas';
 import type { Pool } from 'pg';
 import type { Database } from './database/tables.ts';
+import type { Mailer } from './features/mail/mailer.ts';
 
 export interface Clock {
   /** Returns the current instant in ISO 8601 UTC. */
@@ -15,6 +16,7 @@ export interface Services {
   /** The pool under `database`, for the connections that LISTEN and run jobs. */
   pool: Pool;
   clock: Clock;
+  mailer: Mailer;
   jwtSecret: string;
   disabledFlags: (keyof Flags)[];
 }

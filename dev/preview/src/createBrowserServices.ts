@@ -1,6 +1,8 @@
 import type { Services } from '@airfield/mobile/src/platform/services.ts';
 import { createPrefixedStorage, type KeyValueStorage } from '@airfield/mobile/src/platform/storage.ts';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker.tsx';
+import { createMapServices } from './createMapServices.ts';
+import { createMediaServices } from './createMediaServices.ts';
 
 const browserStorage: KeyValueStorage = {
   getItem: (key) => localStorage.getItem(key),
@@ -26,5 +28,7 @@ export function createBrowserServices(): Services {
     },
     playSuccessHaptic: () => undefined,
     DateTimePicker: BrowserDateTimePicker,
+    ...createMapServices(),
+    ...createMediaServices(),
   };
 }

@@ -1,7 +1,7 @@
 import { createContext, use, type ReactElement, type ReactNode } from 'react';
-import { Column } from './layout.tsx';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ButtonRow } from './Button.tsx';
+import { Column } from './layout.tsx';
 import { SPACING, useColors } from './theme.ts';
 
 /** True while the app cannot take changes. */

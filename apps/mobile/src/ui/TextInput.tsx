@@ -3,8 +3,8 @@ import {
   TextInput as NativeTextInput,
   StyleSheet,
   View,
-  type StyleProp,
   type TextInputProps as NativeTextInputProps,
+  type StyleProp,
   type ViewStyle,
 } from 'react-native';
 import { RADIUS, SPACING, TEXT_STYLES, TOUCH_TARGET_SIZE, useColors } from './theme.ts';

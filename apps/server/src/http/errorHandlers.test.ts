@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { createTask } from '@airfield/testing/factories/tasks';
 import { reportDiscrepancy } from '@airfield/testing/factories/discrepancies';
+import { createTask } from '@airfield/testing/factories/tasks';
 import { it } from '@airfield/testing/server/fixtures';
 import { expect } from 'vitest';
 

@@ -11,7 +11,13 @@ export const commentSchema = z.object({
 export type Comment = z.infer<typeof commentSchema>;
 
 /** The entities whose records list their `comments`. */
-const commentEntitySchema = entitySchema.extract(['task', 'work_order', 'discrepancy']);
+const commentEntitySchema = entitySchema.extract([
+  'task',
+  'work_order',
+  'discrepancy',
+  'wildlife_event',
+  'hazard',
+]);
 export type CommentEntity = z.infer<typeof commentEntitySchema>;
 
 export const newCommentSchema = z.object({

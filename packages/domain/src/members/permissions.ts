@@ -15,6 +15,16 @@ const ROLES_BY_PERMISSION = {
   'work_order:approve': ['manager', 'supervisor'],
   'asset:write': ['manager', 'supervisor'],
   'pm:read': ['manager', 'supervisor', 'maintenance'],
+  'pm:write': ['manager'],
+  'pm_compliance:read': ['manager'],
+  'meter:record': ['manager', 'supervisor', 'maintenance', 'field'],
+  'meter:write': ['manager', 'supervisor'],
+  'warehouse:write': ['manager', 'supervisor', 'maintenance'],
+  'safety:report': ['manager', 'supervisor', 'field'],
+  'safety:write': ['manager', 'supervisor'],
+  'notam:write': ['manager', 'supervisor'],
+  'directory:write': ['manager', 'supervisor'],
+  'records:manage': ['manager', 'supervisor'],
 } satisfies Record<string, Role[]>;
 
 export type Permission = keyof typeof ROLES_BY_PERMISSION;

@@ -1,10 +1,12 @@
+import { randomBytes } from 'node:crypto';
 import { buildServer } from '@airfield/server/buildServer';
 import { connectDatabase } from '@airfield/server/database/connectDatabase';
 import { migrateDatabase } from '@airfield/server/database/migrateDatabase';
+import { createSmtpMailer } from '@airfield/server/features/mail/mailer';
 import type { Server } from '@airfield/server/http/fastifyTypes';
 import type { Services } from '@airfield/server/services';
-import { randomBytes } from 'node:crypto';
 import { createAdjustableClock, type AdjustableClock } from './adjustableClock.ts';
+import { startMailbox, type Mailbox } from './mailbox.ts';
 
 export interface LocalServerOptions {
   host?: string;
@@ -20,6 +22,7 @@ export interface LocalServer {
   fastify: Server;
   services: Services;
   clock: AdjustableClock;
+  mailbox: Mailbox;
   stop: () => Promise<void>;
 }
 
@@ -29,7 +32,9 @@ export async function startLocalServer(
   options: LocalServerOptions = {},
 ): Promise<LocalServer> {
   const clock = createAdjustableClock();
+  const mailbox = await startMailbox();
   const services: Services = {
+    mailer: createSmtpMailer(mailbox.smtpUrl, 'airfield@example.com'),
     ...connectDatabase(databaseUrl),
     clock,
     jwtSecret: randomBytes(32).toString('hex'),
@@ -44,7 +49,8 @@ export async function startLocalServer(
 
   async function stop(): Promise<void> {
     await fastify.close();
+    await mailbox.stop();
     await services.database.destroy();
   }
-  return { url, fastify, services, clock, stop };
+  return { url, fastify, services, clock, mailbox, stop };
 }

@@ -61,7 +61,12 @@ export function CountTiles(): ReactElement {
           value={countByStatus(tasks, ACTIVE_TASK_STATUSES)}
           onPress={() => router.push('/tasks')}
         />
-        <StatTile label="Overdue PM" value={summary?.overduePmCount} accent="danger" />
+        <StatTile
+          label="Overdue PM"
+          value={summary?.overduePmCount}
+          accent="danger"
+          onPress={() => router.push('/pm-schedules?status=overdue')}
+        />
         <StatTile
           label="Unread alerts"
           value={summary?.unreadAlertCount}

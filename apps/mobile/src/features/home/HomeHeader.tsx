@@ -4,6 +4,7 @@ import { router, useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import Bell from 'lucide-react-native/icons/bell';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ScanLine from 'lucide-react-native/icons/scan-line';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -39,6 +40,7 @@ export function HomeHeader(): ReactElement {
             <ChevronDown size={20} color={DARK_COLORS.text} />
           </View>
         </Touchable>
+        <HeaderButton icon={ScanLine} label="Scan a label" onPress={() => router.push('/scan')} />
         <HeaderButton
           icon={Bell}
           label="Inbox"

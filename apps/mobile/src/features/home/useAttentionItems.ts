@@ -1,8 +1,13 @@
 import { sortBy } from 'es-toolkit/array';
 import type { LoadState } from '../../ui/loadState.ts';
 import { useDiscrepancyAttentionItems } from '../discrepancies/useDiscrepancyAttentionItems.tsx';
+import { useFodAttentionItems } from '../fod/useFodAttentionItems.tsx';
+import { useHazardAttentionItems } from '../hazards/useHazardAttentionItems.tsx';
 import { useInspectionAttentionItems } from '../inspections/useInspectionAttentionItems.tsx';
+import { useLightingAttentionItems } from '../lighting/useLightingAttentionItems.tsx';
+import { useMaintenanceAttentionItems } from '../maintenance/useMaintenanceAttentionItems.tsx';
 import { useTaskAttentionItems } from '../tasks/useTaskAttentionItems.tsx';
+import { useWarehouseAttentionItems } from '../warehouse/useWarehouseAttentionItems.tsx';
 import { useWorkOrderAttentionItems } from '../workOrders/useWorkOrderAttentionItems.tsx';
 import { ATTENTION_LEVELS, type AttentionItem } from './attentionItem.ts';
 
@@ -10,9 +15,14 @@ import { ATTENTION_LEVELS, type AttentionItem } from './attentionItem.ts';
 export function useAttentionItems(): LoadState<AttentionItem[]> {
   const sources = [
     useDiscrepancyAttentionItems(),
+    useLightingAttentionItems(),
+    useFodAttentionItems(),
     useWorkOrderAttentionItems(),
     useInspectionAttentionItems(),
     useTaskAttentionItems(),
+    useHazardAttentionItems(),
+    useMaintenanceAttentionItems(),
+    useWarehouseAttentionItems(),
   ].filter((source) => source.status !== 'no_access');
   const items = sortBy(
     sources.flatMap((source) => source.data ?? []),

@@ -3,6 +3,7 @@ import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import House from 'lucide-react-native/icons/house';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import MapIcon from 'lucide-react-native/icons/map';
+import Warehouse from 'lucide-react-native/icons/warehouse';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { ComponentProps, ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -43,6 +44,9 @@ export function TabLayout(): ReactElement {
       <Tabs.Screen name="index" options={buildTabOptions('Home', House)} />
       <Tabs.Protected guard={canInspect}>
         <Tabs.Screen name="inspections" options={buildTabOptions('Inspections', ClipboardCheck)} />
+      </Tabs.Protected>
+      <Tabs.Protected guard={!canInspect}>
+        <Tabs.Screen name="warehouse" options={buildTabOptions('Warehouse', Warehouse)} />
       </Tabs.Protected>
       <Tabs.Screen name="work-orders" options={buildTabOptions('Work orders', Wrench)} />
       <Tabs.Screen name="map" options={buildTabOptions('Map', MapIcon)} />

@@ -1,16 +1,16 @@
+import { getFieldPath } from '@airfield/domain/forms/fieldPath';
+import { CONDITION_LABELS, type FormField } from '@airfield/domain/forms/schemas';
 import type { Entity } from '@airfield/domain/records/entities';
+import { idSchema } from '@airfield/domain/records/schemas';
 import { capitalizeText, formatCount, formatMoney } from '@airfield/domain/text/format';
 import { formatDate, formatDateTime } from '@airfield/domain/time/format';
 import { lowerCase } from 'es-toolkit/string';
 import { useAccount } from '../../sync/accountContext.ts';
 import { useAirport } from '../../sync/airportContext.ts';
+import type { FieldDescription } from '../../sync/collection.ts';
 import { getFieldValue, splitFieldPath } from '../../sync/fields.ts';
 import type { Fields } from '../../sync/queuedMutation.ts';
 import { useMemberNames } from '../members/queries.ts';
-import { CONDITION_LABELS, type FormField } from '@airfield/domain/forms/schemas';
-import { getFieldPath } from '@airfield/domain/forms/fieldPath';
-import { idSchema } from '@airfield/domain/records/schemas';
-import type { FieldDescription } from '../../sync/collection.ts';
 
 interface FieldFormatter {
   /** False for what users do not enter, such as ids and timestamps. */

@@ -1,5 +1,5 @@
-import { getSignaturePath, SIGNATURE_HEIGHT, SIGNATURE_WIDTH } from '@airfield/domain/workOrders/signature';
 import type { Signature } from '@airfield/domain/workOrders/schemas';
+import { getSignaturePath, SIGNATURE_HEIGHT, SIGNATURE_WIDTH } from '@airfield/domain/workOrders/signature';
 import type { ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
 import { useColors } from '../../ui/theme.ts';

@@ -1,3 +1,4 @@
+import type { Discrepancy } from '@airfield/domain/discrepancies/schemas';
 import {
   buildReviewSteps,
   getNextReviewStep,
@@ -5,7 +6,6 @@ import {
 } from '@airfield/domain/workOrders/reviewSteps';
 import { getCorrection } from '@airfield/domain/workOrders/rules';
 import type { Signature, WorkOrder } from '@airfield/domain/workOrders/schemas';
-import type { Discrepancy } from '@airfield/domain/discrepancies/schemas';
 import { useMembership } from '../../sync/airportContext.ts';
 import type { OptimisticChange } from '../../sync/queuedMutation.ts';
 import { useRecordMutations } from '../../sync/useRecordMutations.ts';

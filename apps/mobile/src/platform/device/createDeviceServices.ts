@@ -5,6 +5,8 @@ import * as SecureStore from 'expo-secure-store';
 import SqliteStorage from 'expo-sqlite/kv-store';
 import { createMMKV } from 'react-native-mmkv';
 import type { Services } from '../services.ts';
+import { createMapServices } from './createMapServices.ts';
+import { createMediaServices } from './createMediaServices.ts';
 import { DeviceDateTimePicker } from './DeviceDateTimePicker.tsx';
 
 // A token refresh can finish after the phone locks, when the default accessibility refuses writes.
@@ -39,5 +41,7 @@ export function createDeviceServices(): Services {
     },
     playSuccessHaptic: () => void notificationAsync(NotificationFeedbackType.Success),
     DateTimePicker: DeviceDateTimePicker,
+    ...createMapServices(),
+    ...createMediaServices(),
   };
 }

@@ -1,7 +1,7 @@
 import { hasPermission } from '@airfield/domain/members/permissions';
 import { getAirportDate } from '@airfield/domain/time/airportTime';
-import { countRows, isAnyOf } from '../../database/expressions.ts';
 import type { MemberContext } from '../../database/context.ts';
+import { countRows, isAnyOf } from '../../database/expressions.ts';
 
 export async function countOverduePm({
   database,

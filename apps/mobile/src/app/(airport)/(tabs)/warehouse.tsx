@@ -1,0 +1,1 @@
+export { WarehouseTabScreen as default } from '../../../features/warehouse/WarehouseTabScreen.tsx';

@@ -1,0 +1,6 @@
+import type { LoadState } from '../../ui/loadState.ts';
+import type { AttentionItem } from '../home/attentionItem.ts';
+
+export function useFodAttentionItems(): LoadState<AttentionItem[]> {
+  return { status: 'no_access', refetch: () => Promise.resolve() };
+}

@@ -1,0 +1,5 @@
+import type { MapServices } from '../mapServices.ts';
+
+export function createMapServices(): MapServices {
+  return {};
+}

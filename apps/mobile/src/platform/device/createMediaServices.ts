@@ -1,0 +1,5 @@
+import type { MediaServices } from '../mediaServices.ts';
+
+export function createMediaServices(): MediaServices {
+  return {};
+}

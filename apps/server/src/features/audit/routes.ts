@@ -1,0 +1,3 @@
+import type { Server } from '../../http/fastifyTypes.ts';
+
+export function registerAuditRoutes(_server: Server): void {}

@@ -1,0 +1,1 @@
+export type LightingTables = object;

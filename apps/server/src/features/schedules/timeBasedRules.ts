@@ -1,0 +1,3 @@
+import type { AirportRule } from '../../jobs/rule.ts';
+
+export const SCHEDULE_RULES: AirportRule[] = [];

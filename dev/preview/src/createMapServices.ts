@@ -1,0 +1,5 @@
+import type { MapServices } from '@airfield/mobile/src/platform/mapServices.ts';
+
+export function createMapServices(): MapServices {
+  return {};
+}

@@ -1,0 +1,3 @@
+import type { ErrorDefinitions } from '../errors/ErrorDefinition.ts';
+
+export const INSPECTION_ERRORS = {} as const satisfies ErrorDefinitions;
