@@ -2,7 +2,18 @@ create table users (
   id uuid primary key default gen_random_uuid(),
   email text not null unique check (email = lower(email)),
   name text not null,
-  password_hash text not null
+  -- Null until an invited user chooses a password.
+  password_hash text,
+  email_preference text not null default 'urgent' check (email_preference in ('urgent', 'all', 'none'))
+);
+
+create table account_codes (
+  user_id uuid not null references users on delete cascade,
+  purpose text not null check (purpose in ('invitation', 'password_reset')),
+  code_hash text not null,
+  attempt_count integer not null,
+  expires_at timestamptz(3) not null,
+  primary key (user_id, purpose)
 );
 
 create table sessions (

@@ -12,6 +12,7 @@ import type { FodTables } from '../features/fod/tables.ts';
 import type { HazardTables } from '../features/hazards/tables.ts';
 import type { InspectionTables } from '../features/inspections/tables.ts';
 import type { LightingTables } from '../features/lighting/tables.ts';
+import type { MailTables } from '../features/mail/tables.ts';
 import type { MaintenanceTables } from '../features/maintenance/tables.ts';
 import type { MapTables } from '../features/map/tables.ts';
 import type { MediaTables } from '../features/media/tables.ts';
@@ -56,6 +57,7 @@ export interface Tables
     CommentTables,
     DiscrepancyTables,
     InspectionTables,
+    MailTables,
     MaintenanceTables,
     MemberTables,
     RecordTables,

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { idSchema, instantSchema } from '../records/schemas.ts';
 
-const MIN_PASSWORD_LENGTH = 8;
+export const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 256;
 
 export const emailSchema = z
@@ -35,3 +35,21 @@ export const sessionTokensSchema = z.object({
   user: userSchema,
 });
 export type SessionTokens = z.infer<typeof sessionTokensSchema>;
+
+export const passwordResetSchema = z.object({ email: emailSchema });
+
+export const passwordSetupSchema = z.object({
+  email: emailSchema,
+  code: z.string().trim().min(1, 'Enter the code from the e-mail.').max(20, 'This code is too long.'),
+  password: newPasswordSchema,
+});
+export type PasswordSetup = z.infer<typeof passwordSetupSchema>;
+
+export const passwordChangeSchema = z.object({
+  currentPassword: credentialsSchema.shape.password,
+  newPassword: newPasswordSchema,
+});
+export type PasswordChange = z.infer<typeof passwordChangeSchema>;
+
+export const preferencesSchema = z.object({ emailPreference: z.enum(['urgent', 'all', 'none']) });
+export type Preferences = z.infer<typeof preferencesSchema>;

@@ -27,3 +27,25 @@ export type Airport = z.infer<typeof airportSchema>;
 /** An airport with the signed-in user's role and scopes there. */
 export const memberAirportSchema = airportSchema.extend({ role: roleSchema, scopes: z.array(scopeSchema) });
 export type MemberAirport = z.infer<typeof memberAirportSchema>;
+
+export const UNIT_SYSTEM_LABELS: Record<Airport['units'], string> = {
+  us: 'Feet and acres',
+  metric: 'Meters and hectares',
+};
+
+/** Money is stored in hundredths, so only currencies with two decimals are offered. */
+export const CURRENCY_LABELS: Record<string, string> = {
+  USD: 'US dollar',
+  CAD: 'Canadian dollar',
+  MXN: 'Mexican peso',
+  EUR: 'Euro',
+  GBP: 'Pound sterling',
+  CHF: 'Swiss franc',
+  AUD: 'Australian dollar',
+  NZD: 'New Zealand dollar',
+};
+
+export const airportSettingsSchema = newAirportSchema
+  .omit({ icao: true })
+  .extend({ units: airportSchema.shape.units, currency: z.enum(Object.keys(CURRENCY_LABELS)) });
+export type AirportSettings = z.infer<typeof airportSettingsSchema>;

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { recordSchema } from '../records/schemas.ts';
+import { emailSchema } from '../accounts/schemas.ts';
+import { nameSchema, recordSchema, versionSchema } from '../records/schemas.ts';
 
 export const ROLES = ['manager', 'supervisor', 'maintenance', 'field'] as const;
 export const roleSchema = z.enum(ROLES);
@@ -31,5 +32,26 @@ export const memberSchema = recordSchema.extend({
   role: roleSchema,
   scopes: z.array(scopeSchema),
   isActive: z.boolean(),
+  /** True until the member has set a password. */
+  isInvited: z.boolean(),
+  /** Null unless a manager asks. */
+  email: z.string().nullable(),
 });
 export type Member = z.infer<typeof memberSchema>;
+
+export const memberAccessSchema = z.object({
+  role: roleSchema,
+  scopes: z.array(scopeSchema).min(1, 'Choose at least one.').max(SCOPES.length),
+});
+
+export const invitationSchema = z.object({
+  name: nameSchema,
+  email: emailSchema,
+  ...memberAccessSchema.shape,
+});
+export type Invitation = z.infer<typeof invitationSchema>;
+
+export const memberPatchSchema = memberAccessSchema
+  .partial()
+  .extend({ version: versionSchema, isActive: z.boolean().optional() });
+export type MemberPatch = z.infer<typeof memberPatchSchema>;

@@ -1,9 +1,13 @@
 import type { MemberAirport } from '@airfield/domain/airports/schemas';
 import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import type { Account } from '../../sync/account.ts';
 import { useAccount } from '../../sync/accountContext.ts';
 import { fetchAllPages } from '../../sync/fetchRecords.ts';
 import { AIRPORTS_KEY } from '../../sync/liveUpdates.ts';
+import type { QueuedMutation } from '../../sync/queuedMutation.ts';
 import { toLoadState } from '../../sync/toLoadState.ts';
 import type { LoadState } from '../../ui/loadState.ts';
 
@@ -23,10 +27,30 @@ async function fetchAirports({ api, queryClient }: Account): Promise<MemberAirpo
   return airports;
 }
 
+function applyQueuedEdits(airport: MemberAirport, edits: QueuedMutation[]): MemberAirport {
+  return edits
+    .filter(({ airportId }) => airportId === airport.id)
+    .reduce((editedAirport, { body }) => ({ ...editedAirport, ...body }), airport);
+}
+
 export function useAirports(): LoadState<MemberAirport[]> {
   const account = useAccount();
-  const query = useQuery({ queryKey: AIRPORTS_KEY, queryFn: () => fetchAirports(account) });
-  return toLoadState(query, query.data);
+  const query = useQuery({
+    queryKey: AIRPORTS_KEY,
+    queryFn: () => fetchAirports(account),
+    meta: { entities: ['airport'] },
+  });
+  const queuedEdits = useStore(
+    account.mutationQueue.store,
+    useShallow(({ mutations }) =>
+      mutations.filter(({ entity, status }) => entity === 'airport' && status === 'pending'),
+    ),
+  );
+  const airports = useMemo(
+    () => query.data?.map((airport) => applyQueuedEdits(airport, queuedEdits)),
+    [query.data, queuedEdits],
+  );
+  return toLoadState(query, airports);
 }
 
 /** The field role belongs to the separate field app. */

@@ -1,6 +1,9 @@
+import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import type { ReactElement } from 'react';
 import { EmptyState } from '../../ui/EmptyState.tsx';
+import { IconButton } from '../../ui/IconButton.tsx';
 import { RecordList } from '../../ui/RecordList.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { TextButton } from '../../ui/TextButton.tsx';
@@ -13,7 +16,16 @@ export function InboxScreen(): ReactElement {
   const { markAllAlertsRead } = useAlertMutations();
   const newestAlert = alerts.data?.[0];
   return (
-    <Screen title="Inbox">
+    <Screen
+      title="Inbox"
+      actions={
+        <IconButton
+          icon={SlidersHorizontal}
+          label="E-mail settings"
+          onPress={() => router.push('/account')}
+        />
+      }
+    >
       <RecordList
         state={alerts}
         renderRow={(alert) => <AlertRow alert={alert} />}

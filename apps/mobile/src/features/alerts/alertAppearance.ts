@@ -1,7 +1,15 @@
 import type { Alert } from '@airfield/domain/alerts/schemas';
 import Bell from 'lucide-react-native/icons/bell';
+import Bird from 'lucide-react-native/icons/bird';
+import Bolt from 'lucide-react-native/icons/bolt';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import FileText from 'lucide-react-native/icons/file-text';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import ListChecks from 'lucide-react-native/icons/list-checks';
+import Megaphone from 'lucide-react-native/icons/megaphone';
+import Package from 'lucide-react-native/icons/package';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import Signature from 'lucide-react-native/icons/signature';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Wrench from 'lucide-react-native/icons/wrench';
@@ -18,6 +26,14 @@ const APPEARANCES: Record<string, AlertAppearance> = {
   work_order_ready_to_sign: { icon: Signature, tone: 'review' },
   discrepancy: { icon: TriangleAlert, tone: 'warning' },
   inspection: { icon: ClipboardCheck, tone: 'primary' },
+  part: { icon: Package, tone: 'warning' },
+  pm_schedule: { icon: CalendarClock, tone: 'warning' },
+  wildlife_event: { icon: Bird, tone: 'warning' },
+  hazard: { icon: ShieldAlert, tone: 'warning' },
+  fod_report: { icon: Bolt, tone: 'warning' },
+  lease: { icon: FileText, tone: 'primary' },
+  lighting_system: { icon: Lightbulb, tone: 'warning' },
+  notam: { icon: Megaphone, tone: 'warning' },
   task: { icon: ListChecks, tone: 'primary' },
   work_order: { icon: Wrench, tone: 'warning' },
 };

@@ -31,6 +31,7 @@ export function MoreScreen(): ReactElement {
             title={user.name}
             subtitle={joinDetails(ROLE_LABELS[airport.role], airport.name)}
             leading={<Avatar name={user.name} size={48} />}
+            onPress={() => router.push('/account')}
           />
         </Card>
         {sections.map(({ title, links }) => (

@@ -31,6 +31,8 @@ export function RootLayout(): ReactElement | null {
             </Stack.Protected>
             <Stack.Protected guard={!isSignedIn}>
               <Stack.Screen name="sign-in" />
+              <Stack.Screen name="accept-invitation" />
+              <Stack.Screen name="reset-password" />
             </Stack.Protected>
           </Stack>
           {/* The key clears one user's alert toast before the next user sees it. */}

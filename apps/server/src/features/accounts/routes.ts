@@ -1,10 +1,17 @@
 import {
   credentialsSchema,
+  passwordChangeSchema,
+  passwordResetSchema,
+  passwordSetupSchema,
+  preferencesSchema,
   refreshTokenSchema,
   sessionTokensSchema,
 } from '@airfield/domain/accounts/schemas';
 import { z } from 'zod';
 import type { Server } from '../../http/fastifyTypes.ts';
+import { changePassword } from './changePassword.ts';
+import { getUser, updatePreferences } from './queries.ts';
+import { requestPasswordReset, setPasswordWithCode } from './resetPassword.ts';
 import { deleteSession, refreshSession } from './sessions.ts';
 import { signIn } from './signIn.ts';
 
@@ -36,5 +43,50 @@ export function registerAccountRoutes(server: Server): void {
       await deleteSession(services, body.refreshToken);
       reply.code(204);
     },
+  );
+
+  server.post(
+    '/auth/reset-password',
+    { config: { permission: 'public' }, schema: { body: passwordResetSchema, response: { 204: z.void() } } },
+    async ({ body, ip }, reply) => {
+      await requestPasswordReset(services, body.email, ip);
+      reply.code(204);
+    },
+  );
+
+  server.post(
+    '/auth/set-password',
+    { config: { permission: 'public' }, schema: { body: passwordSetupSchema, response: { 204: z.void() } } },
+    async ({ body, ip }, reply) => {
+      await setPasswordWithCode(services, body, ip);
+      reply.code(204);
+    },
+  );
+
+  server.post(
+    '/auth/change-password',
+    {
+      config: { permission: 'authenticated' },
+      schema: { body: passwordChangeSchema, response: { 204: z.void() } },
+    },
+    async ({ claims, body, ip }, reply) => {
+      await changePassword(services, claims, body, ip);
+      reply.code(204);
+    },
+  );
+
+  server.get(
+    '/preferences',
+    { config: { permission: 'authenticated' }, schema: { response: { 200: preferencesSchema } } },
+    ({ claims }) => getUser(services.database, claims.userId),
+  );
+
+  server.patch(
+    '/preferences',
+    {
+      config: { permission: 'authenticated' },
+      schema: { body: preferencesSchema, response: { 200: preferencesSchema } },
+    },
+    ({ claims, body }) => updatePreferences(services.database, claims.userId, body),
   );
 }

@@ -2,6 +2,7 @@ import type { Credentials, SessionTokens } from '@airfield/domain/accounts/schem
 import { DomainError } from '@airfield/domain/errors/DomainError';
 import type { Services } from '../../services.ts';
 import { verifyPassword } from './passwords.ts';
+import { findUserByEmail } from './queries.ts';
 import { createSession } from './sessions.ts';
 import { clearSignInAttempts, recordSignInAttempt } from './signInThrottle.ts';
 
@@ -12,11 +13,7 @@ export async function signIn(
 ): Promise<SessionTokens> {
   await recordSignInAttempt(services, email, ipAddress);
 
-  const user = await services.database
-    .selectFrom('users')
-    .select(['id', 'passwordHash'])
-    .where('email', '=', email)
-    .executeTakeFirst();
+  const user = await findUserByEmail(services.database, email);
   const isPasswordCorrect = await verifyPassword(user?.passwordHash, password);
   if (!user || !isPasswordCorrect) throw new DomainError('invalid_credentials', 'Invalid credentials');
 

@@ -1,5 +1,6 @@
 import type { Role, Scope } from '@airfield/domain/members/schemas';
 import type { Database } from '../../database/tables.ts';
+import { findUserByEmail } from '../accounts/queries.ts';
 
 interface NewMember {
   airportId: string;
@@ -7,8 +8,8 @@ interface NewMember {
   name: string;
   role: Role;
   scopes: Scope[];
-  /** Called only when no user has `email` yet. */
-  getPasswordHash: () => Promise<string>;
+  /** Called only when no user has `email` yet. Null leaves the user to accept an invitation. */
+  getPasswordHash: () => Promise<string | null>;
 }
 
 /** Adds a user to an airport, or updates their role and scopes there. Returns the user id. */
@@ -17,7 +18,7 @@ export async function addMember(
   { airportId, email, name, role, scopes, getPasswordHash }: NewMember,
 ): Promise<string> {
   const user =
-    (await database.selectFrom('users').select('id').where('email', '=', email).executeTakeFirst()) ??
+    (await findUserByEmail(database, email)) ??
     (await database
       .insertInto('users')
       .values({ email, name, passwordHash: await getPasswordHash() })

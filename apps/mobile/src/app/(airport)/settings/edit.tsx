@@ -1,0 +1,1 @@
+export { EditAirportScreen as default } from '../../../features/airports/EditAirportScreen.tsx';
