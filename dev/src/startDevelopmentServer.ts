@@ -1,8 +1,11 @@
+import path from 'node:path';
 import { createDatabase, getDevelopmentDatabaseUrl, hasDatabase } from '@airfield/testing/server/databases';
 import { startLocalServer, type LocalServer } from '@airfield/testing/server/startLocalServer';
 import { allowPreviewOrigin } from './allowPreviewOrigin.ts';
 import { seedDemoData } from './demo/seedDemoData.ts';
 import { SERVER_PORT } from './ports.ts';
+
+const DEFAULT_MEDIA_DIRECTORY = path.join(import.meta.dirname, '../../.data/media');
 
 /** Creates the database if it is absent, and seeds it if it has no airport. */
 export async function startDevelopmentServer(host: string): Promise<LocalServer> {
@@ -10,7 +13,8 @@ export async function startDevelopmentServer(host: string): Promise<LocalServer>
   const databaseName = decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
   if (!(await hasDatabase(databaseName))) await createDatabase(databaseName);
 
-  const server = await startLocalServer(databaseUrl, {
+  const mediaDirectory = process.env.MEDIA_DIRECTORY ?? DEFAULT_MEDIA_DIRECTORY;
+  const server = await startLocalServer(databaseUrl, mediaDirectory, {
     host,
     port: SERVER_PORT,
     extendServer: allowPreviewOrigin,

@@ -1,6 +1,7 @@
 import fastifyWebsocket from '@fastify/websocket';
 import fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { registerFileCleanup } from './features/media/fileCleanup.ts';
 import { registerFeatureRoutes } from './features/routes.ts';
 import { registerAccessControl } from './http/accessControl.ts';
 import { registerErrorHandlers, sendProblem } from './http/errorHandlers.ts';
@@ -28,6 +29,7 @@ export async function buildServer(
   await server.register(fastifyWebsocket, { options: { maxPayload: MAX_WEBSOCKET_MESSAGE_BYTES } });
   registerErrorHandlers(server);
   registerAccessControl(server);
+  registerFileCleanup(server);
   await registerOpenApi(server);
   registerFeatureRoutes(server);
   await registerEventRoutes(server);

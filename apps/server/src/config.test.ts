@@ -4,6 +4,7 @@ import { readServerConfig } from './config.ts';
 const ENVIRONMENT = {
   DATABASE_URL: 'postgresql:///airfield',
   JWT_SECRET: 'x'.repeat(32),
+  MEDIA_DIRECTORY: '/var/lib/airfield/media',
   SMTP_URL: 'smtp://mail.example.com',
   MAIL_FROM: 'airfield@example.com',
 };

@@ -7,6 +7,7 @@ const databaseConfigSchema = z.object({ DATABASE_URL: requiredTextSchema });
 
 const serverConfigSchema = databaseConfigSchema.extend({
   JWT_SECRET: z.string('is not set').min(32, 'must have at least 32 characters'),
+  MEDIA_DIRECTORY: requiredTextSchema,
   SMTP_URL: requiredTextSchema.pipe(
     z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }),
   ),

@@ -4,6 +4,7 @@ import { connectDatabase } from './database/connectDatabase.ts';
 import { migrateDatabase } from './database/migrateDatabase.ts';
 import { exitWithError } from './exitWithError.ts';
 import { createSmtpMailer } from './features/mail/mailer.ts';
+import { openMediaStore } from './features/media/mediaStore.ts';
 import { startJobRunner } from './jobs/startJobRunner.ts';
 import { systemClock, type Services } from './services.ts';
 
@@ -13,6 +14,7 @@ async function startProductionServer(): Promise<void> {
     ...connectDatabase(config.DATABASE_URL),
     clock: systemClock,
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
+    mediaStore: await openMediaStore(config.MEDIA_DIRECTORY),
     jwtSecret: config.JWT_SECRET,
     disabledFlags: config.DISABLED_FLAGS,
   };

@@ -2,6 +2,7 @@ import type { Flags } from '@airfield/domain/system/schemas';
 import type { Pool } from 'pg';
 import type { Database } from './database/tables.ts';
 import type { Mailer } from './features/mail/mailer.ts';
+import type { MediaStore } from './features/media/mediaStore.ts';
 
 export interface Clock {
   /** Returns the current instant in ISO 8601 UTC. */
@@ -17,6 +18,7 @@ export interface Services {
   pool: Pool;
   clock: Clock;
   mailer: Mailer;
+  mediaStore: MediaStore;
   jwtSecret: string;
   disabledFlags: (keyof Flags)[];
 }

@@ -2,13 +2,18 @@ import type { User } from '@airfield/domain/accounts/schemas';
 import type { QueryClient } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createApiClient, type ApiClient } from '../api/apiClient.ts';
+import { createFileClient, type FileClient } from '../api/fileClient.ts';
 import { getAccountKey, type Session, type SessionManager } from '../api/sessionManager.ts';
-import type { CoreServices } from '../platform/coreServices.ts';
+import type { Services } from '../platform/services.ts';
 import { clearStorage, createPrefixedStorage, type KeyValueStorage } from '../platform/storage.ts';
 import { createCacheUpdater, type CacheUpdater } from './cacheUpdater.ts';
 import type { Collection } from './collection.ts';
+import { createMediaLoader, type MediaLoader } from './mediaLoader.ts';
 import { createMutationQueue, type MutationQueue } from './mutationQueue.ts';
 import { createQueryClient, persistQueries } from './queryCache.ts';
+import { refreshDerivedQueries } from './recordCache.ts';
+import { deleteUnreferencedFiles } from './storedFiles.ts';
+import { createUploadQueue, type UploadQueue } from './uploadQueue.ts';
 
 /** The data of one user on one server. */
 export interface Account {
@@ -17,17 +22,22 @@ export interface Account {
   queryClient: QueryClient;
   cacheUpdater: CacheUpdater;
   mutationQueue: MutationQueue;
+  uploadQueue: UploadQueue;
+  fileClient: FileClient;
+  mediaLoader: MediaLoader;
   collections: Collection[];
   /** This user's queues, drafts and preferences. It survives a sign-out. */
   durableStorage: KeyValueStorage;
   activeAirportStore: StoreApi<{ airportId: string | null }>;
-  /** Restores the cache and starts sending the queue. */
+  /** Sends both queues without waiting for their backoff delays. */
+  sendQueues: () => void;
+  /** Restores the cache and starts sending the queues. */
   start: () => Promise<void>;
   stop: () => void;
 }
 
 export function createAccount(
-  services: CoreServices,
+  services: Services,
   sessionManager: SessionManager,
   session: Session,
   collections: Collection[],
@@ -45,12 +55,31 @@ export function createAccount(
     createId: services.createId,
     onConfirmed: cacheUpdater.applyConfirmation,
   });
+  const fileClient = createFileClient(services, api);
+  const uploadQueue = createUploadQueue({
+    api,
+    fileClient,
+    fileStore: services.fileStore,
+    storage: durableStorage,
+    mutationQueue,
+    async onUploaded({ airportId, entity, recordId }) {
+      await cacheUpdater.updateRecord(airportId, entity, recordId);
+      void refreshDerivedQueries(queryClient, entity);
+    },
+  });
   const activeAirportStore = createStore(() => ({ airportId: cacheStorage.getItem('activeAirportId') }));
   let cleanupFunctions: (() => void)[] = [];
+
+  function sendQueues(): void {
+    mutationQueue.worker.runNow();
+    uploadQueue.worker.runNow();
+  }
 
   function stop(): void {
     for (const cleanUp of cleanupFunctions) cleanUp();
     mutationQueue.worker.stop();
+    uploadQueue.worker.stop();
+    fileClient.abortTransfers();
     queryClient.clear();
   }
 
@@ -63,20 +92,24 @@ export function createAccount(
       activeAirportStore.subscribe(({ airportId }) =>
         cacheStorage.setItem('activeAirportId', airportId ?? ''),
       ),
-      services.subscribeToNetwork((isConnected) =>
-        isConnected ? mutationQueue.worker.runNow() : api.setReachable(false),
-      ),
+      services.subscribeToNetwork((isConnected) => (isConnected ? sendQueues() : api.setReachable(false))),
       api.connectionStore.subscribe(({ offlineSince }) => {
-        if (offlineSince === null) mutationQueue.worker.runNow();
+        if (offlineSince === null) sendQueues();
       }),
+      // Uploads wait for their record's mutations.
+      mutationQueue.store.subscribe(uploadQueue.worker.runNow),
       sessionManager.store.subscribe((state) => {
         if (state.session) return;
         stop();
         clearStorage(cacheStorage);
+        void services.fileCache.clearFiles();
       }),
     ];
     await persistence.restoration;
-    if (!isStopped) mutationQueue.worker.start();
+    if (isStopped) return;
+    mutationQueue.worker.start();
+    uploadQueue.worker.start();
+    void deleteUnreferencedFiles(services);
   }
 
   return {
@@ -85,9 +118,13 @@ export function createAccount(
     queryClient,
     cacheUpdater,
     mutationQueue,
+    uploadQueue,
+    fileClient,
+    mediaLoader: createMediaLoader(services, api, fileClient),
     collections,
     durableStorage,
     activeAirportStore,
+    sendQueues,
     start,
     stop,
   };

@@ -58,7 +58,7 @@ export function createMutationQueue({
 
     const response = await api.request<BaseRecord | undefined>({
       method,
-      path: `/airports/${airportId}${path}`,
+      path: mutation.isAbsolutePath ? path : `/airports/${airportId}${path}`,
       query,
       body: body && { ...body, version },
       headers: { 'idempotency-key': id },

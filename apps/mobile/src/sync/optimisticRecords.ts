@@ -1,6 +1,6 @@
 import type { Entity } from '@airfield/domain/records/entities';
 import type { BaseRecord } from '@airfield/domain/records/schemas';
-import { uniqBy } from 'es-toolkit/array';
+import { differenceBy, unionBy } from 'es-toolkit/array';
 import { mergeFields } from './fields.ts';
 import {
   getUnblockedMutations,
@@ -30,11 +30,13 @@ export function getVisibleChanges(
     });
 }
 
-function appendItems(record: Fields, fields: Fields): Fields {
+type ChildItem = { id: string };
+
+/** Combines each array in `fields` with the record's array of that name, by item id. */
+function combineItems(record: Fields, fields: Fields, combine: typeof unionBy<ChildItem, string>): Fields {
   const entries = Object.entries(fields).map(([name, items]): [string, unknown] => [
     name,
-    // A live event can deliver the item before its mutation leaves the queue.
-    uniqBy([...(record[name] as { id: string }[]), ...(items as { id: string }[])], (item) => item.id),
+    combine(record[name] as ChildItem[], items as ChildItem[], (item) => item.id),
   ]);
   return { ...record, ...Object.fromEntries(entries) };
 }
@@ -46,7 +48,10 @@ function applyChange(record: Fields | undefined, change: OptimisticChange): Fiel
     case 'update':
       return record && mergeFields(record, change.fields);
     case 'append':
-      return record && appendItems(record, change.fields);
+      // A live event can deliver the item before its mutation leaves the queue.
+      return record && combineItems(record, change.fields, unionBy);
+    case 'remove':
+      return record && combineItems(record, change.fields, differenceBy);
     case 'delete':
       return undefined;
   }

@@ -5,13 +5,15 @@ import { isRetryableError } from '../api/errors.ts';
 import type { KeyValueStorage } from '../platform/storage.ts';
 
 /** Change this when a cached response changes shape; phones then drop their cache and load it again. */
-const CACHE_VERSION = '1';
+const CACHE_VERSION = '2';
 const KEY_PREFIX = 'query';
 const MAX_RETRY_COUNT = 2;
 
 export function createQueryClient(): QueryClient {
   return new QueryClient({
     defaultOptions: {
+      // For actions that need the server now, such as a download. Offline they fail instead of pausing.
+      mutations: { networkMode: 'always', gcTime: 0 },
       queries: {
         // Live events invalidate what changes, so age is only a fallback for a blocked WebSocket.
         staleTime: 5 * 60_000,

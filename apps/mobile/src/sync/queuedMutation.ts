@@ -4,9 +4,12 @@ import type { QueryParameters } from '../api/sendRequest.ts';
 
 export type Fields = Record<string, unknown>;
 
-/** How a record looks until the server confirms. `append` adds the items of each array in `fields`. */
+/**
+ * How a record looks until the server confirms. `append` adds the items of each array in `fields`, and `remove`
+ * drops those with the same ids.
+ */
 export interface OptimisticChange {
-  type: 'create' | 'update' | 'append' | 'delete';
+  type: 'create' | 'update' | 'append' | 'remove' | 'delete';
   entity: Entity;
   recordId: string;
   fields: Fields;
@@ -17,8 +20,9 @@ export interface MutationRequest {
   entity: Entity;
   recordId: string;
   method: 'POST' | 'PATCH' | 'DELETE';
-  /** Relative to the airport. */
+  /** Relative to the airport, unless `isAbsolutePath`. */
   path: string;
+  isAbsolutePath?: boolean;
   query?: QueryParameters;
   body?: Fields;
   /** The version that the user saw. It is sent in the body. */

@@ -9,6 +9,10 @@ export interface AirportMutation extends Omit<MutationRequest, 'airportId'> {
   confirmation?: string;
 }
 
+export function showReadOnlyToast(): void {
+  showToast({ tone: 'warning', title: 'Read-only', body: 'Connect and sign in again to make changes.' });
+}
+
 /** Returns the one write path. The function returns false if the app is read-only and refused the change. */
 export function useEnqueueMutation(): (mutation: AirportMutation) => boolean {
   const { playSuccessHaptic } = useServices();
@@ -18,12 +22,7 @@ export function useEnqueueMutation(): (mutation: AirportMutation) => boolean {
 
   return ({ confirmation, ...request }) => {
     if (isReadOnly) {
-      if (!request.isDisposable)
-        showToast({
-          tone: 'warning',
-          title: 'Read-only',
-          body: 'Connect and sign in again to make changes.',
-        });
+      if (!request.isDisposable) showReadOnlyToast();
       return false;
     }
     mutationQueue.enqueueMutation({ ...request, airportId: airport.id });

@@ -24,7 +24,7 @@ export function useLiveUpdates(onAlert: (alert: AlertEvent) => void): void {
     function reconnect(): void {
       disconnect();
       stopUpdates = startLiveUpdates(services, account, airport.id, (alert) => handleAlert(alert));
-      account.mutationQueue.worker.runNow();
+      account.sendQueues();
     }
 
     reconnect();

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { commentSchema } from '../comments/schemas.ts';
 import { fieldKeySchema } from '../forms/schemas.ts';
 import { latitudeSchema, longitudeSchema } from '../geometry/schemas.ts';
+import { mediaSchema } from '../media/schemas.ts';
 import { createListParameterSchema, pageQuerySchema } from '../records/pagination.ts';
 import {
   actionSchema,
@@ -52,6 +53,7 @@ export const discrepancySchema = recordSchema.extend({
   correctedBy: idSchema.nullable(),
   correctedAt: instantSchema.nullable(),
   comments: z.array(commentSchema),
+  media: z.array(mediaSchema),
 });
 export type Discrepancy = z.infer<typeof discrepancySchema>;
 

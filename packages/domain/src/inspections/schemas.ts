@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { answerChangesSchema, answersSchema, formFieldsSchema } from '../forms/schemas.ts';
+import { mediaSchema } from '../media/schemas.ts';
 import { createListParameterSchema, pageQuerySchema } from '../records/pagination.ts';
 import { idSchema, instantSchema, recordSchema, versionSchema } from '../records/schemas.ts';
 
@@ -33,6 +34,7 @@ export const inspectionSchema = recordSchema.extend({
   reviewedBy: idSchema.nullable(),
   reviewedAt: instantSchema.nullable(),
   discrepancyIds: z.array(idSchema),
+  media: z.array(mediaSchema),
 });
 export type Inspection = z.infer<typeof inspectionSchema>;
 

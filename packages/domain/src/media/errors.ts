@@ -1,3 +1,11 @@
 import type { ErrorDefinitions } from '../errors/ErrorDefinition.ts';
 
-export const MEDIA_ERRORS = {} as const satisfies ErrorDefinitions;
+export const MEDIA_ERRORS = {
+  file_empty: { status: 400, message: 'This file is empty.' },
+  media_limit_reached: { status: 409, message: 'A record can have up to 20 files.' },
+  media_locked: {
+    status: 409,
+    message: 'Files cannot be removed from a submitted, signed or Part 139 record.',
+  },
+  file_too_large: { status: 413, message: 'A file can be up to 100 MB.' },
+} as const satisfies ErrorDefinitions;

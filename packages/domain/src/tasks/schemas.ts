@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { commentSchema } from '../comments/schemas.ts';
+import { mediaSchema } from '../media/schemas.ts';
 import { createListParameterSchema, pageQuerySchema } from '../records/pagination.ts';
 import { prioritySchema } from '../records/priority.ts';
 import {
@@ -36,6 +37,7 @@ export const taskSchema = recordSchema.extend({
   ...taskFieldsSchema.shape,
   status: taskStatusSchema,
   comments: z.array(commentSchema),
+  media: z.array(mediaSchema),
 });
 export type Task = z.infer<typeof taskSchema>;
 

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { commentSchema } from '../comments/schemas.ts';
 import { latitudeSchema, longitudeSchema } from '../geometry/schemas.ts';
+import { mediaSchema } from '../media/schemas.ts';
 import { roleSchema, scopeSchema } from '../members/schemas.ts';
 import { createListParameterSchema, pageQuerySchema } from '../records/pagination.ts';
 import { prioritySchema } from '../records/priority.ts';
@@ -98,6 +99,9 @@ export const workOrderSchema = recordSchema.extend({
   closedAt: instantSchema.nullable(),
   reviewSteps: z.array(reviewStepSchema),
   comments: z.array(commentSchema),
+  media: z.array(mediaSchema),
+  /** The files of the discrepancy that the work order was converted from. */
+  discrepancyMedia: z.array(mediaSchema),
 });
 export type WorkOrder = z.infer<typeof workOrderSchema>;
 

@@ -3,6 +3,7 @@ import { buildServer } from '@airfield/server/buildServer';
 import { connectDatabase } from '@airfield/server/database/connectDatabase';
 import { migrateDatabase } from '@airfield/server/database/migrateDatabase';
 import { createSmtpMailer } from '@airfield/server/features/mail/mailer';
+import { openMediaStore } from '@airfield/server/features/media/mediaStore';
 import type { Server } from '@airfield/server/http/fastifyTypes';
 import type { Services } from '@airfield/server/services';
 import { createAdjustableClock, type AdjustableClock } from './adjustableClock.ts';
@@ -29,6 +30,7 @@ export interface LocalServer {
 /** Starts the real server with an adjustable clock and no job runner, by default on a free loopback port. */
 export async function startLocalServer(
   databaseUrl: string,
+  mediaDirectory: string,
   options: LocalServerOptions = {},
 ): Promise<LocalServer> {
   const clock = createAdjustableClock();
@@ -37,6 +39,7 @@ export async function startLocalServer(
     mailer: createSmtpMailer(mailbox.smtpUrl, 'airfield@example.com'),
     ...connectDatabase(databaseUrl),
     clock,
+    mediaStore: await openMediaStore(mediaDirectory),
     jwtSecret: randomBytes(32).toString('hex'),
     disabledFlags: [],
     ...options.services,

@@ -9,6 +9,7 @@ import { LocationBadge } from '../../ui/LocationBadge.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { SPACING } from '../../ui/theme.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
+import { MediaStrip } from '../media/MediaStrip.tsx';
 import { SyncBadge } from '../sync/SyncBadge.tsx';
 import { DiscrepancyStatusBadge, SeverityBadge } from './DiscrepancyBadges.tsx';
 import { ResolutionNote, WorkOrderLinkRow } from './DiscrepancyOutcome.tsx';
@@ -37,6 +38,7 @@ export function DiscrepancyCard({ discrepancy }: { discrepancy: Discrepancy }): 
             <Text variant="caption">{discrepancy.fieldLabel}</Text>
           </Row>
         </Touchable>
+        <MediaStrip record={discrepancy} />
         {isUnresolved(discrepancy) && (
           <ButtonRow>
             <TriageButtons discrepancy={discrepancy} convertVariant="tinted" />

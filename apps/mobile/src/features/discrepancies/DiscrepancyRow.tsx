@@ -4,11 +4,11 @@ import { router } from 'expo-router';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo, type ReactElement } from 'react';
 import { useAirportClock } from '../../sync/airportContext.ts';
-import { IconTile } from '../../ui/IconTile.tsx';
 import { Row } from '../../ui/layout.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { LocationBadge } from '../../ui/LocationBadge.tsx';
 import { Text } from '../../ui/Text.tsx';
+import { RecordThumbnail } from '../media/RecordThumbnail.tsx';
 import { SyncBadge } from '../sync/SyncBadge.tsx';
 import { SEVERITY_TONES, SeverityBadge } from './DiscrepancyBadges.tsx';
 
@@ -21,7 +21,13 @@ export const DiscrepancyRow = memo(function DiscrepancyRow({
   return (
     <ListRow
       title={discrepancy.description}
-      leading={<IconTile icon={TriangleAlert} tone={SEVERITY_TONES[discrepancy.severity]} size={48} />}
+      leading={
+        <RecordThumbnail
+          record={discrepancy}
+          icon={TriangleAlert}
+          tone={SEVERITY_TONES[discrepancy.severity]}
+        />
+      }
       onPress={() => router.push(`/discrepancies/${discrepancy.id}`)}
     >
       <Row wrap>

@@ -20,6 +20,7 @@ import { Screen } from '../../ui/Screen.tsx';
 import { ScrollContent } from '../../ui/ScrollContent.tsx';
 import { CommentSection } from '../comments/CommentSection.tsx';
 import { InspectionLinkRow } from '../inspections/InspectionLinkRow.tsx';
+import { MediaSection } from '../media/MediaSection.tsx';
 import { useMemberNames } from '../members/queries.ts';
 import { RecordHeading } from '../records/RecordHeading.tsx';
 import { RouteRecord } from '../records/RouteRecord.tsx';
@@ -85,6 +86,7 @@ function DiscrepancyDetail({
             {discrepancy.workOrderId ? <WorkOrderLinkRow workOrderId={discrepancy.workOrderId} /> : null}
           </Card>
         )}
+        <MediaSection entity="discrepancy" record={discrepancy} recordTitle={title} />
         <Card>
           <ListRow
             title={reporterName}

@@ -52,6 +52,7 @@ export function useDiscrepancyMutations(discrepancy: Discrepancy): DiscrepancyMu
         ...input,
         ...getInheritedFields(discrepancy, input),
         locationName: discrepancy.locationName,
+        discrepancyMedia: discrepancy.media,
       });
       return performAction(discrepancy, 'convert', {
         label: 'Convert to work order',

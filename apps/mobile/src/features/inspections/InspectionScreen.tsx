@@ -13,13 +13,16 @@ import { ScrollContent } from '../../ui/ScrollContent.tsx';
 import { SegmentedControl } from '../../ui/SegmentedControl.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { AnswerList } from '../forms/AnswerList.tsx';
+import { useRecordFiles } from '../media/queries.ts';
 import { useMemberNames } from '../members/queries.ts';
 import { RecordHeading } from '../records/RecordHeading.tsx';
 import { RouteRecord } from '../records/RouteRecord.tsx';
 import { InspectionDiscrepancies } from './InspectionDiscrepancies.tsx';
+import { InspectionMedia } from './InspectionMedia.tsx';
 import { InspectionStatusBadge } from './InspectionStatusBadge.tsx';
 import { useInspectionMutations } from './mutations.ts';
 import { inspectionCollection } from './queries.ts';
+import { useInspectionDiscrepancies } from './useInspectionDiscrepancies.ts';
 
 function InspectionReview({
   inspection,
@@ -32,10 +35,13 @@ function InspectionReview({
   const getMemberName = useMemberNames();
   const { reviewInspection } = useInspectionMutations(inspection);
   const discrepancyCount = inspection.discrepancyIds.length;
+  const { discrepancies } = useInspectionDiscrepancies(inspection);
+  const mediaCount = useRecordFiles(inspection, ...discrepancies).length;
   const [tab, setTab] = useState(discrepancyCount > 0 ? 'discrepancies' : 'answers');
   const tabs = [
     { value: 'discrepancies', label: `Discrepancies ${discrepancyCount}` },
     { value: 'answers', label: `Answers ${Object.keys(inspection.answers).length}` },
+    { value: 'media', label: `Media ${mediaCount}` },
   ];
 
   return (
@@ -62,11 +68,9 @@ function InspectionReview({
           />
         ) : null}
         <SegmentedControl label="Show" options={tabs} value={tab} onChange={setTab} />
-        {tab === 'discrepancies' ? (
-          <InspectionDiscrepancies inspection={inspection} />
-        ) : (
-          <AnswerList fields={inspection.fields} answers={inspection.answers} />
-        )}
+        {tab === 'discrepancies' && <InspectionDiscrepancies inspection={inspection} />}
+        {tab === 'answers' && <AnswerList fields={inspection.fields} answers={inspection.answers} />}
+        {tab === 'media' && <InspectionMedia inspection={inspection} discrepancies={discrepancies} />}
       </ScrollContent>
       {inspection.status === 'submitted' && (
         <BottomBar>

@@ -4,11 +4,12 @@ import { useActiveQuery } from '../../sync/useActiveRecords.ts';
 import { useLiveUpdates } from '../../sync/useLiveUpdates.ts';
 import { useAlerts } from '../alerts/queries.ts';
 import { useAlertToast } from '../alerts/useAlertToast.ts';
+import { useThumbnailPrefetch } from '../media/useThumbnailPrefetch.ts';
 import { useFlags } from '../system/queries.ts';
 import { COLLECTIONS } from './collections.ts';
 
 function CollectionObserver({ collection }: { collection: Collection }): null {
-  useActiveQuery(collection);
+  useThumbnailPrefetch(useActiveQuery(collection).data);
   return null;
 }
 

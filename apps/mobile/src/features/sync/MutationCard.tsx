@@ -13,8 +13,8 @@ import { Button, ButtonRow } from '../../ui/Button.tsx';
 import { ConfirmSheet } from '../../ui/ConfirmSheet.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { useAirports } from '../airports/queries.ts';
 import { ConflictSheet } from './ConflictSheet.tsx';
+import { useOtherAirportName } from './queries.ts';
 import { SYNC_BADGES } from './SyncBadge.tsx';
 import { useFieldFormatter } from './useFieldFormatter.ts';
 
@@ -62,12 +62,9 @@ function MutationInput({
 
 export function MutationCard({ mutation }: { mutation: QueuedMutation }): ReactElement {
   const { mutationQueue } = useAccount();
-  const activeAirport = useAirport();
   const clock = useAirportClock();
   const formPath = useFormPath(mutation);
-  const otherAirport = useAirports().data?.find(
-    ({ id }) => id === mutation.airportId && id !== activeAirport.id,
-  );
+  const otherAirportName = useOtherAirportName(mutation.airportId);
   const [openSheet, setOpenSheet] = useState<'discard' | 'conflict' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
   const canRetry = mutation.status !== 'conflict' && mutation.problem?.status !== 404;
@@ -82,7 +79,7 @@ export function MutationCard({ mutation }: { mutation: QueuedMutation }): ReactE
             {mutation.recordTitle}
           </Text>
           <Text variant="caption">
-            {joinDetails(mutation.label, formatDayAndTime(mutation.createdAt, clock), otherAirport?.name)}
+            {joinDetails(mutation.label, formatDayAndTime(mutation.createdAt, clock), otherAirportName)}
           </Text>
         </Column>
         <Badge {...SYNC_BADGES[mutation.status]} />

@@ -5,27 +5,30 @@ import { EmptyState } from '../../ui/EmptyState.tsx';
 import { RecordList } from '../../ui/RecordList.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { MutationCard } from './MutationCard.tsx';
-import { useUnsentMutations } from './queries.ts';
+import { useUnsentChanges } from './queries.ts';
+import { UploadCard } from './UploadCard.tsx';
 
 export function SyncScreen(): ReactElement {
-  const { mutationQueue } = useAccount();
-  const mutations = useUnsentMutations();
+  const { sendQueues } = useAccount();
+  const changes = useUnsentChanges();
   return (
     <Screen title="Sync">
       <RecordList
         state={{
           status: 'ready',
-          data: mutations,
-          refetch: () => Promise.resolve(mutationQueue.worker.runNow()),
+          data: changes,
+          refetch: () => Promise.resolve(sendQueues()),
         }}
-        renderRow={(mutation) => <MutationCard mutation={mutation} />}
+        renderRow={(change) =>
+          'method' in change ? <MutationCard mutation={change} /> : <UploadCard upload={change} />
+        }
         hasSeparateCards
         empty={
           <EmptyState
             icon={CloudCheck}
             tone="success"
             title="Everything is sent"
-            message="Changes that you make offline wait here until the server has them."
+            message="Changes and files wait here until the server has them."
           />
         }
       />

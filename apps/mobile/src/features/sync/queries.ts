@@ -1,10 +1,25 @@
 import { useStore } from 'zustand';
 import { useAccount, useQueuedMutations } from '../../sync/accountContext.ts';
+import { useAirport } from '../../sync/airportContext.ts';
 import { getTouchedIds, type QueuedMutation } from '../../sync/queuedMutation.ts';
+import type { QueuedUpload } from '../../sync/queuedUpload.ts';
+import { useAirports } from '../airports/queries.ts';
 
 /** The queued mutations that hold a user's work. */
-export function useUnsentMutations(): QueuedMutation[] {
+function useUnsentMutations(): QueuedMutation[] {
   return useQueuedMutations().filter((mutation) => !mutation.isDisposable);
+}
+
+/** Everything that the Sync screen lists: mutations, then uploads. */
+export function useUnsentChanges(): (QueuedMutation | QueuedUpload)[] {
+  const uploads = useStore(useAccount().uploadQueue.store, (state) => state.uploads);
+  return [...useUnsentMutations(), ...uploads];
+}
+
+/** Returns the airport's name, unless it is the active airport. */
+export function useOtherAirportName(airportId: string): string | undefined {
+  const activeAirport = useAirport();
+  return useAirports().data?.find(({ id }) => id === airportId && id !== activeAirport.id)?.name;
 }
 
 interface SyncSummary {
@@ -15,9 +30,10 @@ interface SyncSummary {
 
 export function useSyncSummary(): SyncSummary {
   const mutations = useUnsentMutations();
+  const changes = useUnsentChanges();
   return {
-    unsentCount: mutations.length,
-    failedCount: mutations.filter((mutation) => mutation.status !== 'pending').length,
+    unsentCount: changes.length,
+    failedCount: changes.filter((change) => change.status !== 'pending').length,
     urgentMutation: mutations.find((mutation) => mutation.isUrgent),
   };
 }

@@ -1,6 +1,8 @@
+import { mediaFilesSchema } from '@airfield/domain/media/schemas';
 import { PRIORITY_LABELS } from '@airfield/domain/records/priority';
 import { taskFieldsSchema, type Task, type TaskFields } from '@airfield/domain/tasks/schemas';
 import type { ReactElement } from 'react';
+import type { z } from 'zod';
 import { useAirportClock, usePermission } from '../../sync/airportContext.ts';
 import { useDraftForm } from '../../sync/useDraftForm.ts';
 import { InstantField } from '../../ui/form/DateFields.tsx';
@@ -10,8 +12,12 @@ import { SelectField } from '../../ui/form/SelectField.tsx';
 import { TextField } from '../../ui/form/TextField.tsx';
 import { goBack } from '../../ui/navigation.ts';
 import { toOptions } from '../../ui/OptionSheet.tsx';
+import { MediaField } from '../media/MediaField.tsx';
+import { useEnqueueUploads } from '../media/mutations.ts';
 import { useMemberOptions } from '../members/useMemberOptions.tsx';
 import { useTaskMutations } from './mutations.ts';
+
+const taskFormSchema = taskFieldsSchema.extend({ files: mediaFilesSchema });
 
 const NEW_TASK_FIELDS: TaskFields = {
   title: '',
@@ -27,15 +33,17 @@ export function TaskForm({ task }: { task?: Task }): ReactElement {
   const canAssign = usePermission('task:write');
   const memberOptions = useMemberOptions();
   const { createTask, editTask } = useTaskMutations();
+  const enqueueUploads = useEnqueueUploads();
   const { control, recordId, baseRecord, discardDraft, submitWith } = useDraftForm({
     draftKey: `task:${task?.id ?? 'new'}`,
-    schema: taskFieldsSchema,
-    defaultValues: task ?? NEW_TASK_FIELDS,
+    schema: taskFormSchema,
+    defaultValues: { ...(task ?? NEW_TASK_FIELDS), files: [] },
     record: task,
   });
 
-  function saveTask(fields: TaskFields): boolean {
-    return baseRecord ? editTask(baseRecord, fields) : createTask(recordId, fields);
+  function saveTask({ files, ...fields }: z.infer<typeof taskFormSchema>): boolean {
+    const isSaved = baseRecord ? editTask(baseRecord, fields) : createTask(recordId, fields);
+    return isSaved && enqueueUploads({ entity: 'task', recordId, recordTitle: fields.title }, files);
   }
 
   return (
@@ -63,6 +71,7 @@ export function TaskForm({ task }: { task?: Task }): ReactElement {
         label="Priority"
         options={toOptions(PRIORITY_LABELS)}
       />
+      <MediaField control={control} name="files" label="Photos and files" isOptional record={task} />
     </FormScreen>
   );
 }

@@ -14,6 +14,7 @@ import { Screen } from '../../ui/Screen.tsx';
 import { ScrollContent } from '../../ui/ScrollContent.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { CommentSection } from '../comments/CommentSection.tsx';
+import { MediaSection } from '../media/MediaSection.tsx';
 import { useMemberNames } from '../members/queries.ts';
 import { PriorityBadge } from '../records/PriorityBadge.tsx';
 import { RecordHeading } from '../records/RecordHeading.tsx';
@@ -72,6 +73,7 @@ export function TaskScreen(): ReactElement {
                 value={joinDetails(getMemberName(task.createdBy), formatDayAndTime(task.createdAt, clock))}
               />
             </Card>
+            <MediaSection entity="task" record={task} recordTitle={task.title} />
             <CommentSection
               entity="task"
               recordId={task.id}

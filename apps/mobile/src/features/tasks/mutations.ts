@@ -19,7 +19,7 @@ export function useTaskMutations(): TaskMutations {
     createTask: (id, fields) =>
       createRecord(
         { id, ...fields },
-        { status: 'open', comments: [] },
+        { status: 'open', comments: [], media: [] },
         { isUrgent: fields.priority === 'urgent' },
       ),
     editTask: updateRecord,

@@ -9,6 +9,7 @@ import { LocationBadge } from '../../ui/LocationBadge.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { ScrollContent } from '../../ui/ScrollContent.tsx';
 import { CommentSection } from '../comments/CommentSection.tsx';
+import { MediaSection } from '../media/MediaSection.tsx';
 import { PriorityBadge } from '../records/PriorityBadge.tsx';
 import { RecordHeading } from '../records/RecordHeading.tsx';
 import { RouteRecord } from '../records/RouteRecord.tsx';
@@ -46,6 +47,7 @@ export function WorkOrderScreen(): ReactElement {
             ) : null}
             <WorkOrderSummary workOrder={workOrder} />
             {workOrder.status !== 'rejected' && <SignOffSection workOrder={workOrder} />}
+            <MediaSection entity="work_order" record={workOrder} recordTitle={workOrder.title} />
             <WorkOrderFacts workOrder={workOrder} />
             <CommentSection
               entity="work_order"

@@ -31,6 +31,8 @@ export function buildUnsentWorkOrder(
     closedAt: null,
     reviewSteps: buildReviewSteps(DEFAULT_REVIEW_ROLES),
     comments: [],
+    media: [],
+    discrepancyMedia: [],
     ...fields,
     ...buildBaseRecord(id, userId),
   };

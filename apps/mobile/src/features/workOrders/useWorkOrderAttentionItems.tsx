@@ -9,12 +9,12 @@ import type { ReactElement } from 'react';
 import { useAirportClock, useMembership } from '../../sync/airportContext.ts';
 import { useActiveRecords } from '../../sync/useActiveRecords.ts';
 import { Badge, type BadgeProps } from '../../ui/Badge.tsx';
-import { IconTile } from '../../ui/IconTile.tsx';
 import { Row } from '../../ui/layout.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { mapLoadState, type LoadState } from '../../ui/loadState.ts';
 import { LocationBadge } from '../../ui/LocationBadge.tsx';
 import type { AttentionItem } from '../home/attentionItem.ts';
+import { RecordThumbnail } from '../media/RecordThumbnail.tsx';
 import { workOrderCollection } from './queries.ts';
 
 type Reason = Required<BadgeProps>;
@@ -42,7 +42,13 @@ function WorkOrderAttentionRow({
   return (
     <ListRow
       title={workOrder.title}
-      leading={<IconTile icon={reason.icon} tone={reason.tone} size={48} />}
+      leading={
+        <RecordThumbnail
+          record={{ id: workOrder.id, media: [...workOrder.media, ...workOrder.discrepancyMedia] }}
+          icon={reason.icon}
+          tone={reason.tone}
+        />
+      }
       onPress={() => router.push(`/work-orders/${workOrder.id}`)}
     >
       <Row wrap>

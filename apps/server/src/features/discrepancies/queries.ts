@@ -7,12 +7,14 @@ import { fetchPage } from '../../database/fetchPage.ts';
 import { lockRow } from '../../database/lockRow.ts';
 import { requireRow } from '../../database/rows.ts';
 import { loadComments } from '../comments/queries.ts';
+import { loadMedia } from '../media/queries.ts';
 import type { DiscrepancyRow } from './tables.ts';
 
 async function buildDiscrepancies(context: AirportContext, rows: DiscrepancyRow[]): Promise<Discrepancy[]> {
   const ids = rows.map((row) => row.id);
   const getComments = await loadComments(context, ids);
-  return rows.map((row) => ({ ...row, comments: getComments(row.id) }));
+  const getMedia = await loadMedia(context, ids);
+  return rows.map((row) => ({ ...row, comments: getComments(row.id), media: getMedia(row.id) }));
 }
 
 export async function listDiscrepancies(

@@ -5,6 +5,7 @@ import { isAnyOf, isRecord } from '../../database/expressions.ts';
 import { fetchPage } from '../../database/fetchPage.ts';
 import { lockRow } from '../../database/lockRow.ts';
 import { groupRows, requireRow } from '../../database/rows.ts';
+import { loadMedia } from '../media/queries.ts';
 import type { InspectionRow } from './tables.ts';
 
 async function buildInspections(context: AirportContext, rows: InspectionRow[]): Promise<Inspection[]> {
@@ -16,7 +17,12 @@ async function buildInspections(context: AirportContext, rows: InspectionRow[]):
     .where(isAnyOf('inspectionId', ids))
     .execute();
   const getDiscrepancies = groupRows(discrepancies, (discrepancy) => discrepancy.inspectionId);
-  return rows.map((row) => ({ ...row, discrepancyIds: getDiscrepancies(row.id).map(({ id }) => id) }));
+  const getMedia = await loadMedia(context, ids);
+  return rows.map((row) => ({
+    ...row,
+    media: getMedia(row.id),
+    discrepancyIds: getDiscrepancies(row.id).map(({ id }) => id),
+  }));
 }
 
 export async function listInspections(

@@ -1,7 +1,7 @@
 import type { Inspection } from '@airfield/domain/inspections/schemas';
 import type { RecordTable } from '../../database/columns.ts';
 
-export type InspectionRow = Omit<Inspection, 'discrepancyIds'>;
+export type InspectionRow = Omit<Inspection, 'discrepancyIds' | 'media'>;
 
 export interface InspectionTables {
   inspections: RecordTable<InspectionRow, 'answers'>;

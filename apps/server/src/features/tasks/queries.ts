@@ -9,6 +9,7 @@ import { lockRow } from '../../database/lockRow.ts';
 import { requireRow } from '../../database/rows.ts';
 import type { Tables } from '../../database/tables.ts';
 import { loadComments } from '../comments/queries.ts';
+import { loadMedia } from '../media/queries.ts';
 import { assertAudienceAccess } from '../records/recordAccess.ts';
 import type { TaskRow } from './tables.ts';
 
@@ -24,7 +25,8 @@ function selectVisibleTasks({
 async function buildTasks(context: AirportContext, rows: TaskRow[]): Promise<Task[]> {
   const ids = rows.map((row) => row.id);
   const getComments = await loadComments(context, ids);
-  return rows.map((row) => ({ ...row, comments: getComments(row.id) }));
+  const getMedia = await loadMedia(context, ids);
+  return rows.map((row) => ({ ...row, comments: getComments(row.id), media: getMedia(row.id) }));
 }
 
 export async function listTasks(context: MemberContext, query: TaskQuery): Promise<Page<Task>> {

@@ -9,6 +9,7 @@ import { lockRow } from '../../database/lockRow.ts';
 import { groupRows, requireRow } from '../../database/rows.ts';
 import type { Tables } from '../../database/tables.ts';
 import { loadComments } from '../comments/queries.ts';
+import { loadMedia } from '../media/queries.ts';
 import { assertAudienceAccess } from '../records/recordAccess.ts';
 import type { WorkOrderRow } from './tables.ts';
 
@@ -45,12 +46,16 @@ async function buildWorkOrders(context: AirportContext, rows: WorkOrderRow[]): P
   const getReviewSteps = groupRows(reviewSteps, (step) => step.workOrderId);
   const getAssetLinks = groupRows(assetLinks, (link) => link.workOrderId);
   const getComments = await loadComments(context, ids);
+  const getMedia = await loadMedia(context, [...ids, ...rows.flatMap((row) => row.discrepancyId ?? [])]);
 
   return rows.map((row) => ({
     ...row,
     assetIds: getAssetLinks(row.id).map((link) => link.assetId),
     reviewSteps: getReviewSteps(row.id),
     comments: getComments(row.id),
+    media: getMedia(row.id),
+    // A rejection unlinks the discrepancy, which the work order's readers may then no longer read.
+    discrepancyMedia: row.discrepancyId && row.status !== 'rejected' ? getMedia(row.discrepancyId) : [],
   }));
 }
 

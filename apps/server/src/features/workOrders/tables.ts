@@ -1,7 +1,10 @@
 import type { ReviewStep, WorkOrder } from '@airfield/domain/workOrders/schemas';
 import type { RecordTable } from '../../database/columns.ts';
 
-export type WorkOrderRow = Omit<WorkOrder, 'assetIds' | 'reviewSteps' | 'comments'>;
+export type WorkOrderRow = Omit<
+  WorkOrder,
+  'assetIds' | 'reviewSteps' | 'comments' | 'media' | 'discrepancyMedia'
+>;
 
 export interface WorkOrderTables {
   workOrders: RecordTable<WorkOrderRow, 'description' | 'priority' | 'status' | 'part139'>;

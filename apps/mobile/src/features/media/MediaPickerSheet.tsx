@@ -1,0 +1,130 @@
+import type { MediaFile } from '@airfield/domain/media/schemas';
+import { formatCount } from '@airfield/domain/text/format';
+import Camera from 'lucide-react-native/icons/camera';
+import FileText from 'lucide-react-native/icons/file-text';
+import Images from 'lucide-react-native/icons/images';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import Video from 'lucide-react-native/icons/video';
+import { useState, type ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { useServices } from '../../platform/services.ts';
+import { Banner } from '../../ui/Banner.tsx';
+import { Button } from '../../ui/Button.tsx';
+import { Card } from '../../ui/Card.tsx';
+import type { IconComponent } from '../../ui/Icon.tsx';
+import { IconTile } from '../../ui/IconTile.tsx';
+import { Row } from '../../ui/layout.tsx';
+import { ListRow } from '../../ui/ListRow.tsx';
+import { Sheet } from '../../ui/Sheet.tsx';
+import { Text } from '../../ui/Text.tsx';
+import { MediaGrid } from './MediaGrid.tsx';
+import { pickFiles, type PickOptions, type PickSource } from './pickFiles.ts';
+
+const CAMERA_DENIED_MESSAGE =
+  'Camera access is off. Choose from your library, or allow the camera in Settings.';
+const PICK_FAILED_MESSAGE = 'That could not be added. Check that the phone has free space, and try again.';
+
+const SOURCES: { source: PickSource; label: string; icon: IconComponent; offersPhotos: boolean }[] = [
+  { source: 'photo', label: 'Take photo', icon: Camera, offersPhotos: true },
+  { source: 'video', label: 'Record video', icon: Video, offersPhotos: false },
+  { source: 'library', label: 'Choose from library', icon: Images, offersPhotos: true },
+  { source: 'documents', label: 'Choose files', icon: FileText, offersPhotos: false },
+];
+
+export interface MediaPickerOptions extends PickOptions {
+  /** Previews the files in the sheet first. Set it where `onPick` saves at once. */
+  needsConfirmation?: boolean;
+  onPick: (files: MediaFile[]) => void;
+}
+
+/** The sheet stays open under the system picker, since iOS cannot present one modal while it dismisses another. */
+export function MediaPickerSheet({
+  needsConfirmation,
+  onPick,
+  onClose,
+  ...options
+}: MediaPickerOptions & { onClose: () => void }): ReactElement {
+  const services = useServices();
+  const [files, setFiles] = useState<MediaFile[]>([]);
+  const [notices, setNotices] = useState<string[]>([]);
+  const [step, setStep] = useState<'source' | 'picking' | 'preview'>('source');
+
+  function finishPicking(pickedFiles: MediaFile[]): void {
+    onPick(pickedFiles);
+    onClose();
+  }
+
+  async function pickFromSource(source: PickSource): Promise<void> {
+    setStep('picking');
+    const needsCamera = source === 'photo' || source === 'video';
+    const isCameraDenied = needsCamera && !(await services.mediaPicker.requestCameraPermission());
+    const cameraNotices = isCameraDenied ? [CAMERA_DENIED_MESSAGE] : [];
+    setNotices(cameraNotices);
+
+    const result = await pickFiles(services, isCameraDenied ? 'library' : source, {
+      ...options,
+      maxCount: options.maxCount - files.length,
+    });
+    const allFiles = [...files, ...result.files];
+    const allNotices = [...cameraNotices, ...result.refusals];
+    if (allFiles.length > 0 && allNotices.length === 0 && !needsConfirmation) return finishPicking(allFiles);
+    setNotices(allNotices);
+    showFiles(allFiles);
+  }
+
+  function showFiles(newFiles: MediaFile[]): void {
+    setFiles(newFiles);
+    setStep(newFiles.length > 0 ? 'preview' : 'source');
+  }
+
+  function showFailure(): void {
+    setNotices([PICK_FAILED_MESSAGE]);
+    showFiles(files);
+  }
+
+  return (
+    <Sheet
+      title={options.isPhotoOnly ? 'Add a photo' : 'Add photos or files'}
+      onClose={onClose}
+      footer={
+        files.length > 0 && (
+          <Button
+            label={`Attach ${formatCount(files.length, 'file')}`}
+            isDisabled={step === 'picking'}
+            onPress={() => finishPicking(files)}
+          />
+        )
+      }
+    >
+      {notices.length > 0 && <Banner icon={TriangleAlert} tone="warning" message={notices.join('\n')} />}
+      {step === 'source' && (
+        <Card>
+          {SOURCES.filter(({ offersPhotos }) => offersPhotos || !options.isPhotoOnly).map(
+            ({ source, label, icon }) => (
+              <ListRow
+                key={source}
+                title={label}
+                leading={<IconTile icon={icon} />}
+                trailing={null}
+                onPress={() => void pickFromSource(source).catch(showFailure)}
+              />
+            ),
+          )}
+        </Card>
+      )}
+      {step === 'picking' && (
+        <Row justify="center" padding="xxl">
+          <ActivityIndicator aria-hidden />
+          <Text color="textSecondary">Preparing…</Text>
+        </Row>
+      )}
+      {step === 'preview' && (
+        <MediaGrid
+          files={files}
+          onAdd={files.length < options.maxCount ? () => setStep('source') : undefined}
+          onDeselect={(file) => showFiles(files.filter(({ id }) => id !== file.id))}
+        />
+      )}
+    </Sheet>
+  );
+}
