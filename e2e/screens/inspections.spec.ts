@@ -9,4 +9,7 @@ test('inspection review', async ({ app }) => {
 
   await app.press('Answers 52');
   await app.captureScreen('inspection-answers', 'Holes');
+
+  await app.press('Media 5');
+  await app.captureScreen('inspection-media', 'Inspection photos and files');
 });

@@ -33,6 +33,7 @@ function convertFastifyError({
     return new DomainError('invalid_input', message, { errors: Object.fromEntries(entries) });
   }
   if (statusCode === 413) return new DomainError('payload_too_large', message);
+  if (statusCode === 416) return new DomainError('range_not_satisfiable', message);
   return statusCode < 500 ? new DomainError('invalid_input', message) : undefined;
 }
 

@@ -8,4 +8,5 @@ export const MEDIA_ERRORS = {
     message: 'Files cannot be removed from a submitted, signed or Part 139 record.',
   },
   file_too_large: { status: 413, message: 'A file can be up to 100 MB.' },
+  range_not_satisfiable: { status: 416, message: 'This part of the file does not exist.' },
 } as const satisfies ErrorDefinitions;

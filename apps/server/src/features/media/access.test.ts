@@ -39,12 +39,18 @@ describe('reading', () => {
 });
 
 describe('attaching', () => {
-  it('is refused to a role that only reads the record', async ({ airport }) => {
-    const asset = await airport.manager.post('assets', {
-      layer: 'windsock',
-      name: 'West windsock',
-      geometry: { type: 'Point', coordinates: [-104, 39] },
-    });
+  it('is refused to a role that only reads the record', async ({ server, airport }) => {
+    const asset = await server.services.database
+      .insertInto('assets')
+      .values({
+        airportId: airport.id,
+        layer: 'windsock',
+        name: 'West windsock',
+        geometry: { type: 'Point', coordinates: [0, 0] },
+        bounds: '(0,0),(0,0)',
+      })
+      .returning('id')
+      .executeTakeFirstOrThrow();
 
     await expect(attachPhoto(airport.maintenance, 'asset', asset)).rejects.toMatchObject({ status: 403 });
   });
