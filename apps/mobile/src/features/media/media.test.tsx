@@ -103,7 +103,7 @@ describe('the upload queue', () => {
     phone.network.setOnline(false);
     await press('Convert to work order');
     await press('Submit for approval');
-    await press(/^Converted to/);
+    await press('New work order');
     await press('Approve');
     await attachPhoto(phone);
 
