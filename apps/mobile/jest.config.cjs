@@ -21,7 +21,7 @@ function createProject(platform, testMatch) {
     ...preset,
     testMatch,
     testEnvironment: '<rootDir>/test/environment.cjs',
-    setupFilesAfterEnv: ['<rootDir>/test/setup.cjs'],
+    setupFilesAfterEnv: ['@shopify/react-native-skia/jestSetup.js', '<rootDir>/test/setup.cjs'],
     resolver: 'react-native-reanimated/jest/resolver.js',
     transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: [

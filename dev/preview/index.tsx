@@ -1,13 +1,12 @@
 import '@expo/metro-runtime';
-import { App } from '@airfield/mobile/src/App.tsx';
+import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import { registerRootComponent } from 'expo';
-import type { ReactElement } from 'react';
-import { createBrowserServices } from './src/createBrowserServices.ts';
+import { lazy } from 'react';
 
-const services = createBrowserServices();
+// Skia's modules read the CanvasKit global when they are evaluated, so the app is imported after it loads.
+const PreviewApp = lazy(async () => {
+  await LoadSkiaWeb({ locateFile: (fileName) => `/${fileName}` });
+  return import('./src/PreviewApp.tsx');
+});
 
-function PreviewApp(): ReactElement {
-  return <App services={services} />;
-}
-
-registerRootComponent(PreviewApp);
+registerRootComponent(() => <PreviewApp />);

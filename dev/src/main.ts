@@ -3,6 +3,7 @@ import { parseArgs } from 'node:util';
 import { exitWithError } from '@airfield/server/exitWithError';
 import { startJobRunner } from '@airfield/server/jobs/startJobRunner';
 import concurrently from 'concurrently';
+import { copyPreviewFiles } from './copyPreviewFiles.ts';
 import { DEMO_PASSWORD, DEMO_USERS, getDemoEmail } from './demo/accounts.ts';
 import { METRO_PORT, PREVIEW_PORT, SERVER_PORT } from './ports.ts';
 import { startDevelopmentServer } from './startDevelopmentServer.ts';
@@ -35,6 +36,7 @@ async function runDevelopmentEnvironment(): Promise<void> {
   const hostName = isLan ? getLanAddress() : 'localhost';
   const server = await startDevelopmentServer(isLan ? '0.0.0.0' : 'localhost');
   const jobRunner = await startJobRunner(server.services, server.fastify.log);
+  await copyPreviewFiles();
   printAddresses(hostName);
 
   const env = {

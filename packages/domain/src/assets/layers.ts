@@ -39,10 +39,22 @@ export const STANDARD_LAYERS: ReadonlyMap<string, StandardLayer> = new Map([
   ['beacon', { name: 'Beacons', assetNoun: 'Beacon', kind: 'light' }],
 ]);
 
-const KINDS_BY_LAYER_NAME = new Map([...STANDARD_LAYERS.values()].map((layer) => [layer.name, layer.kind]));
+const TAGS_BY_LAYER_NAME = new Map([...STANDARD_LAYERS].map(([tag, layer]) => [layer.name, tag]));
+
+/** The kinds that make up the airfield itself, which every map draws. */
+export const BASE_KINDS: readonly LayerKind[] = ['boundary', 'apron', 'taxiway', 'runway', 'building'];
+
+/** Returns the layer's key in STANDARD_LAYERS, or an empty string for a layer of the airport's own. */
+export function getLayerTag(layerName: string): string {
+  return TAGS_BY_LAYER_NAME.get(layerName) ?? '';
+}
+
+export function isBaseLayer(layerName: string): boolean {
+  return BASE_KINDS.includes(getLayerKind(layerName));
+}
 
 export function getLayerKind(layerName: string): LayerKind {
-  return KINDS_BY_LAYER_NAME.get(layerName) ?? 'other';
+  return STANDARD_LAYERS.get(getLayerTag(layerName))?.kind ?? 'other';
 }
 
 export function getLayerNames(kinds: readonly LayerKind[]): string[] {

@@ -1,5 +1,8 @@
+import { distance } from '@turf/distance';
 import { pointToLineDistance } from '@turf/point-to-line-distance';
 import { pointToPolygonDistance } from '@turf/point-to-polygon-distance';
+import { getBounds, getBoundsAround, hasOverlap, type Bounds } from '../geometry/bounds.ts';
+import { isArea } from '../geometry/positions.ts';
 import type { Position } from '../geometry/schemas.ts';
 import { getLayerKind, getLayerNames, type LayerKind } from './layers.ts';
 import type { AssetFields } from './schemas.ts';
@@ -11,30 +14,49 @@ export const SURFACE_LAYER_NAMES = getLayerNames(SURFACE_KINDS);
 /** Half the width of a 500 ft runway safety area. A position farther from every surface has no name. */
 export const MAX_SURFACE_DISTANCE_METERS = 76;
 
-const DEFAULT_RUNWAY_WIDTH_METERS = 45;
-const DEFAULT_TAXIWAY_WIDTH_METERS = 23;
+const MAX_HALF_WIDTH_METERS = 50;
+/** A line of the apron kind is a stopway. */
+const DEFAULT_WIDTHS_METERS: Partial<Record<LayerKind, number>> = { runway: 45, apron: 45, taxiway: 23 };
+const DISTANCE_OPTIONS = { units: 'meters', method: 'planar' } as const;
 
+/** Returns the width of the pavement around a centerline, or 0 for a line that is not pavement. */
 export function getSurfaceWidthMeters(surface: Pick<AssetFields, 'layer' | 'attributes'>): number {
+  const defaultWidth = DEFAULT_WIDTHS_METERS[getLayerKind(surface.layer)];
+  if (!defaultWidth) return 0;
   const width = Number(surface.attributes.width);
-  if (width > 0) return width;
-  return getLayerKind(surface.layer) === 'taxiway'
-    ? DEFAULT_TAXIWAY_WIDTH_METERS
-    : DEFAULT_RUNWAY_WIDTH_METERS;
+  return width > 0 && width <= 2 * MAX_HALF_WIDTH_METERS ? width : defaultWidth;
 }
 
-/** Returns the distance to the surface's edge in meters; it is negative on the surface. */
-function measureEdgeDistance(position: Position, surface: AssetFields): number {
-  const { geometry } = surface;
-  if (geometry.type === 'Point') return Infinity;
-  if (geometry.type === 'Polygon' || geometry.type === 'MultiPolygon') {
-    return pointToPolygonDistance(position, geometry, { units: 'meters' });
-  }
+/** Returns the distance to the asset's edge in meters; it is negative on a surface. */
+function measureEdgeDistance(position: Position, asset: AssetFields): number {
+  const { geometry } = asset;
+  if (geometry.type === 'Point') return distance(position, geometry, DISTANCE_OPTIONS);
+  if (isArea(geometry)) return pointToPolygonDistance(position, geometry, DISTANCE_OPTIONS);
 
   const centerlines = geometry.type === 'LineString' ? [geometry.coordinates] : geometry.coordinates;
   const distances = centerlines.map((coordinates) =>
-    pointToLineDistance(position, { type: 'LineString', coordinates }, { units: 'meters' }),
+    pointToLineDistance(position, { type: 'LineString', coordinates }, DISTANCE_OPTIONS),
   );
-  return Math.min(...distances) - getSurfaceWidthMeters(surface) / 2;
+  return Math.min(...distances) - getSurfaceWidthMeters(asset) / 2;
+}
+
+/** The bounds of a centerline exclude the surface's width, so a search extends beyond `radiusMeters`. */
+export function getSearchBounds(position: Position, radiusMeters: number): Bounds {
+  return getBoundsAround(position, radiusMeters + MAX_HALF_WIDTH_METERS);
+}
+
+/** Returns the assets whose edge is within `radiusMeters`, nearest first. */
+export function listNearbyAssets<Item extends AssetFields>(
+  position: Position,
+  assets: Item[],
+  radiusMeters: number,
+): { asset: Item; edgeDistance: number }[] {
+  const searchBounds = getSearchBounds(position, radiusMeters);
+  return assets
+    .filter((asset) => hasOverlap(getBounds(asset.geometry), searchBounds))
+    .map((asset) => ({ asset, edgeDistance: measureEdgeDistance(position, asset) }))
+    .filter(({ edgeDistance }) => edgeDistance <= radiusMeters)
+    .sort((first, second) => first.edgeDistance - second.edgeDistance);
 }
 
 /** Lower ranks win: by kind, then a surface with a designator before one called only "Taxiway". */
@@ -45,13 +67,12 @@ function getOverlapRank(surface: AssetFields): number {
 
 /** Names the surface under `position`, or else the nearest one within the safety area distance. */
 export function getLocationName(position: Position, surfaces: AssetFields[]): string | null {
-  const nearbySurfaces = surfaces
-    .map((surface) => ({ surface, distance: measureEdgeDistance(position, surface) }))
-    .filter(({ distance }) => distance <= MAX_SURFACE_DISTANCE_METERS)
-    .sort((first, second) => first.distance - second.distance);
+  const nearbySurfaces = listNearbyAssets(position, surfaces, MAX_SURFACE_DISTANCE_METERS).filter(
+    ({ asset }) => asset.geometry.type !== 'Point',
+  );
   const containingSurfaces = nearbySurfaces
-    .filter(({ distance }) => distance <= 0)
-    .sort((first, second) => getOverlapRank(first.surface) - getOverlapRank(second.surface));
+    .filter(({ edgeDistance }) => edgeDistance <= 0)
+    .sort((first, second) => getOverlapRank(first.asset) - getOverlapRank(second.asset));
 
-  return (containingSurfaces[0] ?? nearbySurfaces[0])?.surface.name ?? null;
+  return (containingSurfaces[0] ?? nearbySurfaces[0])?.asset.name ?? null;
 }

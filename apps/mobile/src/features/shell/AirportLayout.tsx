@@ -6,6 +6,7 @@ import { useIsReadOnly } from '../../sync/accountContext.ts';
 import { ReadOnlyContext } from '../../ui/BottomBar.tsx';
 import { ScreenBannerContext } from '../../ui/Screen.tsx';
 import { ActiveAirportProvider } from '../airports/ActiveAirportProvider.tsx';
+import { AssetSync } from '../assets/AssetSync.tsx';
 import { SyncBanner } from '../sync/SyncBanner.tsx';
 import { AccountProvider } from './AccountProvider.tsx';
 import { BackgroundSync } from './BackgroundSync.tsx';
@@ -25,12 +26,14 @@ export function AirportLayout(): ReactElement | null {
         <BackgroundSync />
         <ReadOnlyContext value={isReadOnly}>
           <ScreenBannerContext value={SYNC_BANNER}>
-            <Stack
-              screenOptions={({ route }) => ({
-                headerShown: false,
-                animation: FORM_ROUTE_PATTERN.test(route.name) ? 'slide_from_bottom' : 'default',
-              })}
-            />
+            <AssetSync>
+              <Stack
+                screenOptions={({ route }) => ({
+                  headerShown: false,
+                  animation: FORM_ROUTE_PATTERN.test(route.name) ? 'slide_from_bottom' : 'default',
+                })}
+              />
+            </AssetSync>
           </ScreenBannerContext>
         </ReadOnlyContext>
       </ActiveAirportProvider>

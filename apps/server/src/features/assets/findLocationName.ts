@@ -1,30 +1,26 @@
 import {
   getLocationName,
+  getSearchBounds,
   MAX_SURFACE_DISTANCE_METERS,
   SURFACE_LAYER_NAMES,
 } from '@airfield/domain/assets/locationName';
+import type { LatLng } from '@airfield/domain/geometry/positions';
 import { sql, type SqlBool } from 'kysely';
 import type { AirportContext } from '../../database/context.ts';
 import { isAnyOf } from '../../database/expressions.ts';
-
-const METERS_PER_DEGREE = 111_320;
-/** The bounds of a centerline exclude the surface's width, so search beyond the naming distance. */
-const SEARCH_RADIUS_METERS = MAX_SURFACE_DISTANCE_METERS + 50;
+import { formatBox } from './formatBox.ts';
 
 export async function findLocationName(
   { database, airportId }: AirportContext,
-  { lat, lng }: { lat: number; lng: number },
+  { lat, lng }: LatLng,
 ): Promise<string | null> {
-  const latRadius = SEARCH_RADIUS_METERS / METERS_PER_DEGREE;
-  const lngRadius = latRadius / Math.cos((lat * Math.PI) / 180);
-  const searchBox = sql`box(point(${lng - lngRadius}, ${lat - latRadius}), point(${lng + lngRadius}, ${lat + latRadius}))`;
-
+  const searchBox = formatBox(getSearchBounds([lng, lat], MAX_SURFACE_DISTANCE_METERS));
   const surfaces = await database
     .selectFrom('assets')
     .select(['layer', 'name', 'geometry', 'attributes'])
     .where('airportId', '=', airportId)
     .where(isAnyOf('layer', SURFACE_LAYER_NAMES))
-    .where(sql<SqlBool>`bounds && ${searchBox}`)
+    .where(sql<SqlBool>`bounds && ${searchBox}::box`)
     .execute();
   return getLocationName([lng, lat], surfaces);
 }

@@ -1,30 +1,35 @@
-import type { Asset, AssetLayer, AssetQuery } from '@airfield/domain/assets/schemas';
+import type { Asset, AssetQuery } from '@airfield/domain/assets/schemas';
 import type { Page } from '@airfield/domain/records/pagination';
+import type { Selectable } from 'kysely';
 import type { AirportContext } from '../../database/context.ts';
-import { isRecord } from '../../database/expressions.ts';
+import { isAnyOf, isRecord } from '../../database/expressions.ts';
 import { fetchPage } from '../../database/fetchPage.ts';
+import { lockRow } from '../../database/lockRow.ts';
 import { requireRow } from '../../database/rows.ts';
+import type { AssetTables } from './tables.ts';
 
-export function listAssets({ database, airportId }: AirportContext, query: AssetQuery): Promise<Page<Asset>> {
-  let assets = database.selectFrom('assets').selectAll().where('airportId', '=', airportId);
+async function buildAssets(
+  _context: AirportContext,
+  rows: Selectable<AssetTables['assets']>[],
+): Promise<Asset[]> {
+  return rows.map((row) => ({ ...row, qrCode: row.id }));
+}
+
+export async function listAssets(context: AirportContext, query: AssetQuery): Promise<Page<Asset>> {
+  let assets = context.database.selectFrom('assets').selectAll().where('airportId', '=', context.airportId);
   if (query.layer) assets = assets.where('layer', '=', query.layer);
-  return fetchPage(assets, query, { columns: ['layer', 'name', 'id'], direction: 'asc' });
+  if (query.status) assets = assets.where(isAnyOf('status', query.status));
+
+  const page = await fetchPage(assets, query, { columns: ['layer', 'name', 'id'], direction: 'asc' });
+  return { ...page, items: await buildAssets(context, page.items) };
 }
 
 export async function getAsset(context: AirportContext, id: string): Promise<Asset> {
-  return requireRow(
-    await context.database.selectFrom('assets').selectAll().where(isRecord(context, id)).executeTakeFirst(),
-    'asset',
-    id,
-  );
+  const rows = await context.database.selectFrom('assets').selectAll().where(isRecord(context, id)).execute();
+  return requireRow((await buildAssets(context, rows))[0], 'asset', id);
 }
 
-export function listAssetLayers({ database, airportId }: AirportContext): Promise<AssetLayer[]> {
-  return database
-    .selectFrom('assets')
-    .select(['layer as name', database.fn.countAll<number>().as('assetCount')])
-    .where('airportId', '=', airportId)
-    .groupBy('layer')
-    .orderBy('layer')
-    .execute();
+export async function lockAsset(context: AirportContext, id: string): Promise<Asset> {
+  await lockRow(context, 'assets', id);
+  return getAsset(context, id);
 }

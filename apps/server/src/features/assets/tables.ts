@@ -1,9 +1,16 @@
-import type { Asset } from '@airfield/domain/assets/schemas';
-import type { ColumnType } from 'kysely';
+import type { AssetSummary } from '@airfield/domain/assets/schemas';
+import type { ColumnType, GeneratedAlways } from 'kysely';
 import type { RecordTable } from '../../database/columns.ts';
 
+interface ImportColumns {
+  importKey: string | null;
+  importHash: string | null;
+  attribution: string | null;
+}
+
 export interface AssetTables {
-  assets: RecordTable<Asset & { importKey: string | null }, 'attributes'> & {
+  assets: RecordTable<AssetSummary & ImportColumns, 'attributes' | 'status'> & {
     bounds: ColumnType<never, string, string>;
+    checksum: GeneratedAlways<number>;
   };
 }

@@ -1,0 +1,63 @@
+import { isBaseLayer } from '@airfield/domain/assets/layers';
+import { getCombinedBounds, type Bounds } from '@airfield/domain/geometry/bounds';
+import { memoizeByIdentity } from '@airfield/domain/geometry/memoizeByIdentity';
+import type { Geometry } from '@airfield/domain/geometry/schemas';
+import { useMemo, useState } from 'react';
+import type { MapCamera } from '../../platform/mapServices.ts';
+import { useAssetLayers, type CatalogLayer } from '../assets/catalog.ts';
+import { fitCamera, type MapFrame, type Viewport } from './viewport.ts';
+
+/** Shows a point with the surfaces around it. */
+const CONTEXT_ZOOM = 15;
+const WORLD_BOUNDS: Bounds = [-170, -55, 170, 70];
+
+interface MapCameraControls {
+  /** The camera that the map was last asked to move to. */
+  camera: MapCamera;
+  /** What the map showed when it last came to rest. */
+  viewport: Viewport;
+  setVisibleCamera: (camera: MapCamera) => void;
+  /** Stops fitting the camera to changes of the focus and the frame. */
+  holdCamera: () => void;
+  showGeometries: (geometries: Geometry[], maxZoom?: number) => void;
+  showAirfield: () => void;
+}
+
+const getAirfieldBounds = memoizeByIdentity((layers: CatalogLayer[]): Bounds | null => {
+  const baseLayers = layers.filter((layer) => isBaseLayer(layer.name));
+  const assets = (baseLayers.length > 0 ? baseLayers : layers).flatMap((layer) => layer.assets);
+  return getCombinedBounds(assets.map((asset) => asset.geometry));
+});
+
+/** The camera fits `focus`, or else the whole airfield, until the user or the caller moves it. */
+export function useMapCamera(
+  focus: Geometry[],
+  frame: MapFrame,
+  overlayGeometries: Geometry[],
+): MapCameraControls {
+  const fullBounds =
+    getAirfieldBounds(useAssetLayers()) ?? getCombinedBounds(overlayGeometries) ?? WORLD_BOUNDS;
+  const fitGeometries = (geometries: Geometry[], maxZoom = CONTEXT_ZOOM): MapCamera =>
+    fitCamera(getCombinedBounds(geometries) ?? fullBounds, frame, maxZoom);
+
+  const {
+    center: [longitude, latitude],
+    zoom,
+  } = fitGeometries(focus);
+  const fittedCamera = useMemo(
+    (): MapCamera => ({ center: [longitude, latitude], zoom }),
+    [longitude, latitude, zoom],
+  );
+  const [heldCamera, setHeldCamera] = useState<MapCamera | null>(null);
+  const [visibleCamera, setVisibleCamera] = useState<MapCamera | null>(null);
+  const camera = heldCamera ?? fittedCamera;
+
+  return {
+    camera,
+    viewport: useMemo(() => ({ ...(visibleCamera ?? camera), ...frame }), [visibleCamera, camera, frame]),
+    setVisibleCamera,
+    holdCamera: () => setHeldCamera(camera),
+    showGeometries: (geometries, maxZoom) => setHeldCamera(fitGeometries(geometries, maxZoom)),
+    showAirfield: () => setHeldCamera(fitGeometries([])),
+  };
+}

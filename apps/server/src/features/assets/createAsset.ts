@@ -1,0 +1,23 @@
+import type { Asset, NewAsset } from '@airfield/domain/assets/schemas';
+import { getBounds } from '@airfield/domain/geometry/bounds';
+import type { WriteContext } from '../../database/context.ts';
+import { formatBox } from './formatBox.ts';
+import { getAsset } from './queries.ts';
+
+export async function createAsset(
+  context: WriteContext,
+  { status = 'in_service', ...input }: NewAsset,
+): Promise<Asset> {
+  const { id } = await context.database
+    .insertInto('assets')
+    .values({
+      ...input,
+      airportId: context.airportId,
+      bounds: formatBox(getBounds(input.geometry)),
+      status,
+      statusChangedAt: status === 'in_service' ? null : context.now,
+    })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return getAsset(context, id);
+}

@@ -1,0 +1,27 @@
+import { formatCount } from '@airfield/domain/text/format';
+import type { WriteContext } from '../../database/context.ts';
+import { countRows } from '../../database/expressions.ts';
+import { assertNoDependents, deleteRecord } from '../records/deleteRecord.ts';
+import { lockAsset } from './queries.ts';
+
+const DEPENDENT_TABLES = [
+  { table: 'inspections', singular: 'inspection', plural: 'inspections' },
+  { table: 'discrepancies', singular: 'discrepancy', plural: 'discrepancies' },
+  { table: 'workOrderAssets', singular: 'work order', plural: 'work orders' },
+] as const;
+
+/** Refuses while records name the asset. They are counted, because the member may not be allowed to read them. */
+export async function deleteAsset(context: WriteContext, id: string): Promise<void> {
+  const asset = await lockAsset(context, id);
+
+  const dependentNames = [];
+  for (const { table, singular, plural } of DEPENDENT_TABLES) {
+    const rowCount = await countRows(
+      context.database.selectFrom(table).where('airportId', '=', context.airportId).where('assetId', '=', id),
+    );
+    if (rowCount > 0) dependentNames.push(formatCount(rowCount, singular, plural));
+  }
+  assertNoDependents(id, dependentNames);
+
+  await deleteRecord(context, 'assets', asset);
+}

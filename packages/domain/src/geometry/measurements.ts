@@ -1,0 +1,39 @@
+import { area } from '@turf/area';
+import { length } from '@turf/length';
+import type { Airport } from '../airports/schemas.ts';
+import { formatNumber } from '../text/format.ts';
+import { isArea } from './positions.ts';
+import type { Geometry } from './schemas.ts';
+
+type Units = Airport['units'];
+
+const METERS_PER_FOOT = 0.3048;
+
+/** Returns a line's length or an area's perimeter, in meters. */
+export function measureLength(geometry: Geometry): number {
+  return length({ type: 'Feature', properties: {}, geometry }, { units: 'meters' });
+}
+
+/** Returns square meters. */
+export function measureArea(geometry: Geometry): number {
+  return area(geometry);
+}
+
+export function formatLength(meters: number, units: Units): string {
+  return units === 'us'
+    ? `${formatNumber(Math.round(meters / METERS_PER_FOOT))} ft`
+    : `${formatNumber(Math.round(meters))} m`;
+}
+
+export function formatArea(squareMeters: number, units: Units): string {
+  return units === 'us'
+    ? `${formatNumber(Math.round(squareMeters / METERS_PER_FOOT ** 2))} sq ft`
+    : `${formatNumber(Math.round(squareMeters))} m²`;
+}
+
+/** "1,250 ft" for a line, "40,000 sq ft · 800 ft around" for an area, and null for a point. */
+export function describeSize(geometry: Geometry, units: Units): string | null {
+  if (geometry.type === 'Point') return null;
+  const lengthText = formatLength(measureLength(geometry), units);
+  return isArea(geometry) ? `${formatArea(measureArea(geometry), units)} · ${lengthText} around` : lengthText;
+}
