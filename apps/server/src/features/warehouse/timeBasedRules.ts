@@ -1,3 +1,4 @@
 import type { AirportRule } from '../../jobs/rule.ts';
+import { detectExpiryShortages } from './shortages.ts';
 
-export const WAREHOUSE_RULES: AirportRule[] = [];
+export const WAREHOUSE_RULES: AirportRule[] = [detectExpiryShortages];
