@@ -1,10 +1,6 @@
 import type { ReactElement } from 'react';
-import { Screen } from '../../ui/Screen.tsx';
+import { PartListScreen } from './PartListScreen.tsx';
 
 export function WarehouseTabScreen(): ReactElement {
-  return (
-    <Screen title="Warehouse" variant="tab">
-      {null}
-    </Screen>
-  );
+  return <PartListScreen variant="tab" />;
 }

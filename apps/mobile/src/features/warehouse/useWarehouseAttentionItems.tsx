@@ -1,6 +1,46 @@
-import type { LoadState } from '../../ui/loadState.ts';
+import { formatNumber } from '@airfield/domain/text/format';
+import { getUsableQuantity, isLowStock } from '@airfield/domain/warehouse/rules';
+import type { Part } from '@airfield/domain/warehouse/schemas';
+import { router } from 'expo-router';
+import Package from 'lucide-react-native/icons/package';
+import type { ReactElement } from 'react';
+import { useMembership } from '../../sync/airportContext.ts';
+import { useAirportDate } from '../../sync/useAirportDate.ts';
+import { Badge } from '../../ui/Badge.tsx';
+import { IconTile } from '../../ui/IconTile.tsx';
+import { Row } from '../../ui/layout.tsx';
+import { ListRow } from '../../ui/ListRow.tsx';
+import { mapLoadState, type LoadState } from '../../ui/loadState.ts';
+import { Text } from '../../ui/Text.tsx';
 import type { AttentionItem } from '../home/attentionItem.ts';
+import { useParts } from './queries.ts';
 
+function LowStockRow({ part }: { part: Part }): ReactElement {
+  const usableQuantity = getUsableQuantity(part, useAirportDate());
+  return (
+    <ListRow
+      title={part.name}
+      leading={<IconTile icon={Package} tone="warning" size={48} />}
+      onPress={() => router.push(`/parts/${part.id}`)}
+    >
+      <Row wrap>
+        <Badge label="Low stock" tone="danger" />
+        <Text variant="caption">{`${formatNumber(usableQuantity)} usable, minimum ${formatNumber(part.minQuantity)}`}</Text>
+      </Row>
+    </ListRow>
+  );
+}
+
+/** Parts below their minimum, for the roles that get the low-stock alert. */
 export function useWarehouseAttentionItems(): LoadState<AttentionItem[]> {
-  return { status: 'no_access', refetch: () => Promise.resolve() };
+  const { role } = useMembership();
+  const today = useAirportDate();
+  const parts = useParts();
+  if (role !== 'manager' && role !== 'maintenance') return { status: 'no_access', refetch: parts.refetch };
+
+  return mapLoadState(parts, (allParts) =>
+    allParts
+      .filter((part) => isLowStock(part, today))
+      .map((part) => ({ id: part.id, level: 'routine', row: <LowStockRow part={part} /> })),
+  );
 }

@@ -1,0 +1,1 @@
+export { BinListScreen as default } from '../../../features/warehouse/BinListScreen.tsx';

@@ -1,0 +1,1 @@
+export { EditPartScreen as default } from '../../../../features/warehouse/EditPartScreen.tsx';

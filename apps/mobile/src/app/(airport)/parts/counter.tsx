@@ -1,0 +1,1 @@
+export { PartsCounterScreen as default } from '../../../features/warehouse/PartsCounterScreen.tsx';

@@ -1,0 +1,1 @@
+export { PartListScreen as default } from '../../../features/warehouse/PartListScreen.tsx';

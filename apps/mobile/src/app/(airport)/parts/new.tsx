@@ -1,0 +1,1 @@
+export { NewPartScreen as default } from '../../../features/warehouse/NewPartScreen.tsx';

@@ -1,0 +1,6 @@
+import type { ReactElement } from 'react';
+import { BinForm } from './BinForm.tsx';
+
+export function NewBinScreen(): ReactElement {
+  return <BinForm />;
+}

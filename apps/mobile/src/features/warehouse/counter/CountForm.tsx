@@ -1,0 +1,146 @@
+import { longTextSchema, reasonSchema } from '@airfield/domain/records/schemas';
+import { formatNumber } from '@airfield/domain/text/format';
+import { formatLotName, formatQuantity } from '@airfield/domain/warehouse/format';
+import { getLotKey } from '@airfield/domain/warehouse/lots';
+import type { Lot } from '@airfield/domain/warehouse/schemas';
+import { planCount, planWriteOff, type StockChange } from '@airfield/domain/warehouse/stockChanges';
+import { zodResolver } from '@hookform/resolvers/zod';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+import { useAirportDate } from '../../../sync/useAirportDate.ts';
+import { Banner } from '../../../ui/Banner.tsx';
+import { ChoiceList } from '../../../ui/ChoiceList.tsx';
+import { TextField } from '../../../ui/form/TextField.tsx';
+import { toOptions } from '../../../ui/OptionSheet.tsx';
+import { SegmentedControl } from '../../../ui/SegmentedControl.tsx';
+import { formatLotCaption } from '../LotRow.tsx';
+import { CounterLayout } from './CounterLayout.tsx';
+import type { CounterFormProps } from './counterTypes.ts';
+import { previewStockChange } from './previewStockChange.ts';
+import { QuantityRow } from './QuantityRow.tsx';
+import { SerialChecklist } from './SerialChecklist.tsx';
+import { useDirectMovement } from './useDirectMovement.ts';
+
+const ADJUSTMENTS = {
+  count: {
+    label: 'Count the shelf',
+    quantityTitle: 'Found',
+    serialsTitle: 'Check the units you found',
+    submitVerb: 'Record',
+    confirmation: 'Count recorded',
+    endpoint: 'count_part',
+    planChange: planCount,
+  },
+  writeOff: {
+    label: 'Write off',
+    quantityTitle: 'Quantity',
+    serialsTitle: 'Check the units to write off',
+    submitVerb: 'Write off',
+    confirmation: 'Stock written off',
+    endpoint: 'write_off_part',
+    planChange: planWriteOff,
+  },
+} as const;
+
+const ADJUSTMENT_OPTIONS = toOptions({
+  count: ADJUSTMENTS.count.label,
+  writeOff: ADJUSTMENTS.writeOff.label,
+});
+const EMPTY_LOT: Lot = { lotNumber: null, expiresOn: null, quantity: 0, serials: [] };
+
+function ChangeBanner({ lot, change }: { lot: Lot; change: StockChange }): ReactElement {
+  return change.quantity === 0 ? (
+    <Banner icon={CircleCheck} tone="success" message="This matches the recorded stock." />
+  ) : (
+    <Banner
+      icon={TriangleAlert}
+      tone="warning"
+      message={`The recorded stock changes from ${formatNumber(lot.quantity)} to ${formatNumber(lot.quantity + change.quantity)}.`}
+    />
+  );
+}
+
+/** Corrects one lot, by a count of the shelf or by a write-off. */
+export function CountForm({
+  part,
+  selectionRows,
+  serials,
+  onSerialsChange,
+  onDone,
+}: CounterFormProps): ReactElement {
+  const today = useAirportDate();
+  const movement = useDirectMovement(onDone);
+  const [kind, setKind] = useState<keyof typeof ADJUSTMENTS>('count');
+  const [lotKey, setLotKey] = useState<string | null>(null);
+  // Null until the user changes it from the lot's quantity.
+  const [steppedQuantity, setSteppedQuantity] = useState<number | null>(null);
+  const isWriteOff = kind === 'writeOff';
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(z.object({ reason: isWriteOff ? reasonSchema : longTextSchema })),
+    defaultValues: { reason: '' },
+  });
+
+  const { quantityTitle, serialsTitle, submitVerb, confirmation, endpoint, planChange } = ADJUSTMENTS[kind];
+  const lot = part.lots.find((candidate) => getLotKey(candidate) === lotKey) ?? part.lots[0] ?? EMPTY_LOT;
+  const quantity = part.serialized ? serials.length : (steppedQuantity ?? lot.quantity);
+  const body = { partId: part.id, lotNumber: lot.lotNumber, expiresOn: lot.expiresOn, quantity, serials };
+  const { change, errorMessage } = previewStockChange(() => planChange(part, body));
+  const isEmptyWriteOff = isWriteOff && quantity === 0;
+
+  function selectLot(newLotKey: string): void {
+    setLotKey(newLotKey);
+    setSteppedQuantity(null);
+    onSerialsChange([]);
+  }
+
+  return (
+    <CounterLayout
+      selectionRows={selectionRows}
+      quantityRow={
+        <QuantityRow
+          title={quantityTitle}
+          value={quantity}
+          min={0}
+          isSerialized={part.serialized}
+          onChange={setSteppedQuantity}
+        />
+      }
+      errorMessage={errorMessage}
+      directMovement={movement}
+      submitButton={{
+        label: `${submitVerb} ${formatQuantity(quantity, part.unit)}`,
+        variant: isWriteOff ? 'dangerFilled' : 'filled',
+        isDisabled: isEmptyWriteOff,
+        onPress: () =>
+          void handleSubmit(({ reason }) =>
+            movement.sendMovement({ endpoint, body: { ...body, reason }, confirmation }),
+          )(),
+      }}
+    >
+      <SegmentedControl
+        label="Kind of correction"
+        options={ADJUSTMENT_OPTIONS}
+        value={kind}
+        onChange={setKind}
+      />
+      {change && !isEmptyWriteOff && <ChangeBanner lot={lot} change={change} />}
+      {part.lots.length > 1 && (
+        <ChoiceList
+          role="radio"
+          options={part.lots.map((option) => ({
+            value: getLotKey(option),
+            label: formatLotName(option),
+            description: formatLotCaption(option, today),
+          }))}
+          checkedValues={[getLotKey(lot)]}
+          onPress={selectLot}
+        />
+      )}
+      <SerialChecklist title={serialsTitle} lots={[lot]} serials={serials} onChange={onSerialsChange} />
+      <TextField control={control} name="reason" label="Reason" isOptional={!isWriteOff} />
+    </CounterLayout>
+  );
+}

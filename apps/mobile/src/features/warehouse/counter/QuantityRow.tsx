@@ -1,0 +1,30 @@
+import { formatNumber } from '@airfield/domain/text/format';
+import { MAX_QUANTITY } from '@airfield/domain/warehouse/schemas';
+import type { ReactElement } from 'react';
+import { ListRow } from '../../../ui/ListRow.tsx';
+import { Stepper } from '../../../ui/Stepper.tsx';
+import { Text } from '../../../ui/Text.tsx';
+
+interface QuantityRowProps {
+  title?: string;
+  value: number;
+  min?: number;
+  /** The quantity of a serialized part is its number of serials, which cannot be stepped. */
+  isSerialized: boolean;
+  onChange: (quantity: number) => void;
+}
+
+export function QuantityRow({
+  title = 'Quantity',
+  value,
+  min = 1,
+  isSerialized,
+  onChange,
+}: QuantityRowProps): ReactElement {
+  const control = isSerialized ? (
+    <Text variant="heading">{formatNumber(value)}</Text>
+  ) : (
+    <Stepper label="quantity" value={value} min={min} max={MAX_QUANTITY} onChange={onChange} />
+  );
+  return <ListRow title={title} trailing={control} />;
+}
