@@ -2,6 +2,7 @@ import { Command } from 'commander';
 import { exitWithError } from '../exitWithError.ts';
 import { registerAirportCommands } from './airportCommands.ts';
 import { registerImportCommands } from './importCommands.ts';
+import { registerTileCommands } from './tileCommands.ts';
 import { withDatabase } from './withDatabase.ts';
 
 // npm runs scripts in the package's directory; relative paths are meant from where the operator typed them.
@@ -20,5 +21,6 @@ program
   });
 registerAirportCommands(program);
 registerImportCommands(program);
+registerTileCommands(program);
 
 await program.parseAsync().catch(exitWithError);

@@ -8,7 +8,7 @@ import {
   type Feature,
   type Point,
 } from './geometry.ts';
-import { AREAS, RUNWAYS, RUNWAYS_BY_EXIT_LETTER, TAXIWAYS, type Runway } from './layout.ts';
+import { AREAS, EQUIPMENT, RUNWAYS, RUNWAYS_BY_EXIT_LETTER, TAXIWAYS, type Runway } from './layout.ts';
 
 const GATE_OFFSETS = [-540, -460, -380, -300, -20, 60, 140, 220];
 const HOLD_POINT_INDEX = 8;
@@ -89,6 +89,7 @@ export function buildAirfield(): { type: 'FeatureCollection'; features: (Feature
       navigationaid: 'beacon',
       name: 'Rotating beacon',
     }),
+...EQUIPMENT.map(({ point, properties }) => createPointFeature(point, properties)),
   ];
   return {
     type: 'FeatureCollection',

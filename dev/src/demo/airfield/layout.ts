@@ -69,6 +69,16 @@ export const TAXIWAYS: Record<string, Point[]> = {
 /** The runway that each lettered series of exits, such as A1 to A4, serves. */
 export const RUNWAYS_BY_EXIT_LETTER: Record<string, string> = { A: '10L-28R', B: '10R-28L', E: '3-21' };
 
+export const EQUIPMENT: { point: Point; properties: Record<string, string> }[] = [
+  { point: [-1000, -365], properties: { layer: 'Vehicles', name: 'ARFF truck 1', Capacity: '3,000 gal' } },
+  { point: [-1130, -300], properties: { layer: 'Vehicles', name: 'Runway sweeper', 'Fleet number': '22' } },
+  { point: [-1170, -300], properties: { layer: 'Vehicles', name: 'Snow plow 4', 'Fleet number': '34' } },
+  { point: [-880, -260], properties: { layer: 'Power', name: 'Standby generator', Rating: '500 kW' } },
+  { point: [-880, -300], properties: { layer: 'Power', name: 'Regulator 1', Circuit: '10L-28R edge lights' } },
+  { point: [-1600, -480], properties: { layer: 'Fence gates', name: 'Fence gate 14', Lock: 'Card reader' } },
+  { point: [-700, -856], properties: { layer: 'Fence gates', name: 'Fence gate 15', Lock: 'Padlock' } },
+];
+
 export const AREAS: { aeroway: string; name: string; outline: Point[] }[] = [
   {
     aeroway: 'aerodrome',

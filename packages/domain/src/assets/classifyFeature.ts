@@ -1,4 +1,6 @@
 import { capitalizeText } from '../text/format.ts';
+import { mapKeys } from 'es-toolkit/object';
+import { convertFaaAttributes } from './faaAttributes.ts';
 import { STANDARD_LAYERS, type StandardLayer } from './layers.ts';
 import type { AssetFields } from './schemas.ts';
 
@@ -29,7 +31,7 @@ export function formatRunwayDesignator(designator: string): string {
 
 function getName(attributes: Attributes, layer: StandardLayer): string {
   const name = getTag(attributes, 'name');
-  const reference = getTag(attributes, 'ref');
+  const reference = getTag(attributes, 'ref') || getTag(attributes, 'designator');
   const designator = reference || name.replace(/^(runway|taxiway|taxilane)\s+/i, '');
 
   if (layer.kind === 'runway') return `${layer.assetNoun} ${formatRunwayDesignator(designator)}`.trim();
@@ -38,7 +40,8 @@ function getName(attributes: Attributes, layer: StandardLayer): string {
 }
 
 /** Derives an asset's layer and name from a GeoJSON feature's properties. */
-export function classifyFeature(attributes: Attributes): Pick<AssetFields, 'layer' | 'name'> {
+export function classifyFeature(properties: Attributes): Pick<AssetFields, 'layer' | 'name'> {
+ const attributes = convertFaaAttributes(properties) ?? mapKeys(properties, (_value, key) => key.toLowerCase());
   const layer = getLayer(attributes);
   return { layer: layer.name, name: getName(attributes, layer) };
 }

@@ -11,3 +11,8 @@ export function getLocationSign(locationName: string): LocationSign {
     ? { kind: 'runway', text: designator }
     : { kind: 'taxiway', text: `TWY ${designator}` };
 }
+
+/** Returns "13L-31R" for "Runway 13L-31R", and an empty string for a surface called only "Taxiway". */
+export function getDesignator(surfaceName: string): string {
+  return surfaceName.replace(/^(Runway|Taxiway|Taxilane) ?/, '');
+}

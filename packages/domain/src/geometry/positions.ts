@@ -26,7 +26,8 @@ export function interpolatePosition(start: Position, end: Position, ratio: numbe
   return [start[0] + (end[0] - start[0]) * ratio, start[1] + (end[1] - start[1]) * ratio];
 }
 
-function listPaths(geometry: Geometry): Position[][] {
+/** Returns a geometry's lines and rings. */
+export function listPaths(geometry: Geometry): Position[][] {
   switch (geometry.type) {
     case 'Point':
       return [];

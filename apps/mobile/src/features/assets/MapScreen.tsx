@@ -1,57 +1,118 @@
-import type { Asset, AssetLayer } from '@airfield/domain/assets/schemas';
-import type { Page } from '@airfield/domain/records/pagination';
-import { formatCount } from '@airfield/domain/text/format';
+import type { AssetSummary } from '@airfield/domain/assets/schemas';
+import { compact, uniqBy } from 'es-toolkit/array';
+import { router } from 'expo-router';
 import Layers from 'lucide-react-native/icons/layers';
-import { useState, type ReactElement } from 'react';
-import type { Collection } from '../../sync/collection.ts';
-import { useAirportView } from '../../sync/useAirportView.ts';
-import { useRecordHistory } from '../../sync/useRecordHistory.ts';
-import { ChipBar } from '../../ui/Chip.tsx';
-import { EmptyState } from '../../ui/EmptyState.tsx';
-import { ListRow } from '../../ui/ListRow.tsx';
-import { RecordList } from '../../ui/RecordList.tsx';
-import { Screen } from '../../ui/Screen.tsx';
-import { SelectChip } from '../../ui/SelectChip.tsx';
-
-const assetCollection: Collection<Asset> = {
-  entity: 'asset',
-  permission: 'airport:read',
-  activeSet: null,
-  getTitle: (asset) => asset.name,
-};
+import List from 'lucide-react-native/icons/list';
+import { use, useRef, useState, type ReactElement } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Chip, ChipBar } from '../../ui/Chip.tsx';
+import { Column, Row } from '../../ui/layout.tsx';
+import { ScreenBannerContext, Toolbar } from '../../ui/Screen.tsx';
+import { SearchField } from '../../ui/SearchField.tsx';
+import { RADIUS, SPACING, useColors } from '../../ui/theme.ts';
+import { AirfieldMap, type AirfieldMapHandle } from '../map/AirfieldMap.tsx';
+import { FLOATING_STYLE, MapButton } from '../map/MapButton.tsx';
+import { buildAssetMarker } from './assetAppearance.ts';
+import { AssetList } from './AssetList.tsx';
+import { AssetRow } from './AssetRow.tsx';
+import { useAssetLookup } from './catalog.ts';
+import { LayerKindChips } from './LayerKindChips.tsx';
+import { LayerPanel } from './LayerPanel.tsx';
+import { LayerSheet } from './LayerSheet.tsx';
+import { SelectedAssetPanel, SelectedRecordPanel } from './SelectionPanel.tsx';
+import { useLayerVisibility } from './useLayerVisibility.ts';
+import { useOpenItems } from './useOpenItems.tsx';
+import { useTappedAssetFinder } from './useTappedAssetFinder.ts';
 
 export function MapScreen(): ReactElement {
-  const [layer, setLayer] = useState<string | null>(null);
-  const layers =
-    useAirportView<Page<AssetLayer>>({ path: '/asset-layers', entities: ['asset'] }).data?.items ?? [];
-  const assets = useRecordHistory(assetCollection, { query: { layer }, matches: () => true });
-  const layerOptions = layers.map(({ name, assetCount }) => ({
-    value: name,
-    label: name,
-    description: formatCount(assetCount, 'asset'),
-  }));
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const mapRef = useRef<AirfieldMapHandle>(null);
+  const openItems = useOpenItems();
+  const visibility = useLayerVisibility();
+  const findTappedAsset = useTappedAssetFinder(visibility.shownLayerNames);
+  const [search, setSearch] = useState('');
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const [showsOpenItems, setShowsOpenItems] = useState(true);
+  const [isChoosingLayers, setIsChoosingLayers] = useState(false);
+  const [headerHeight, setHeaderHeight] = useState(0);
+  const [panelHeight, setPanelHeight] = useState(0);
+
+  const selectedAsset = useAssetLookup()(selectedId);
+  const selectedSummary = openItems.find((item) => item.id === selectedId)?.summary;
+  const markers = uniqBy(compact([selectedAsset && buildAssetMarker(selectedAsset), ...(showsOpenItems ? openItems : [])]), (marker) => marker.id);
+
+  function showAsset(asset: AssetSummary): void {
+    Keyboard.dismiss();
+    setSearch('');
+    setSelectedId(asset.id);
+    mapRef.current?.showGeometries([asset.geometry]);
+  }
+
+  function renderPanel(): ReactElement {
+    if (selectedAsset) return <SelectedAssetPanel asset={selectedAsset} onClose={() => setSelectedId(null)} />;
+    if (selectedSummary) return <SelectedRecordPanel {...selectedSummary} onClose={() => setSelectedId(null)} />;
+    return <LayerPanel />;
+  }
+
   return (
-    <Screen title="Map" variant="tab">
-      <ChipBar>
-        <SelectChip
-          title="Layer"
-          options={[{ value: null, label: 'All layers' }, ...layerOptions]}
-          value={layer}
-          onChange={setLayer}
+    <Column fill>
+      <Column fill aria-hidden={search !== ''}>
+        <AirfieldMap
+          ref={mapRef}
+          topInset={headerHeight}
+          bottomInset={panelHeight}
+          layerNames={visibility.shownLayerNames}
+          markers={markers.map((marker) => ({ ...marker, isSelected: marker.id === selectedId, onPress: () => setSelectedId(marker.id) }))}
+          highlights={selectedAsset && [{ assetId: selectedAsset.id, tone: 'primary' }]}
+          onPress={(position, zoom) => {
+            Keyboard.dismiss();
+            setSelectedId(findTappedAsset(position, zoom)?.id ?? null);
+          }}
         />
-      </ChipBar>
-      <RecordList
-        state={assets}
-        getSectionTitle={(asset) => asset.layer}
-        renderRow={(asset) => <ListRow title={asset.name} />}
-        empty={
-          <EmptyState
-            icon={Layers}
-            title="No assets yet"
-            message="Runways, lights and signs appear here once the airfield map is imported."
-          />
-        }
-      />
-    </Screen>
+        <View onLayout={({ nativeEvent }) => setPanelHeight(nativeEvent.layout.height)} style={[styles.panel, { backgroundColor: colors.surface }]}>
+          {renderPanel()}
+        </View>
+      </Column>
+      {search !== '' && (
+        <View style={[StyleSheet.absoluteFill, { paddingTop: headerHeight, backgroundColor: colors.background }]}>
+          <AssetList search={search} renderRow={(asset) => <AssetRow asset={asset} onPress={() => showAsset(asset)} />} onClearFilters={() => setSearch('')} />
+        </View>
+      )}
+      <View onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)} style={[styles.header, { paddingTop: insets.top + SPACING.sm }]}>
+        <Toolbar>
+          <Row>
+            <Column fill style={FLOATING_STYLE}>
+              <SearchField label="Search assets" value={search} onChange={setSearch} />
+            </Column>
+            <MapButton icon={Layers} label="Map layers" onPress={() => setIsChoosingLayers(true)} />
+            <MapButton icon={List} label="Asset list" onPress={() => router.push('/assets')} />
+          </Row>
+        </Toolbar>
+        {search === '' && (
+          <ChipBar>
+            <Chip role="checkbox" label={`Open items ${openItems.length}`} isSelected={showsOpenItems} onPress={() => setShowsOpenItems(!showsOpenItems)} />
+            <LayerKindChips {...visibility} />
+          </ChipBar>
+        )}
+        {use(ScreenBannerContext)}
+      </View>
+      {isChoosingLayers && <LayerSheet {...visibility} onClose={() => setIsChoosingLayers(false)} />}
+    </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'box-none' },
+  panel: {
+    position: 'absolute',
+    bottom: 0,
+    left: 0,
+    right: 0,
+    maxHeight: '54%',
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    boxShadow: '0 -2px 14px rgba(9, 15, 25, 0.16)',
+  },
+});

@@ -1,4 +1,5 @@
 import type { Asset, AssetSummary } from '@airfield/domain/assets/schemas';
+import { memoizeByIdentity } from '@airfield/domain/geometry/memoizeByIdentity';
 import { compact, union, uniq } from 'es-toolkit/array';
 import { createContext, useCallback } from 'react';
 import { useRequiredContext } from '../../platform/useRequiredContext.ts';
@@ -16,6 +17,9 @@ export interface CatalogLayer {
 const NO_LAYERS: CatalogLayer[] = [];
 
 export const AssetCatalogContext = createContext<LoadState<CatalogLayer[]> | null>(null);
+
+/** Returns the assets that are degraded or out of service. */
+export const listImpairedAssets = memoizeByIdentity((assets: AssetSummary[]) => assets.filter((asset) => asset.status !== 'in_service'));
 
 function findAsset(layers: CatalogLayer[], id: string): AssetSummary | undefined {
   return layers.map((layer) => indexAssetsById(layer.assets).get(id)).find(Boolean);

@@ -1,18 +1,21 @@
 import { measurePixelDistance } from '@airfield/domain/geometry/mercator';
 import type { Geometry, Position } from '@airfield/domain/geometry/schemas';
-import { useImperativeHandle, useMemo, useState, type ReactElement, type Ref } from 'react';
+import { getAnchorPosition } from '@airfield/domain/geometry/positions';
+import { compact, uniqBy } from 'es-toolkit/array';
+import X from 'lucide-react-native/icons/x';
+import { useImperativeHandle, useState, type ReactElement, type Ref } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import type { MapAnnotation } from '../../platform/mapServices.ts';
 import { useServices } from '../../platform/services.ts';
 import { IconTile } from '../../ui/IconTile.tsx';
 import { OptionSheet } from '../../ui/OptionSheet.tsx';
 import { TOUCH_TARGET_SIZE } from '../../ui/theme.ts';
-import { useAssetLayers } from '../assets/catalog.ts';
+import { useAssetLayers, useAssetLookup } from '../assets/catalog.ts';
 import { clusterMarkers, type MarkerCluster } from './clusterMarkers.ts';
 import { MapAttribution } from './MapAttribution.tsx';
 import { getControlsBox, MapControls } from './MapControls.tsx';
 import { ClusterSymbol, CurrentLocationSymbol, SignSymbol } from './MapSymbols.tsx';
-import type { MapMarker, MapOverlays } from './overlays.ts';
+import type { MapMarker, MapOverlays, SurfaceHighlight } from './overlays.ts';
 import { placeSigns } from './placeSigns.ts';
 import { useMapCamera } from './useMapCamera.ts';
 import { useMapStyle } from './useMapStyle.ts';
@@ -47,6 +50,14 @@ function toPoint(coordinates: Position): Geometry {
   return { type: 'Point', coordinates };
 }
 
+function useClosureMarkers(highlights: SurfaceHighlight[] = []): MapMarker[] {
+  const getAsset = useAssetLookup();
+  const closedAssets = compact(highlights.map(({ assetId, isClosed }) => isClosed && getAsset(assetId)));
+  return uniqBy(closedAssets, (asset) => asset.name).map(({ id, name, geometry }) => ({
+    id: `closed:${id}`, position: getAnchorPosition(geometry), icon: X, tone: 'danger', label: `${name} is closed`,
+  }));
+}
+
 /** The airport's map with the caller's overlays. */
 export function AirfieldMap({
   focus = [],
@@ -68,10 +79,7 @@ export function AirfieldMap({
   const [userPosition, setUserPosition] = useState<Position | null>(null);
   const [listedMarkers, setListedMarkers] = useState<MapMarker[] | null>(null);
 
-  const frame = useMemo(
-    () => ({ width: size.width, height: size.height, topInset, bottomInset }),
-    [size, topInset, bottomInset],
-  );
+  const frame = { width: size.width, height: size.height, topInset, bottomInset };
   const overlayGeometries = [
     ...markers.map((marker) => toPoint(marker.position)),
     ...(overlays.shapes ?? []).map((shape) => shape.geometry),
@@ -81,6 +89,7 @@ export function AirfieldMap({
     frame,
     overlayGeometries,
   );
+  const closureMarkers = useClosureMarkers(overlays.highlights);
   const style = useMapStyle(overlays, viewport);
   useImperativeHandle(ref, () => ({ showGeometries }));
 
@@ -90,6 +99,7 @@ export function AirfieldMap({
   }
 
   function handleClusterPress({ lead, markers: members }: MarkerCluster): void {
+    holdCamera();
     if (members.length === 1) return lead.onPress?.();
     const isSeparable =
       viewport.zoom < MAX_CLUSTER_ZOOM &&
@@ -113,7 +123,7 @@ export function AirfieldMap({
     return { id, position, content, onPress: () => handlePress(position) };
   }
 
-  const clusters = clusterMarkers(markers, viewport);
+  const clusters = clusterMarkers([...markers, ...closureMarkers], viewport);
   const signs = placeSigns(
     layers,
     viewport,

@@ -1,4 +1,5 @@
 import { getLayerKind } from '@airfield/domain/assets/layers';
+import { getDesignator } from '@airfield/domain/assets/locationSign';
 import { buildRunwayAxes, locateAxisOffset, type RunwayAxis } from '@airfield/domain/assets/runwayAxes';
 import type { AssetSummary } from '@airfield/domain/assets/schemas';
 import { getBounds, hasOverlap, type Bounds } from '@airfield/domain/geometry/bounds';
@@ -33,9 +34,6 @@ export interface MapSign {
 
 type SignCandidates = Omit<MapSign, 'position'> & { positions: Position[] };
 
-function getLegend(name: string): string {
-  return name.replace(/^(Runway|Taxiway|Taxilane) ?/, '');
-}
 
 function estimateHalfWidth(legend: string): number {
   return 8 + 4 * legend.length;
@@ -56,7 +54,7 @@ function sampleSegment(start: Position, end: Position, zoom: number): Position[]
 /** A runway's sign goes beyond one of its ends, or else beside it. */
 function listRunwayCandidates(runway: RunwayAxis, zoom: number): SignCandidates {
   const { name, heading, lengthMeters, widthMeters } = runway;
-  const legend = getLegend(name);
+  const legend = getDesignator(name);
   const metersPerPixel = getMetersPerPixel(runway.start[1], zoom);
   const measureClearance = (direction: number): number =>
     (Math.abs(Math.sin(direction)) * estimateHalfWidth(legend) +
@@ -82,7 +80,7 @@ function listTaxiwayCandidates({ name, geometry }: AssetSummary, zoom: number): 
     getAnchorPosition(geometry),
     ...segments.flatMap(([start, end]) => sampleSegment(start, end, zoom)),
   ];
-  return { name, kind: 'taxiway', legend: getLegend(name), positions };
+  return { name, kind: 'taxiway', legend: getDesignator(name), positions };
 }
 
 function listCandidates(layers: CatalogLayer[], viewport: Viewport): SignCandidates[] {
@@ -94,7 +92,7 @@ function listCandidates(layers: CatalogLayer[], viewport: Viewport): SignCandida
       .flatMap((layer) => layer.assets);
   const taxiways = listSurfaces('taxiway', MIN_TAXIWAY_ZOOM).filter(
     ({ name, geometry }) =>
-      getLegend(name).length <= MAX_DESIGNATOR_LENGTH && hasOverlap(getBounds(geometry), visibleBounds),
+      getDesignator(name).length <= MAX_DESIGNATOR_LENGTH && hasOverlap(getBounds(geometry), visibleBounds),
   );
   return [
     ...buildRunwayAxes(listSurfaces('runway', MIN_RUNWAY_ZOOM)).map((runway) =>

@@ -1,7 +1,7 @@
 import { isBaseLayer } from '@airfield/domain/assets/layers';
 import { getCombinedBounds, type Bounds } from '@airfield/domain/geometry/bounds';
 import { memoizeByIdentity } from '@airfield/domain/geometry/memoizeByIdentity';
-import type { Geometry } from '@airfield/domain/geometry/schemas';
+import type { Geometry, Position } from '@airfield/domain/geometry/schemas';
 import { useMemo, useState } from 'react';
 import type { MapCamera } from '../../platform/mapServices.ts';
 import { useAssetLayers, type CatalogLayer } from '../assets/catalog.ts';
@@ -37,27 +37,27 @@ export function useMapCamera(
 ): MapCameraControls {
   const fullBounds =
     getAirfieldBounds(useAssetLayers()) ?? getCombinedBounds(overlayGeometries) ?? WORLD_BOUNDS;
-  const fitGeometries = (geometries: Geometry[], maxZoom = CONTEXT_ZOOM): MapCamera =>
-    fitCamera(getCombinedBounds(geometries) ?? fullBounds, frame, maxZoom);
-
-  const {
-    center: [longitude, latitude],
-    zoom,
-  } = fitGeometries(focus);
-  const fittedCamera = useMemo(
-    (): MapCamera => ({ center: [longitude, latitude], zoom }),
-    [longitude, latitude, zoom],
-  );
+  const [request, setRequest] = useState<{ geometries: Geometry[]; maxZoom?: number } | null>(null);
   const [heldCamera, setHeldCamera] = useState<MapCamera | null>(null);
   const [visibleCamera, setVisibleCamera] = useState<MapCamera | null>(null);
+
+  const bounds = getCombinedBounds(request?.geometries ?? focus) ?? fullBounds;
+  const { center: [longitude, latitude], zoom } = fitCamera(bounds, frame, request?.maxZoom ?? CONTEXT_ZOOM);
+  // Including `request` gives a repeated request a new identity, which moves the map back after a gesture.
+  const fittedCamera = useMemo(() => ({ center: [longitude, latitude] as Position, zoom, request }), [longitude, latitude, zoom, request]);
   const camera = heldCamera ?? fittedCamera;
+
+  function showGeometries(geometries: Geometry[], maxZoom?: number): void {
+    setRequest({ geometries, maxZoom });
+    setHeldCamera(null);
+  }
 
   return {
     camera,
-    viewport: useMemo(() => ({ ...(visibleCamera ?? camera), ...frame }), [visibleCamera, camera, frame]),
+    viewport: { ...(visibleCamera ?? camera), ...frame },
     setVisibleCamera,
     holdCamera: () => setHeldCamera(camera),
-    showGeometries: (geometries, maxZoom) => setHeldCamera(fitGeometries(geometries, maxZoom)),
-    showAirfield: () => setHeldCamera(fitGeometries([])),
+    showGeometries,
+    showAirfield: () => showGeometries([]),
   };
 }

@@ -1,30 +1,44 @@
-import type { Geometry } from '@airfield/domain/geometry/schemas';
-import { bbox } from '@turf/bbox';
+import { hash } from 'node:crypto';
+import { nameLights } from '@airfield/domain/assets/nameLights';
+import { getBounds } from '@airfield/domain/geometry/bounds';
+import { differenceBy } from 'es-toolkit/array';
 import { sql } from 'kysely';
 import type { AirportContext } from '../../database/context.ts';
 import { toJsonb } from '../../database/expressions.ts';
 import { beginBulkWrite } from '../../database/runTransaction.ts';
-import type { ImportedAsset } from './parseGeoJsonAssets.ts';
+import type { ImportedAsset } from './convertFeatures.ts';
+import { formatBox } from './formatBox.ts';
+import { listBaseAssets } from './layerQueries.ts';
 
-/** Returns the geometry's bounding box as a PostgreSQL `box` literal. */
-function formatBounds(geometry: Geometry): string {
-  return bbox(geometry).join(',');
+/** Names unnamed lights after the surfaces in the same file and those that the airport has. It writes nothing. */
+export async function nameImportedLights(context: AirportContext, assets: ImportedAsset[]): Promise<ImportedAsset[]> {
+  const otherSurfaces = differenceBy(await listBaseAssets(context), assets, (asset) => asset.importKey);
+  return nameLights(assets, [...assets, ...otherSurfaces]);
 }
 
-/** Inserts new assets and updates those whose `importKey` exists. Must run in a transaction. */
+/**
+ * Inserts new assets, and updates those whose feature differs from its last import. An update keeps the asset's
+ * status and the attributes that were added in the app. Must run in a transaction.
+ */
 export async function importAssets(context: AirportContext, assets: ImportedAsset[]): Promise<void> {
-  const rowsByKey = new Map(
-    assets.map((asset) => [asset.importKey, { ...asset, bounds: formatBounds(asset.geometry) }]),
-  );
+  const rows = (await nameImportedLights(context, assets)).map((asset) => ({
+    ...asset,
+    bounds: formatBox(getBounds(asset.geometry)),
+    importHash: hash('sha256', JSON.stringify(asset), 'base64url'),
+  }));
 
   await beginBulkWrite(context, 'asset');
   await sql`
-    insert into assets (airport_id, import_key, layer, name, geometry, attributes, bounds)
-    select ${context.airportId}, "importKey", layer, name, geometry, attributes, bounds
-    from jsonb_to_recordset(${toJsonb([...rowsByKey.values()])})
-      as source ("importKey" text, layer text, name text, geometry jsonb, attributes jsonb, bounds box)
+    insert into assets (airport_id, import_key, import_hash, layer, name, geometry, attributes, bounds, attribution)
+    select ${context.airportId}, source.*
+    from jsonb_to_recordset(${toJsonb(rows)}) as source (
+      "importKey" text, "importHash" text, layer text, name text, geometry jsonb, attributes jsonb, bounds box,
+      attribution text
+    )
     on conflict (airport_id, import_key) do update
-    set name = excluded.name, geometry = excluded.geometry, attributes = excluded.attributes, bounds = excluded.bounds
-    where (assets.name, assets.geometry, assets.attributes) <> (excluded.name, excluded.geometry, excluded.attributes)
+    set import_hash = excluded.import_hash, name = excluded.name, geometry = excluded.geometry,
+      attributes = assets.attributes || excluded.attributes, bounds = excluded.bounds,
+      attribution = coalesce(excluded.attribution, assets.attribution)
+    where assets.import_hash <> excluded.import_hash
   `.execute(context.database);
 }

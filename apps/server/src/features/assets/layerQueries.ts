@@ -1,4 +1,6 @@
-import type { AssetFeatureCollection, AssetLayer } from '@airfield/domain/assets/schemas';
+import { BASE_KINDS, getLayerNames } from '@airfield/domain/assets/layers';
+import { isAnyOf } from '../../database/expressions.ts';
+import type { AssetFields, AssetFeatureCollection, AssetLayer } from '@airfield/domain/assets/schemas';
 import { sql } from 'kysely';
 import type { AirportContext } from '../../database/context.ts';
 
@@ -48,4 +50,15 @@ export async function getLayerFeatures(
       properties,
     })),
   };
+}
+
+/** Returns the airport's pavement, buildings and boundary. */
+export function listBaseAssets({ database, airportId }: AirportContext): Promise<(AssetFields & { importKey: string | null })[]> {
+  return database
+    .selectFrom('assets')
+    .select(['layer', 'name', 'geometry', 'attributes', 'importKey'])
+    .where('airportId', '=', airportId)
+    .where(isAnyOf('layer', getLayerNames(BASE_KINDS)))
+    .orderBy('id')
+    .execute();
 }

@@ -1,58 +1,36 @@
-import { hash } from 'node:crypto';
-import { classifyFeature } from '@airfield/domain/assets/classifyFeature';
-import { assetFieldsSchema, type AssetFields } from '@airfield/domain/assets/schemas';
 import { DomainError } from '@airfield/domain/errors/DomainError';
+import { createTextSchema } from '@airfield/domain/records/schemas';
 import { z } from 'zod';
+import { convertFeatures, type ImportedAsset } from './convertFeatures.ts';
 
-export interface ImportedAsset extends AssetFields {
-  importKey: string;
-}
-
-const featureSchema = z.object({
-  id: z.union([z.string(), z.number()]).nullish(),
-  properties: z.record(z.string(), z.unknown()).nullish(),
-  geometry: z.unknown(),
-});
-type Feature = z.infer<typeof featureSchema>;
+const attributionSchema = createTextSchema(500).nullish();
 
 const featureCollectionSchema = z.object({
   type: z.literal('FeatureCollection'),
-  features: z.array(featureSchema),
+  attribution: attributionSchema,
+  /** Where Overpass exports put their credit. */
+  copyright: attributionSchema,
+  features: z.array(
+    z.object({
+      id: z.union([z.string(), z.number()]).nullish(),
+      properties: z.record(z.string(), z.unknown()).nullish(),
+      geometry: z.unknown().optional(),
+    }),
+  ),
 });
 
-function parseFeatures(text: string): Feature[] {
+function parseFeatureCollection(text: string): z.infer<typeof featureCollectionSchema> {
   try {
-    return featureCollectionSchema.parse(JSON.parse(text)).features;
+    return featureCollectionSchema.parse(JSON.parse(text));
   } catch {
     throw new DomainError('invalid_input', 'the file is not a GeoJSON FeatureCollection');
   }
 }
 
-function getAttributes({ properties }: Feature): AssetFields['attributes'] {
-  const entries = Object.entries(properties ?? {}).filter(([, value]) => value !== null);
-  return Object.fromEntries(
-    entries.map(([key, value]) => [
-      key,
-      typeof value === 'object' ? JSON.stringify(value) : (value as string | number | boolean),
-    ]),
-  );
-}
-
-function convertFeature(feature: Feature, index: number): ImportedAsset {
-  const attributes = getAttributes(feature);
-  const { layer, name } = classifyFeature(attributes);
-  const result = assetFieldsSchema.safeParse({ layer, name, attributes, geometry: feature.geometry });
-  if (!result.success) {
-    const [issue] = result.error.issues;
-    throw new DomainError(
-      'invalid_input',
-      `feature ${index + 1} (${name}) has an invalid ${issue?.path.join('.')}: ${issue?.message}`,
-    );
-  }
-  const identity = feature.id ?? hash('sha256', JSON.stringify([name, result.data.geometry]));
-  return { ...result.data, importKey: `${layer}:${identity}` };
-}
-
+/** Refuses the whole file if any feature is invalid, naming the first one. */
 export function parseGeoJsonAssets(text: string): ImportedAsset[] {
-  return parseFeatures(text).map(convertFeature);
+  const { features, attribution, copyright } = parseFeatureCollection(text);
+  const { assets, refusals: [refusal] } = convertFeatures(features);
+  if (refusal) throw new DomainError('invalid_input', `feature ${refusal.featureNumber} (${refusal.name}) ${refusal.reason}`);
+  return assets.map((asset) => ({ ...asset, attribution: attribution ?? copyright ?? undefined }));
 }

@@ -4,6 +4,6 @@ import path from 'node:path';
 
 /** Calls `run` with an unused file path, and deletes the file afterwards. */
 export async function withTemporaryFile<Result>(run: (filePath: string) => Promise<Result>): Promise<Result> {
-  await using directory = await mkdtempDisposable(path.join(tmpdir(), 'airfield-tiles-'));
-  return await run(path.join(directory.path, 'pack.mbtiles'));
+  await using directory = await mkdtempDisposable(path.join(tmpdir(), 'airfield-'));
+  return await run(path.join(directory.path, 'file'));
 }

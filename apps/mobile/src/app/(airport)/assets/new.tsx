@@ -1,0 +1,1 @@
+export { NewAssetScreen as default } from '../../../features/assets/NewAssetScreen.tsx';
