@@ -44,7 +44,7 @@ test('a new asset', async ({ app, page }) => {
   await page.mouse.click(290, 330);
   await page.mouse.click(250, 450);
   await page.mouse.click(130, 420);
-  await app.captureScreen('map-draw-zone', /sq ft/);
+  await app.captureScreen('map-draw-zone', /acres/);
 });
 
 test('an airport without assets', async ({ app, airport }) => {

@@ -1,4 +1,6 @@
 import type { AssetStatus } from '@airfield/domain/assets/schemas';
+import type { Discrepancy } from '@airfield/domain/discrepancies/schemas';
+import { getAnchorPosition, toLatLng } from '@airfield/domain/geometry/positions';
 import { importAssets } from '@airfield/server/features/assets/importAssets';
 import { parseGeoJsonAssets } from '@airfield/server/features/assets/parseGeoJsonAssets';
 import { installTilePack } from '@airfield/server/features/map/installTilePack';
@@ -15,12 +17,27 @@ const STATUS_CHANGES: { layer: string; title: string; status: AssetStatus }[] = 
   { layer: 'Windsocks', title: 'Windsock 3', status: 'degraded' },
 ];
 
+async function seedCorrectedDiscrepancy(demo: DemoContext): Promise<void> {
+  const light = await findDemoAsset(demo.main, 'Runway edge lights', 'Edge light R-014 (10L-28R)');
+  demo.setTime(-45, '05:35');
+  const { id } = await demo.main.supervisor.post<Discrepancy>('discrepancies', {
+    ...toLatLng(getAnchorPosition(light.geometry)),
+    assetId: light.id,
+    description: 'Lens coated with deicer',
+    severity: 'low',
+  });
+  demo.advanceMinutes(10);
+  await demo.main.supervisor.post(`discrepancies/${id}/correct`, { correctiveAction: 'Cleaned the lens.' });
+}
+
 export async function seedAssets(demo: DemoContext): Promise<void> {
   demo.setTime(-400, '09:00');
   await demo.runAsSystem(demo.main, async (context) => {
     await importAssets(context, parseGeoJsonAssets(JSON.stringify(buildAirfield())));
     await installTilePack(context, DEMO_TILE_PACK_PATH);
   });
+
+  await seedCorrectedDiscrepancy(demo);
 
   demo.setMinutesAgo(80);
   for (const { layer, title, status } of STATUS_CHANGES) {

@@ -13,12 +13,23 @@ export function registerImportCommands(program: Command): void {
     .argument('<file>')
     .requiredOption('--icao <code>')
     .option('--attribution <text>', "for assets, the credit to show on the map, in place of the file's")
-    .action(async (_kind: string, filePath: string, { icao, ...overrides }: { icao: string; attribution?: string }) => {
-      const assets = parseGeoJsonAssets(new TextDecoder().decode(await readFile(filePath)));
-      await withAirport(icao, (context) => importAssets(context, assets.map((asset) => ({ ...asset, ...overrides }))));
+    .action(
+      async (
+        _kind: string,
+        filePath: string,
+        { icao, ...overrides }: { icao: string; attribution?: string },
+      ) => {
+        const assets = parseGeoJsonAssets(new TextDecoder().decode(await readFile(filePath)));
+        await withAirport(icao, (context) =>
+          importAssets(
+            context,
+            assets.map((asset) => ({ ...asset, ...overrides })),
+          ),
+        );
 
-      console.log(`Imported ${formatCount(assets.length, 'asset')}.`);
-      for (const [layer, layerAssets] of Map.groupBy(assets, (asset) => asset.layer))
-        console.log(`  ${layer}: ${layerAssets.length}`);
-    });
+        console.log(`Imported ${formatCount(assets.length, 'asset')}.`);
+        for (const [layer, layerAssets] of Map.groupBy(assets, (asset) => asset.layer))
+          console.log(`  ${layer}: ${layerAssets.length}`);
+      },
+    );
 }

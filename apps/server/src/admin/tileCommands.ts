@@ -35,6 +35,9 @@ export function registerTileCommands(program: Command): void {
     .requiredOption('--icao <code>')
     .option('--attribution <text>', "the credit to show on the map, in place of the file's")
     .action(async (filePath: string, { icao, attribution }: { icao: string; attribution?: string }) => {
-      printInstalledPack(icao, await withAirport(icao, (context) => installTilePack(context, filePath, attribution)));
+      printInstalledPack(
+        icao,
+        await withAirport(icao, (context) => installTilePack(context, filePath, attribution)),
+      );
     });
 }

@@ -89,7 +89,7 @@ export function buildAirfield(): { type: 'FeatureCollection'; features: (Feature
       navigationaid: 'beacon',
       name: 'Rotating beacon',
     }),
-...EQUIPMENT.map(({ point, properties }) => createPointFeature(point, properties)),
+    ...EQUIPMENT.map(({ point, properties }) => createPointFeature(point, properties)),
   ];
   return {
     type: 'FeatureCollection',

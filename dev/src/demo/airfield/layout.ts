@@ -74,7 +74,10 @@ export const EQUIPMENT: { point: Point; properties: Record<string, string> }[] =
   { point: [-1130, -300], properties: { layer: 'Vehicles', name: 'Runway sweeper', 'Fleet number': '22' } },
   { point: [-1170, -300], properties: { layer: 'Vehicles', name: 'Snow plow 4', 'Fleet number': '34' } },
   { point: [-880, -260], properties: { layer: 'Power', name: 'Standby generator', Rating: '500 kW' } },
-  { point: [-880, -300], properties: { layer: 'Power', name: 'Regulator 1', Circuit: '10L-28R edge lights' } },
+  {
+    point: [-880, -300],
+    properties: { layer: 'Power', name: 'Regulator 1', Circuit: '10L-28R edge lights' },
+  },
   { point: [-1600, -480], properties: { layer: 'Fence gates', name: 'Fence gate 14', Lock: 'Card reader' } },
   { point: [-700, -856], properties: { layer: 'Fence gates', name: 'Fence gate 15', Lock: 'Padlock' } },
 ];

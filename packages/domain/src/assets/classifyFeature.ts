@@ -1,5 +1,5 @@
-import { capitalizeText } from '../text/format.ts';
 import { mapKeys } from 'es-toolkit/object';
+import { capitalizeText } from '../text/format.ts';
 import { convertFaaAttributes } from './faaAttributes.ts';
 import { STANDARD_LAYERS, type StandardLayer } from './layers.ts';
 import type { AssetFields } from './schemas.ts';
@@ -41,7 +41,8 @@ function getName(attributes: Attributes, layer: StandardLayer): string {
 
 /** Derives an asset's layer and name from a GeoJSON feature's properties. */
 export function classifyFeature(properties: Attributes): Pick<AssetFields, 'layer' | 'name'> {
- const attributes = convertFaaAttributes(properties) ?? mapKeys(properties, (_value, key) => key.toLowerCase());
+  const attributes =
+    convertFaaAttributes(properties) ?? mapKeys(properties, (_value, key) => key.toLowerCase());
   const layer = getLayer(attributes);
   return { layer: layer.name, name: getName(attributes, layer) };
 }

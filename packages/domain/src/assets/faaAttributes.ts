@@ -15,6 +15,7 @@ export function convertFaaAttributes(attributes: Attributes): Attributes | null 
 
   if ('TWY_OPER' in attributes) return { aeroway: 'taxiway', ref: designator };
   if ('APRON_OPER' in attributes) return { aeroway: 'apron', name: designator };
-  if ('COMP_CODE' in attributes) return { aeroway: designator.startsWith('H') ? 'helipad' : 'runway', ref: designator };
+  if ('COMP_CODE' in attributes)
+    return { aeroway: designator.startsWith('H') ? 'helipad' : 'runway', ref: designator };
   return null;
 }

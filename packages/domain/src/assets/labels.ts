@@ -21,9 +21,30 @@ export interface LabelFormat {
 }
 
 export const LABEL_FORMATS = {
-  roll: { name: '3 × 1 in roll', page: { width: 3, height: 1 }, label: { width: 3, height: 1 }, columnCount: 1, rowCount: 1, columnGap: 0 },
-  letter: { name: 'Letter sheet', page: { width: 8.5, height: 11 }, label: { width: 2.625, height: 1 }, columnCount: 3, rowCount: 10, columnGap: 0.125 },
-  a4: { name: 'A4 sheet', page: { width: 8.26, height: 11.68 }, label: { width: 2.5, height: 1.5 }, columnCount: 3, rowCount: 7, columnGap: 0.1 },
+  roll: {
+    name: '3 × 1 in roll',
+    page: { width: 3, height: 1 },
+    label: { width: 3, height: 1 },
+    columnCount: 1,
+    rowCount: 1,
+    columnGap: 0,
+  },
+  letter: {
+    name: 'Letter sheet',
+    page: { width: 8.5, height: 11 },
+    label: { width: 2.625, height: 1 },
+    columnCount: 3,
+    rowCount: 10,
+    columnGap: 0.125,
+  },
+  a4: {
+    name: 'A4 sheet',
+    page: { width: 8.26, height: 11.68 },
+    label: { width: 2.5, height: 1.5 },
+    columnCount: 3,
+    rowCount: 7,
+    columnGap: 0.1,
+  },
 } satisfies Record<string, LabelFormat>;
 
 // Drawing units are the dots of a 3 × 1 in label at 203 dpi, so that a module covers whole dots.
@@ -70,7 +91,8 @@ function renderText(text: string, style: TextStyle, top: number, fontWeight: str
 }
 
 export function renderLabelSvg({ code, title, caption }: Label): string {
-  const titleStyle = wrapText(title, LARGE_TITLE).length <= LARGE_TITLE.maxLineCount ? LARGE_TITLE : SMALL_TITLE;
+  const titleStyle =
+    wrapText(title, LARGE_TITLE).length <= LARGE_TITLE.maxLineCount ? LARGE_TITLE : SMALL_TITLE;
   return [
     `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${WIDTH} ${HEIGHT}">`,
     `<rect width="${WIDTH}" height="${HEIGHT}" fill="#fff"/>`,
@@ -83,8 +105,13 @@ export function renderLabelSvg({ code, title, caption }: Label): string {
 }
 
 /** Returns an HTML document that lays `labels` out on pages of `format`. */
-export function renderLabelDocument(labels: Label[], { page, label, columnCount, rowCount, columnGap }: LabelFormat): string {
-  const pages = chunk(labels, columnCount * rowCount).map((pageLabels) => `<section>${pageLabels.map(renderLabelSvg).join('')}</section>`);
+export function renderLabelDocument(
+  labels: Label[],
+  { page, label, columnCount, rowCount, columnGap }: LabelFormat,
+): string {
+  const pages = chunk(labels, columnCount * rowCount).map(
+    (pageLabels) => `<section>${pageLabels.map(renderLabelSvg).join('')}</section>`,
+  );
   return `<!doctype html>
 <meta charset="utf-8">
 <style>

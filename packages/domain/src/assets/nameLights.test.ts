@@ -58,5 +58,7 @@ it('keeps the name that a light already has', () => {
 it('names a taxiway light after its taxiway', () => {
   const light = createAsset('Taxiway edge lights', 'Taxiway edge light', 'Point', [12, 100]);
 
-  expect(nameLights([light], [createLine('Taxiways', 'Taxiway Q', [0, 0], [0, 500])])).toMatchObject([{ name: 'Taxiway edge light Q-001' }]);
+  expect(nameLights([light], [createLine('Taxiways', 'Taxiway Q', [0, 0], [0, 500])])).toMatchObject([
+    { name: 'Taxiway edge light Q-001' },
+  ]);
 });

@@ -38,18 +38,25 @@ function nameRunwayLights(lights: AssetFields[], surfaces: AssetFields[]): Namin
 function sortAlongExtent(lights: AssetFields[]): AssetFields[] {
   const [west, south, east, north] = getCombinedBounds(lights.map((light) => light.geometry)) ?? [0, 0, 0, 0];
   const axis = east - west >= north - south ? 0 : 1;
-  return [...lights].sort((first, second) => getAnchorPosition(first.geometry)[axis] - getAnchorPosition(second.geometry)[axis]);
+  return [...lights].sort(
+    (first, second) => getAnchorPosition(first.geometry)[axis] - getAnchorPosition(second.geometry)[axis],
+  );
 }
 
 function nameTaxiwayLights(lights: AssetFields[], surfaces: AssetFields[]): Naming[] {
-  const taxiways = surfaces.filter(({ layer, name }) => getLayerKind(layer) === 'taxiway' && getDesignator(name));
+  const taxiways = surfaces.filter(
+    ({ layer, name }) => getLayerKind(layer) === 'taxiway' && getDesignator(name),
+  );
   return TAXIWAY_LIGHT_TAGS.flatMap((tag) => {
     const lightsByTaxiway = groupBy(
       lights.filter((light) => getLayerTag(light.layer) === tag),
       (light) => getLocationName(getAnchorPosition(light.geometry), taxiways) ?? '',
     );
     return Object.entries(lightsByTaxiway).flatMap(([taxiwayName, row]) =>
-      sortAlongExtent(row).map((light, index): Naming => [light, { name: formatLightName(light, getDesignator(taxiwayName), index) }]),
+      sortAlongExtent(row).map((light, index): Naming => [
+        light,
+        { name: formatLightName(light, getDesignator(taxiwayName), index) },
+      ]),
     );
   });
 }
@@ -57,6 +64,9 @@ function nameTaxiwayLights(lights: AssetFields[], surfaces: AssetFields[]): Nami
 /** Names the unnamed lights among `assets` after their place on the runways and taxiways among `surfaces`. */
 export function nameLights<Item extends AssetFields>(assets: Item[], surfaces: AssetFields[]): Item[] {
   const lights = assets.filter(isUnnamedLight);
-  const fieldsByLight = new Map([...nameRunwayLights(lights, surfaces), ...nameTaxiwayLights(lights, surfaces)]);
+  const fieldsByLight = new Map([
+    ...nameRunwayLights(lights, surfaces),
+    ...nameTaxiwayLights(lights, surfaces),
+  ]);
   return assets.map((asset) => ({ ...asset, ...fieldsByLight.get(asset) }));
 }

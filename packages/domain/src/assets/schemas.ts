@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { geometrySchema, type Geometry } from '../geometry/schemas.ts';
+import { mediaSchema } from '../media/schemas.ts';
 import { createListParameterSchema, pageQuerySchema } from '../records/pagination.ts';
 import {
   createRequiredTextSchema,
@@ -34,6 +35,7 @@ export const assetSchema = recordSchema.extend({
   statusChangedAt: instantSchema.nullable(),
   /** The text that the asset's label encodes. */
   qrCode: z.string(),
+  media: z.array(mediaSchema),
 });
 export type Asset = z.infer<typeof assetSchema>;
 

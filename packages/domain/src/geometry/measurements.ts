@@ -1,5 +1,6 @@
 import { area } from '@turf/area';
 import { length } from '@turf/length';
+import { round } from 'es-toolkit/math';
 import type { Airport } from '../airports/schemas.ts';
 import { formatNumber } from '../text/format.ts';
 import { isArea } from './positions.ts';
@@ -8,6 +9,10 @@ import type { Geometry } from './schemas.ts';
 type Units = Airport['units'];
 
 const METERS_PER_FOOT = 0.3048;
+const SQUARE_METERS_PER_ACRE = 4046.856;
+const SQUARE_METERS_PER_HECTARE = 10_000;
+/** Larger areas are given in acres or hectares. */
+const MAX_SMALL_AREA_SQUARE_METERS = 50_000;
 
 /** Returns a line's length or an area's perimeter, in meters. */
 export function measureLength(geometry: Geometry): number {
@@ -26,6 +31,11 @@ export function formatLength(meters: number, units: Units): string {
 }
 
 export function formatArea(squareMeters: number, units: Units): string {
+  if (squareMeters > MAX_SMALL_AREA_SQUARE_METERS) {
+    return units === 'us'
+      ? `${formatNumber(round(squareMeters / SQUARE_METERS_PER_ACRE, 1))} acres`
+      : `${formatNumber(round(squareMeters / SQUARE_METERS_PER_HECTARE, 1))} ha`;
+  }
   return units === 'us'
     ? `${formatNumber(Math.round(squareMeters / METERS_PER_FOOT ** 2))} sq ft`
     : `${formatNumber(Math.round(squareMeters))} m²`;

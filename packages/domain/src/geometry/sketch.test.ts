@@ -18,15 +18,24 @@ it('has no zone before the third corner', () => {
 });
 
 it('moves a vertex with a tap on it and a tap on its new position', () => {
-  expect(drawSketch('LineString', SOUTHWEST, SOUTHEAST, SOUTHWEST, NORTHWEST).vertices).toEqual([NORTHWEST, SOUTHEAST]);
+  expect(drawSketch('LineString', SOUTHWEST, SOUTHEAST, SOUTHWEST, NORTHWEST).vertices).toEqual([
+    NORTHWEST,
+    SOUTHEAST,
+  ]);
 });
 
 it('inserts a vertex at a tapped midpoint', () => {
-  expect(drawSketch('LineString', SOUTHWEST, SOUTHEAST, SOUTH).vertices).toEqual([SOUTHWEST, SOUTH, SOUTHEAST]);
+  expect(drawSketch('LineString', SOUTHWEST, SOUTHEAST, SOUTH).vertices).toEqual([
+    SOUTHWEST,
+    SOUTH,
+    SOUTHEAST,
+  ]);
 });
 
 it('removes the selected vertex', () => {
-  expect(removeSelectedVertex(drawSketch('LineString', SOUTHWEST, SOUTHEAST, SOUTHWEST)).vertices).toEqual([SOUTHEAST]);
+  expect(removeSelectedVertex(drawSketch('LineString', SOUTHWEST, SOUTHEAST, SOUTHWEST)).vertices).toEqual([
+    SOUTHEAST,
+  ]);
 });
 
 it.each([
@@ -41,5 +50,7 @@ it.each([
   ['LineString', 'metric', '334 m'],
   ['Polygon', 'metric', '12,364 m² · 445 m around'],
 ])('measures a %s in %s units', (type, units, expectedText) => {
-  expect(describeSize(buildShape(drawSketch(type, SOUTHWEST, SOUTHEAST, NORTHEAST, NORTHWEST)), units)).toBe(expectedText);
+  expect(describeSize(buildShape(drawSketch(type, SOUTHWEST, SOUTHEAST, NORTHEAST, NORTHWEST)), units)).toBe(
+    expectedText,
+  );
 });

@@ -6,11 +6,21 @@ export const TAXIWAY_FEATURE = {
   type: 'Feature',
   id: 'way/1',
   properties: { aeroway: 'taxiway', ref: 'Q' },
-  geometry: { type: 'LineString', coordinates: [[-105, 40], [-105, 40.01]] },
+  geometry: {
+    type: 'LineString',
+    coordinates: [
+      [-105, 40],
+      [-105, 40.01],
+    ],
+  },
 };
 
 /** Imports a FeatureCollection with the members of `collection` through the operator CLI. */
-export function importGeoJson(server: { databaseUrl: string }, icao: string, collection: object): Promise<string> {
+export function importGeoJson(
+  server: { databaseUrl: string },
+  icao: string,
+  collection: object,
+): Promise<string> {
   return withTemporaryFile(async (filePath) => {
     await writeFile(filePath, JSON.stringify({ type: 'FeatureCollection', ...collection }));
     return runAdminCommand(server, ['import', 'assets', '--icao', icao, filePath]);

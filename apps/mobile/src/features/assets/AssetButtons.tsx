@@ -22,11 +22,19 @@ export function PrintLabelButton({ asset }: AssetButtonProps): ReactElement {
 
 export function NewWorkOrderButton({ asset, variant }: AssetButtonProps): ReactElement | null {
   if (!usePermission('work_order:write')) return null;
-  return <Button label="New work order" variant={variant} onPress={() => router.push(`/work-orders/new?assetIds=${asset.id}`)} />;
+  return (
+    <Button
+      label="New work order"
+      variant={variant}
+      onPress={() => router.push(`/work-orders/new?assetIds=${asset.id}`)}
+    />
+  );
 }
 
 /** "Start inspection", or "New work order" for a role that does not inspect. */
 export function MainAssetButton({ asset }: AssetButtonProps): ReactElement {
   if (!usePermission('inspection:run')) return <NewWorkOrderButton asset={asset} />;
-  return <Button label="Start inspection" onPress={() => router.push(`/inspections/new?assetId=${asset.id}`)} />;
+  return (
+    <Button label="Start inspection" onPress={() => router.push(`/inspections/new?assetId=${asset.id}`)} />
+  );
 }

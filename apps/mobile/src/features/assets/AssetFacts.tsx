@@ -12,7 +12,9 @@ export function AssetFacts({ asset }: { asset: AssetSummary }): ReactElement {
     <>
       <AssetLocationBadge asset={asset} />
       <AssetStatusBadge status={asset.status} />
-      {asset.statusChangedAt ? <Text variant="caption">since {formatDayAndTime(asset.statusChangedAt, clock)}</Text> : null}
+      {asset.statusChangedAt ? (
+        <Text variant="caption">since {formatDayAndTime(asset.statusChangedAt, clock)}</Text>
+      ) : null}
     </>
   );
 }

@@ -20,7 +20,9 @@ import { useAssetLayers } from './catalog.ts';
 import { useAssetMutations } from './mutations.ts';
 
 const formSchema = assetFieldsSchema.extend({
-  geometry: geometrySchema.nullable().refine((geometry): boolean => geometry !== null, 'Place the asset on the map.'),
+  geometry: geometrySchema
+    .nullable()
+    .refine((geometry): boolean => geometry !== null, 'Place the asset on the map.'),
 });
 
 interface AssetFormProps {
@@ -40,7 +42,9 @@ export function AssetForm({ asset, initialLayerName = '' }: AssetFormProps): Rea
     record: asset,
   });
   const layerName = useWatch({ control, name: 'layer' });
-  const layerNames = uniq(compact([layerName, ...[...layers, ...STANDARD_LAYERS.values()].map((layer) => layer.name)]));
+  const layerNames = uniq(
+    compact([layerName, ...[...layers, ...STANDARD_LAYERS.values()].map((layer) => layer.name)]),
+  );
 
   function saveAsset({ geometry, ...values }: z.infer<typeof formSchema>): boolean {
     if (!geometry) return false;
@@ -54,15 +58,32 @@ export function AssetForm({ asset, initialLayerName = '' }: AssetFormProps): Rea
   }
 
   return (
-    <FormScreen title={asset ? 'Edit asset' : 'New asset'} submitLabel="Save asset" onSubmit={submitWith(saveAsset, goBack)} onDiscardDraft={discardDraft}>
+    <FormScreen
+      title={asset ? 'Edit asset' : 'New asset'}
+      submitLabel="Save asset"
+      onSubmit={submitWith(saveAsset, goBack)}
+      onDiscardDraft={discardDraft}
+    >
       <TextField control={control} name="name" label="Name" placeholder="As the crew calls it" />
       <Column gap="md">
-        <SelectField control={control} name="layer" label="Layer" placeholder="Choose a layer" options={layerNames.map((name) => ({ value: name, label: name }))} />
+        <SelectField
+          control={control}
+          name="layer"
+          label="Layer"
+          placeholder="Choose a layer"
+          options={layerNames.map((name) => ({ value: name, label: name }))}
+        />
         <Row>
           <TextButton label="New layer" onPress={() => setIsNamingLayer(true)} />
         </Row>
       </Column>
-      <ShapeField control={control} name="geometry" label="Location" types={['Point', 'LineString', 'Polygon']} layerNames={[layerName]} />
+      <ShapeField
+        control={control}
+        name="geometry"
+        label="Location"
+        types={['Point', 'LineString', 'Polygon']}
+        layerNames={[layerName]}
+      />
       <AttributesField control={control} name="attributes" label="Details" isOptional />
       {isNamingLayer && (
         <TextPromptSheet

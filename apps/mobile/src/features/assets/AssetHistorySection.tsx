@@ -37,19 +37,37 @@ interface HistoryEntry {
   badge: ReactElement;
 }
 
-function buildEntries({ inspections, workOrders }: AssetHistory, discrepancies: Discrepancy[]): HistoryEntry[] {
+function buildEntries(
+  { inspections, workOrders }: AssetHistory,
+  discrepancies: Discrepancy[],
+): HistoryEntry[] {
   const entries = [
     ...inspections.map(({ id, name, dueAt, status }): HistoryEntry => ({
-      entity: 'inspection', id, title: name, reference: 'Inspection', occurredAt: dueAt,
-      tile: <IconTile icon={ClipboardCheck} tone="success" />, badge: <InspectionStatusBadge status={status} />,
+      entity: 'inspection',
+      id,
+      title: name,
+      reference: 'Inspection',
+      occurredAt: dueAt,
+      tile: <IconTile icon={ClipboardCheck} tone="success" />,
+      badge: <InspectionStatusBadge status={status} />,
     })),
     ...discrepancies.map(({ id, description, reportedAt, status }): HistoryEntry => ({
-      entity: 'discrepancy', id, title: description, reference: 'Discrepancy', occurredAt: reportedAt,
-      tile: <IconTile icon={TriangleAlert} tone="warning" />, badge: <DiscrepancyStatusBadge status={status} />,
+      entity: 'discrepancy',
+      id,
+      title: description,
+      reference: 'Discrepancy',
+      occurredAt: reportedAt,
+      tile: <IconTile icon={TriangleAlert} tone="warning" />,
+      badge: <DiscrepancyStatusBadge status={status} />,
     })),
     ...workOrders.map(({ id, title, number, createdAt, status }): HistoryEntry => ({
-      entity: 'work_order', id, title, reference: formatWorkOrderNumber({ number }), occurredAt: createdAt,
-      tile: <IconTile icon={Wrench} />, badge: <WorkOrderStatusBadge status={status} />,
+      entity: 'work_order',
+      id,
+      title,
+      reference: formatWorkOrderNumber({ number }),
+      occurredAt: createdAt,
+      tile: <IconTile icon={Wrench} />,
+      badge: <WorkOrderStatusBadge status={status} />,
     })),
   ];
   return orderBy(entries, ['occurredAt'], ['desc']).slice(0, MAX_HISTORY_RECORD_COUNT);
@@ -57,8 +75,14 @@ function buildEntries({ inspections, workOrders }: AssetHistory, discrepancies: 
 
 function useHistoryEntries(assetId: string): LoadState<HistoryEntry[]> {
   const canReadDiscrepancies = usePermission('inspection:run');
-  const isUnsent = useOptimisticChanges('asset').some((change) => change.recordId === assetId && change.type === 'create');
-  const history = useAirportView<AssetHistory>({ path: `/assets/${assetId}/history`, entities: ['inspection', 'work_order'], isEnabled: !isUnsent });
+  const isUnsent = useOptimisticChanges('asset').some(
+    (change) => change.recordId === assetId && change.type === 'create',
+  );
+  const history = useAirportView<AssetHistory>({
+    path: `/assets/${assetId}/history`,
+    entities: ['inspection', 'work_order'],
+    isEnabled: !isUnsent,
+  });
   const discrepancies = useAirportView<Page<Discrepancy>>({
     path: '/discrepancies',
     query: { assetId, limit: MAX_HISTORY_RECORD_COUNT },
@@ -78,14 +102,27 @@ export function AssetHistorySection({ assetId }: { assetId: string }): ReactElem
     <Section title="History">
       <Card>
         {entries.status !== 'ready' && <LoadFallback state={entries} />}
-        {entries.data?.length === 0 && <ListRow title="Nothing recorded yet" subtitle="Inspections, discrepancies and work orders for this asset appear here." />}
+        {entries.data?.length === 0 && (
+          <ListRow
+            title="Nothing recorded yet"
+            subtitle="Inspections, discrepancies and work orders for this asset appear here."
+          />
+        )}
         {entries.data?.map(({ entity, id, title, reference, occurredAt, tile, badge }) => (
-          <ListRow key={id} title={title} subtitle={joinDetails(reference, formatDayAndTime(occurredAt, clock))} leading={tile} onPress={() => router.push(getRecordPath(entity, id))}>
+          <ListRow
+            key={id}
+            title={title}
+            subtitle={joinDetails(reference, formatDayAndTime(occurredAt, clock))}
+            leading={tile}
+            onPress={() => router.push(getRecordPath(entity, id))}
+          >
             <Row>{badge}</Row>
           </ListRow>
         ))}
       </Card>
-      {entries.data?.length === MAX_HISTORY_RECORD_COUNT && <Text variant="caption">These are the latest {MAX_HISTORY_RECORD_COUNT} records.</Text>}
+      {entries.data?.length === MAX_HISTORY_RECORD_COUNT && (
+        <Text variant="caption">These are the latest {MAX_HISTORY_RECORD_COUNT} records.</Text>
+      )}
     </Section>
   );
 }

@@ -23,7 +23,10 @@ export function AssetListScreen(): ReactElement {
   const [status, setStatus] = useState<AssetStatus | null>(null);
   const [isPrinting, setIsPrinting] = useState(false);
   const layer = useAssetLayers().find(({ name }) => name === layerName);
-  const addAction = { label: 'Add asset', onPress: () => router.push({ pathname: '/assets/new', params: { layer: layerName ?? '' } }) };
+  const addAction = {
+    label: 'Add asset',
+    onPress: () => router.push({ pathname: '/assets/new', params: { layer: layerName ?? '' } }),
+  };
 
   function clearFilters(): void {
     setSearch('');
@@ -33,7 +36,9 @@ export function AssetListScreen(): ReactElement {
 
   const actions = (
     <>
-      {layer && <IconButton icon={QrCode} label="Print labels for this layer" onPress={() => setIsPrinting(true)} />}
+      {layer && (
+        <IconButton icon={QrCode} label="Print labels for this layer" onPress={() => setIsPrinting(true)} />
+      )}
       {canWrite && <IconButton icon={Plus} isFilled {...addAction} />}
     </>
   );
@@ -44,7 +49,12 @@ export function AssetListScreen(): ReactElement {
       </Toolbar>
       <ChipBar>
         <LayerChip value={layerName} onChange={setLayerName} />
-        <SelectChip title="Status" options={[{ value: null, label: 'Any status' }, ...toOptions(ASSET_STATUS_LABELS)]} value={status} onChange={setStatus} />
+        <SelectChip
+          title="Status"
+          options={[{ value: null, label: 'Any status' }, ...toOptions(ASSET_STATUS_LABELS)]}
+          value={status}
+          onChange={setStatus}
+        />
       </ChipBar>
       <AssetList
         search={search}
@@ -54,7 +64,9 @@ export function AssetListScreen(): ReactElement {
         onClearFilters={clearFilters}
         emptyAction={canWrite && addAction}
       />
-      {isPrinting && layer && <LabelSheet title={layer.name} assets={layer.assets} onClose={() => setIsPrinting(false)} />}
+      {isPrinting && layer && (
+        <LabelSheet title={layer.name} assets={layer.assets} onClose={() => setIsPrinting(false)} />
+      )}
     </Screen>
   );
 }

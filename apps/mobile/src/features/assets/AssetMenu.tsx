@@ -18,7 +18,13 @@ export function AssetMenu({ asset }: { asset: Asset }): ReactElement {
   return (
     <>
       <IconButton icon={Move} label="Move asset" onPress={() => setMovedAsset(asset)} />
-      <OverflowMenu title={asset.name} items={[{ label: 'Edit asset', icon: Pencil, onPress: () => router.push(`/assets/${asset.id}/edit`) }, deleteItem]} />
+      <OverflowMenu
+        title={asset.name}
+        items={[
+          { label: 'Edit asset', icon: Pencil, onPress: () => router.push(`/assets/${asset.id}/edit`) },
+          deleteItem,
+        ]}
+      />
       {movedAsset && (
         <ShapeEditor
           title="Move asset"

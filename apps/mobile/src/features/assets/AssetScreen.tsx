@@ -13,6 +13,7 @@ import { Screen } from '../../ui/Screen.tsx';
 import { ScrollContent } from '../../ui/ScrollContent.tsx';
 import { SegmentedControl } from '../../ui/SegmentedControl.tsx';
 import { RecordMap } from '../map/RecordMap.tsx';
+import { MediaSection } from '../media/MediaSection.tsx';
 import { RecordHeading } from '../records/RecordHeading.tsx';
 import { ASSET_STATUS_TONES, getLayerAppearance } from './assetAppearance.ts';
 import { MainAssetButton, NewWorkOrderButton, PrintLabelButton } from './AssetButtons.tsx';
@@ -37,12 +38,23 @@ export function AssetScreen(): ReactElement {
   return (
     <Screen title="Asset" actions={canWrite && <AssetMenu asset={asset} />}>
       <ScrollContent onRefresh={state.refetch}>
-        <RecordMap geometry={asset.geometry} title={asset.name} icon={getLayerAppearance(asset.layer).icon} tone={ASSET_STATUS_TONES[asset.status]} layerNames={[asset.layer]} />
+        <RecordMap
+          geometry={asset.geometry}
+          title={asset.name}
+          icon={getLayerAppearance(asset.layer).icon}
+          tone={ASSET_STATUS_TONES[asset.status]}
+          layerNames={[asset.layer]}
+        />
         <RecordHeading recordId={asset.id} title={asset.name}>
           <AssetFacts asset={asset} />
         </RecordHeading>
         {canWrite && (
-          <SegmentedControl label="Status" options={toOptions(ASSET_STATUS_LABELS)} value={asset.status} onChange={(status) => setAssetStatus(asset, status)} />
+          <SegmentedControl
+            label="Status"
+            options={toOptions(ASSET_STATUS_LABELS)}
+            value={asset.status}
+            onChange={(status) => setAssetStatus(asset, status)}
+          />
         )}
         <LightRowStatus asset={asset} />
         <Card>
@@ -57,6 +69,7 @@ export function AssetScreen(): ReactElement {
             <NewWorkOrderButton asset={asset} variant="tinted" />
           </ButtonRow>
         )}
+        <MediaSection entity="asset" record={asset} recordTitle={asset.name} />
         <AssetHistorySection assetId={asset.id} />
       </ScrollContent>
       <BottomBar>

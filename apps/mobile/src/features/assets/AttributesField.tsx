@@ -32,9 +32,18 @@ export function AttributesField<Values extends FieldValues>(props: FieldProps<Va
         <Row key={key} align="flex-end">
           <Column fill gap="xs">
             <Text variant="caption">{label}</Text>
-            <TextInput aria-label={label} value={text} onChangeText={(newText) => setValue({ ...value, [key]: newText })} />
+            <TextInput
+              aria-label={label}
+              value={text}
+              onChangeText={(newText) => setValue({ ...value, [key]: newText })}
+            />
           </Column>
-          <IconButton icon={X} color="textSecondary" label={`Remove ${label}`} onPress={() => setValue(omit(value, [key]))} />
+          <IconButton
+            icon={X}
+            color="textSecondary"
+            label={`Remove ${label}`}
+            onPress={() => setValue(omit(value, [key]))}
+          />
         </Row>
       ))}
       <ButtonRow>

@@ -1,5 +1,10 @@
 import { formatAssetTitle } from '@airfield/domain/assets/assetTitle';
-import { LABEL_FORMATS, renderLabelDocument, renderLabelSvg, type Label } from '@airfield/domain/assets/labels';
+import {
+  LABEL_FORMATS,
+  renderLabelDocument,
+  renderLabelSvg,
+  type Label,
+} from '@airfield/domain/assets/labels';
 import type { AssetSummary } from '@airfield/domain/assets/schemas';
 import { formatCount, formatNumber, joinDetails } from '@airfield/domain/text/format';
 import { chunk } from 'es-toolkit/array';
@@ -37,17 +42,26 @@ export function LabelSheet({ title, assets, onClose }: LabelSheetProps): ReactEl
   const { icao, units } = useAirport();
   const colors = useColors();
   const sheetFormatKey = units === 'us' ? 'letter' : 'a4';
-  const [formatKey, setFormatKey] = useState<keyof typeof LABEL_FORMATS>(assets.length === 1 ? 'roll' : sheetFormatKey);
+  const [formatKey, setFormatKey] = useState<keyof typeof LABEL_FORMATS>(
+    assets.length === 1 ? 'roll' : sheetFormatKey,
+  );
   const [batchIndex, setBatchIndex] = useState(0);
   const [status, setStatus] = useState<'idle' | 'printing' | 'failed'>('idle');
 
   const format = LABEL_FORMATS[formatKey];
   const labelsPerPage = format.columnCount * format.rowCount;
   const batches = chunk(assets, MAX_JOB_LABEL_COUNT);
-  const labels = (batches[batchIndex] ?? []).map((asset): Label => ({ code: asset.id, title: formatAssetTitle(asset), caption: joinDetails(icao, asset.layer) }));
+  const labels = (batches[batchIndex] ?? []).map((asset): Label => ({
+    code: asset.id,
+    title: formatAssetTitle(asset),
+    caption: joinDetails(icao, asset.layer),
+  }));
   const batchOptions = batches.map((batch, index) => {
     const offset = index * MAX_JOB_LABEL_COUNT;
-    return { value: index, label: `Labels ${formatNumber(offset + 1)} to ${formatNumber(offset + batch.length)}` };
+    return {
+      value: index,
+      label: `Labels ${formatNumber(offset + 1)} to ${formatNumber(offset + batch.length)}`,
+    };
   });
 
   async function printLabels(): Promise<void> {
@@ -65,13 +79,34 @@ export function LabelSheet({ title, assets, onClose }: LabelSheetProps): ReactEl
   }
 
   return (
-    <Sheet title={title} onClose={onClose} footer={<Button label={`Print ${formatCount(labels.length, 'label')}`} icon={Printer} isBusy={status === 'printing'} onPress={() => void printLabels()} />}>
+    <Sheet
+      title={title}
+      onClose={onClose}
+      footer={
+        <Button
+          label={`Print ${formatCount(labels.length, 'label')}`}
+          icon={Printer}
+          isBusy={status === 'printing'}
+          onPress={() => void printLabels()}
+        />
+      }
+    >
       {labels[0] && (
-        <View accessible role="img" aria-label="Label preview" style={[styles.preview, { borderColor: colors.border }]}>
+        <View
+          accessible
+          role="img"
+          aria-label="Label preview"
+          style={[styles.preview, { borderColor: colors.border }]}
+        >
           <SvgXml xml={renderLabelSvg(labels[0])} width="100%" height="100%" />
         </View>
       )}
-      <SegmentedControl label="Paper" options={toOptions(mapValues(LABEL_FORMATS, ({ name }) => name))} value={formatKey} onChange={setFormatKey} />
+      <SegmentedControl
+        label="Paper"
+        options={toOptions(mapValues(LABEL_FORMATS, ({ name }) => name))}
+        value={formatKey}
+        onChange={setFormatKey}
+      />
       <Text variant="caption">
         {labelsPerPage === 1
           ? 'For a label printer of 203 dpi or more.'
@@ -83,7 +118,13 @@ export function LabelSheet({ title, assets, onClose }: LabelSheetProps): ReactEl
           <Text variant="caption">of {formatNumber(assets.length)}</Text>
         </Row>
       )}
-      {status === 'failed' && <Banner icon={CircleAlert} tone="danger" message="Printing did not start. Check the printer and try again." />}
+      {status === 'failed' && (
+        <Banner
+          icon={CircleAlert}
+          tone="danger"
+          message="Printing did not start. Check the printer and try again."
+        />
+      )}
     </Sheet>
   );
 }

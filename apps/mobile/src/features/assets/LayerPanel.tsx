@@ -31,11 +31,15 @@ function LayerRow({ layer: { name, assets } }: { layer: CatalogLayer }): ReactEl
       <Row gap="md" style={styles.row}>
         <IconTile {...getLayerAppearance(name)} />
         <Column fill>
-          <Text variant="rowTitle" numberOfLines={2}>{name}</Text>
+          <Text variant="rowTitle" numberOfLines={2}>
+            {name}
+          </Text>
           <Text variant="caption">{formatCount(assets.length, 'asset')}</Text>
         </Column>
         {outageCount > 0 && <Badge label={`${outageCount} out`} tone="danger" />}
-        {outageCount === 0 && impairedAssets.length > 0 && <Badge label={`${impairedAssets.length} degraded`} tone="warning" />}
+        {outageCount === 0 && impairedAssets.length > 0 && (
+          <Badge label={`${impairedAssets.length} degraded`} tone="warning" />
+        )}
         <Icon icon={ChevronRight} size={18} color="textSecondary" />
       </Row>
     </Touchable>
@@ -46,7 +50,11 @@ function LayerRow({ layer: { name, assets } }: { layer: CatalogLayer }): ReactEl
 function sortLayers(layers: CatalogLayer[]): CatalogLayer[] {
   return orderBy(
     layers,
-    [(layer) => listImpairedAssets(layer.assets).length, (layer) => !isBaseLayer(layer.name), (layer) => layer.assets.length],
+    [
+      (layer) => listImpairedAssets(layer.assets).length,
+      (layer) => !isBaseLayer(layer.name),
+      (layer) => layer.assets.length,
+    ],
     ['desc'],
   );
 }
@@ -58,21 +66,35 @@ export function LayerPanel(): ReactElement {
   const canWrite = usePermission('asset:write');
   const { height } = useWindowDimensions();
   const [isExpanded, setIsExpanded] = useState(false);
-  const dragGesture = usePanGesture({ runOnJS: true, onDeactivate: ({ translationY }) => setIsExpanded(translationY < 0) });
+  const dragGesture = usePanGesture({
+    runOnJS: true,
+    onDeactivate: ({ translationY }) => setIsExpanded(translationY < 0),
+  });
   const showsMessage = catalog.status !== 'loading' && !catalog.data?.length;
 
   return (
     <>
       <GestureDetector gesture={dragGesture}>
         <View>
-          <Touchable aria-label={isExpanded ? 'Show fewer layers' : 'Show more layers'} hitSlop={SPACING.md} onPress={() => setIsExpanded(!isExpanded)} style={styles.handleTarget}>
+          <Touchable
+            aria-label={isExpanded ? 'Show fewer layers' : 'Show more layers'}
+            hitSlop={SPACING.md}
+            onPress={() => setIsExpanded(!isExpanded)}
+            style={styles.handleTarget}
+          >
             <View style={[styles.handle, { backgroundColor: colors.border }]} />
           </Touchable>
         </View>
       </GestureDetector>
-      <ScrollView style={{ maxHeight: height * (isExpanded || showsMessage ? EXPANDED_HEIGHT_RATIO : COLLAPSED_HEIGHT_RATIO) }}>
+      <ScrollView
+        style={{
+          maxHeight: height * (isExpanded || showsMessage ? EXPANDED_HEIGHT_RATIO : COLLAPSED_HEIGHT_RATIO),
+        }}
+      >
         {catalog.status !== 'ready' && <LoadFallback state={catalog} />}
-        {catalog.data?.length === 0 && <NoAssets action={canWrite && { label: 'Add asset', onPress: () => router.push('/assets/new') }} />}
+        {catalog.data?.length === 0 && (
+          <NoAssets action={canWrite && { label: 'Add asset', onPress: () => router.push('/assets/new') }} />
+        )}
         {sortLayers(catalog.data ?? []).map((layer) => (
           <LayerRow key={layer.name} layer={layer} />
         ))}

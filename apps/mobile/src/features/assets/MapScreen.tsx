@@ -41,7 +41,10 @@ export function MapScreen(): ReactElement {
 
   const selectedAsset = useAssetLookup()(selectedId);
   const selectedSummary = openItems.find((item) => item.id === selectedId)?.summary;
-  const markers = uniqBy(compact([selectedAsset && buildAssetMarker(selectedAsset), ...(showsOpenItems ? openItems : [])]), (marker) => marker.id);
+  const markers = uniqBy(
+    compact([selectedAsset && buildAssetMarker(selectedAsset), ...(showsOpenItems ? openItems : [])]),
+    (marker) => marker.id,
+  );
 
   function showAsset(asset: AssetSummary): void {
     Keyboard.dismiss();
@@ -51,8 +54,10 @@ export function MapScreen(): ReactElement {
   }
 
   function renderPanel(): ReactElement {
-    if (selectedAsset) return <SelectedAssetPanel asset={selectedAsset} onClose={() => setSelectedId(null)} />;
-    if (selectedSummary) return <SelectedRecordPanel {...selectedSummary} onClose={() => setSelectedId(null)} />;
+    if (selectedAsset)
+      return <SelectedAssetPanel asset={selectedAsset} onClose={() => setSelectedId(null)} />;
+    if (selectedSummary)
+      return <SelectedRecordPanel {...selectedSummary} onClose={() => setSelectedId(null)} />;
     return <LayerPanel />;
   }
 
@@ -64,23 +69,39 @@ export function MapScreen(): ReactElement {
           topInset={headerHeight}
           bottomInset={panelHeight}
           layerNames={visibility.shownLayerNames}
-          markers={markers.map((marker) => ({ ...marker, isSelected: marker.id === selectedId, onPress: () => setSelectedId(marker.id) }))}
+          markers={markers.map((marker) => ({
+            ...marker,
+            isSelected: marker.id === selectedId,
+            onPress: () => setSelectedId(marker.id),
+          }))}
           highlights={selectedAsset && [{ assetId: selectedAsset.id, tone: 'primary' }]}
           onPress={(position, zoom) => {
             Keyboard.dismiss();
             setSelectedId(findTappedAsset(position, zoom)?.id ?? null);
           }}
         />
-        <View onLayout={({ nativeEvent }) => setPanelHeight(nativeEvent.layout.height)} style={[styles.panel, { backgroundColor: colors.surface }]}>
+        <View
+          onLayout={({ nativeEvent }) => setPanelHeight(nativeEvent.layout.height)}
+          style={[styles.panel, { backgroundColor: colors.surface }]}
+        >
           {renderPanel()}
         </View>
       </Column>
       {search !== '' && (
-        <View style={[StyleSheet.absoluteFill, { paddingTop: headerHeight, backgroundColor: colors.background }]}>
-          <AssetList search={search} renderRow={(asset) => <AssetRow asset={asset} onPress={() => showAsset(asset)} />} onClearFilters={() => setSearch('')} />
+        <View
+          style={[StyleSheet.absoluteFill, { paddingTop: headerHeight, backgroundColor: colors.background }]}
+        >
+          <AssetList
+            search={search}
+            renderRow={(asset) => <AssetRow asset={asset} onPress={() => showAsset(asset)} />}
+            onClearFilters={() => setSearch('')}
+          />
         </View>
       )}
-      <View onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)} style={[styles.header, { paddingTop: insets.top + SPACING.sm }]}>
+      <View
+        onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}
+        style={[styles.header, { paddingTop: insets.top + SPACING.sm }]}
+      >
         <Toolbar>
           <Row>
             <Column fill style={FLOATING_STYLE}>
@@ -92,7 +113,12 @@ export function MapScreen(): ReactElement {
         </Toolbar>
         {search === '' && (
           <ChipBar>
-            <Chip role="checkbox" label={`Open items ${openItems.length}`} isSelected={showsOpenItems} onPress={() => setShowsOpenItems(!showsOpenItems)} />
+            <Chip
+              role="checkbox"
+              label={`Open items ${openItems.length}`}
+              isSelected={showsOpenItems}
+              onPress={() => setShowsOpenItems(!showsOpenItems)}
+            />
             <LayerKindChips {...visibility} />
           </ChipBar>
         )}

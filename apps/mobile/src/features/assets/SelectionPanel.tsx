@@ -29,11 +29,17 @@ function PanelHeader({ children, onClose }: PanelProps & { children: ReactNode }
   );
 }
 
-export function SelectedRecordPanel({ heading, row, onClose }: PanelProps & { heading: string; row: ReactElement }): ReactElement {
+export function SelectedRecordPanel({
+  heading,
+  row,
+  onClose,
+}: PanelProps & { heading: string; row: ReactElement }): ReactElement {
   return (
     <>
       <PanelHeader onClose={onClose}>
-        <Text variant="heading" role="heading">{heading}</Text>
+        <Text variant="heading" role="heading">
+          {heading}
+        </Text>
       </PanelHeader>
       {row}
     </>
@@ -44,9 +50,15 @@ export function SelectedAssetPanel({ asset, onClose }: PanelProps & { asset: Ass
   return (
     <>
       <PanelHeader onClose={onClose}>
-        <Touchable aria-label={`Open ${asset.name}`} hitSlop={SPACING.md} onPress={() => router.push(`/assets/${asset.id}`)}>
+        <Touchable
+          aria-label={`Open ${asset.name}`}
+          hitSlop={SPACING.md}
+          onPress={() => router.push(`/assets/${asset.id}`)}
+        >
           <Row gap="xs">
-            <Text variant="title" numberOfLines={2}>{asset.name}</Text>
+            <Text variant="title" numberOfLines={2}>
+              {asset.name}
+            </Text>
             <Icon icon={ChevronRight} color="primary" />
           </Row>
         </Touchable>

@@ -19,7 +19,9 @@ const NO_LAYERS: CatalogLayer[] = [];
 export const AssetCatalogContext = createContext<LoadState<CatalogLayer[]> | null>(null);
 
 /** Returns the assets that are degraded or out of service. */
-export const listImpairedAssets = memoizeByIdentity((assets: AssetSummary[]) => assets.filter((asset) => asset.status !== 'in_service'));
+export const listImpairedAssets = memoizeByIdentity((assets: AssetSummary[]) =>
+  assets.filter((asset) => asset.status !== 'in_service'),
+);
 
 function findAsset(layers: CatalogLayer[], id: string): AssetSummary | undefined {
   return layers.map((layer) => indexAssetsById(layer.assets).get(id)).find(Boolean);

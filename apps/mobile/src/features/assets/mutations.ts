@@ -1,4 +1,9 @@
-import { ASSET_STATUS_LABELS, type Asset, type AssetFields, type AssetStatus } from '@airfield/domain/assets/schemas';
+import {
+  ASSET_STATUS_LABELS,
+  type Asset,
+  type AssetFields,
+  type AssetStatus,
+} from '@airfield/domain/assets/schemas';
 import { useRecordMutations } from '../../sync/useRecordMutations.ts';
 import { assetCollection } from './collections.ts';
 
@@ -11,12 +16,24 @@ interface AssetMutations {
 export function useAssetMutations(): AssetMutations {
   const { createRecord, updateRecord } = useRecordMutations(assetCollection);
   return {
-    createAsset: (id, fields) => createRecord({ id, ...fields }, { status: 'in_service', statusChangedAt: null, qrCode: id }),
+    createAsset: (id, fields) =>
+      createRecord({ id, ...fields }, { status: 'in_service', statusChangedAt: null, qrCode: id, media: [] }),
     editAsset: updateRecord,
     setAssetStatus: (asset, status) =>
-      updateRecord(asset, { status }, {
-        confirmation: `Marked ${ASSET_STATUS_LABELS[status].toLowerCase()}`,
-        sideEffects: [{ entity: 'asset', recordId: asset.id, type: 'update', fields: { statusChangedAt: new Date().toISOString() } }],
-      }),
+      updateRecord(
+        asset,
+        { status },
+        {
+          confirmation: `Marked ${ASSET_STATUS_LABELS[status].toLowerCase()}`,
+          sideEffects: [
+            {
+              entity: 'asset',
+              recordId: asset.id,
+              type: 'update',
+              fields: { statusChangedAt: new Date().toISOString() },
+            },
+          ],
+        },
+      ),
   };
 }

@@ -14,9 +14,15 @@ function formatAttributeName(key: string): string {
   return capitalizeText(/[_:]/.test(key) ? key.replace(/[_:]+/g, ' ').toLowerCase() : key);
 }
 
-export function listShownAttributes(attributes: AssetFields['attributes']): { key: string; label: string; text: string }[] {
+export function listShownAttributes(
+  attributes: AssetFields['attributes'],
+): { key: string; label: string; text: string }[] {
   const formatBoolean = (value: boolean): string => (value ? 'Yes' : 'No');
   return Object.entries(attributes)
     .filter(([key]) => isShownAttribute(key))
-    .map(([key, value]) => ({ key, label: formatAttributeName(key), text: typeof value === 'boolean' ? formatBoolean(value) : String(value) }));
+    .map(([key, value]) => ({
+      key,
+      label: formatAttributeName(key),
+      text: typeof value === 'boolean' ? formatBoolean(value) : String(value),
+    }));
 }

@@ -4,9 +4,17 @@ import type { LoadState } from '../../ui/loadState.ts';
 import { useAssetLookup } from './catalog.ts';
 import { assetCollection } from './collections.ts';
 
-/** A summary lacks the authors, times and media, of which the asset screens show only the media. */
-function expandSummary(summary: AssetSummary): Asset {
-  return { createdAt: '', createdBy: null, updatedAt: '', updatedBy: null, qrCode: summary.id, ...summary };
+/** A summary lacks the record's authors and times, which no asset screen shows. */
+function expandSummary(summary: AssetSummary, media: Asset['media'] = []): Asset {
+  return {
+    createdAt: '',
+    createdBy: null,
+    updatedAt: '',
+    updatedBy: null,
+    qrCode: summary.id,
+    ...summary,
+    media,
+  };
 }
 
 /** Returns the full record, or the catalog's copy while that one is newer or the only one on the phone. */
@@ -14,5 +22,5 @@ export function useAsset(id: string): LoadState<Asset> {
   const state = useRecord(assetCollection, id);
   const summary = useAssetLookup()(id);
   if (!summary || summary.version <= (state.data?.version ?? 0)) return state;
-  return { status: 'ready', data: expandSummary(summary), refetch: state.refetch };
+  return { status: 'ready', data: expandSummary(summary, state.data?.media), refetch: state.refetch };
 }

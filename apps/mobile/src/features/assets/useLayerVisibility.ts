@@ -16,12 +16,16 @@ export interface LayerVisibility {
 export function useLayerVisibility(): LayerVisibility {
   const { durableStorage } = useAccount();
   const storageKey = `mapLayers|${useAirport().id}`;
-  const [choices, setChoices] = useState(() => new Map(readStoredValue<[string, boolean][]>(durableStorage, storageKey)));
+  const [choices, setChoices] = useState(
+    () => new Map(readStoredValue<[string, boolean][]>(durableStorage, storageKey)),
+  );
   const optionalLayers = useAssetLayers().filter((layer) => !isBaseLayer(layer.name));
 
   return {
     optionalLayers,
-    shownLayerNames: optionalLayers.map((layer) => layer.name).filter((name) => choices.get(name) ?? getLayerKind(name) === 'light'),
+    shownLayerNames: optionalLayers
+      .map((layer) => layer.name)
+      .filter((name) => choices.get(name) ?? getLayerKind(name) === 'light'),
     setLayersShown(layerNames, isShown) {
       const newChoices = new Map([...choices, ...layerNames.map((name) => [name, isShown] as const)]);
       writeStoredValue(durableStorage, storageKey, [...newChoices]);

@@ -28,7 +28,16 @@ function buildDiscrepancyItem(discrepancy: Discrepancy, locateAsset: AssetLocato
   const { id, lat, lng, assetId, severity, description } = discrepancy;
   const position: Position | undefined = lat !== null && lng !== null ? [lng, lat] : locateAsset(assetId);
   const summary = { heading: 'Discrepancy', row: <DiscrepancyRow discrepancy={discrepancy} /> };
-  return position && { id, position, icon: TriangleAlert, tone: SEVERITY_TONES[severity], label: description, summary };
+  return (
+    position && {
+      id,
+      position,
+      icon: TriangleAlert,
+      tone: SEVERITY_TONES[severity],
+      label: description,
+      summary,
+    }
+  );
 }
 
 function buildWorkOrderItem(workOrder: WorkOrder, locateAsset: AssetLocator): OpenItem | undefined {
@@ -52,7 +61,8 @@ export function useOpenItems(): OpenItem[] {
     };
     // A converted discrepancy is shown by its work order.
     const openDiscrepancies = discrepancies?.filter(isUnresolved) ?? [];
-    const openWorkOrders = workOrders?.filter(({ status }) => ACTIVE_WORK_ORDER_STATUSES.includes(status)) ?? [];
+    const openWorkOrders =
+      workOrders?.filter(({ status }) => ACTIVE_WORK_ORDER_STATUSES.includes(status)) ?? [];
     return compact([
       ...openDiscrepancies.map((discrepancy) => buildDiscrepancyItem(discrepancy, locateAsset)),
       ...openWorkOrders.map((workOrder) => buildWorkOrderItem(workOrder, locateAsset)),

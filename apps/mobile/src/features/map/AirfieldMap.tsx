@@ -1,6 +1,6 @@
 import { measurePixelDistance } from '@airfield/domain/geometry/mercator';
-import type { Geometry, Position } from '@airfield/domain/geometry/schemas';
 import { getAnchorPosition } from '@airfield/domain/geometry/positions';
+import type { Geometry, Position } from '@airfield/domain/geometry/schemas';
 import { compact, uniqBy } from 'es-toolkit/array';
 import X from 'lucide-react-native/icons/x';
 import { useImperativeHandle, useState, type ReactElement, type Ref } from 'react';
@@ -54,7 +54,11 @@ function useClosureMarkers(highlights: SurfaceHighlight[] = []): MapMarker[] {
   const getAsset = useAssetLookup();
   const closedAssets = compact(highlights.map(({ assetId, isClosed }) => isClosed && getAsset(assetId)));
   return uniqBy(closedAssets, (asset) => asset.name).map(({ id, name, geometry }) => ({
-    id: `closed:${id}`, position: getAnchorPosition(geometry), icon: X, tone: 'danger', label: `${name} is closed`,
+    id: `closed:${id}`,
+    position: getAnchorPosition(geometry),
+    icon: X,
+    tone: 'danger',
+    label: `${name} is closed`,
   }));
 }
 

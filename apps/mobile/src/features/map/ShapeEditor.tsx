@@ -21,7 +21,7 @@ import { Toolbar } from '../../ui/Screen.tsx';
 import { SegmentedControl } from '../../ui/SegmentedControl.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { TextButton } from '../../ui/TextButton.tsx';
-import { useColors } from '../../ui/theme.ts';
+import { SPACING, useColors } from '../../ui/theme.ts';
 import { AirfieldMap } from './AirfieldMap.tsx';
 import { buildGeometryOverlays } from './buildGeometryOverlays.ts';
 import type { MapOverlays, MapShape } from './overlays.ts';
@@ -118,7 +118,7 @@ export function ShapeEditor({
         gap="xs"
         padding="md"
         justify="center"
-        style={{ minHeight: STATUS_HEIGHT, backgroundColor: colors.surface }}
+        style={{ minHeight: STATUS_HEIGHT, paddingHorizontal: SPACING.lg, backgroundColor: colors.surface }}
       >
         {shape && <ShapeSummary geometry={shape} />}
         {isCrossed && (

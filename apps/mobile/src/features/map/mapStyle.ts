@@ -57,7 +57,7 @@ function buildPavementLayers(
       paint: {
         'line-color': colors[kind],
         'line-opacity': opacity,
-        'line-width': scaleToGround(kind === 'runway' ? 1.5 : 0.3),
+        'line-width': scaleToGround(kind === 'runway' ? 1.5 : 0.6),
       },
     },
   ];
@@ -157,12 +157,12 @@ function buildAssetLayers(colors: MapColors): LayerSpecification[] {
       filter: matchFeatures('point', 'light'),
       paint: {
         'circle-color': ['get', 'color'],
-        'circle-radius': scaleWithZoom(1.2, 6, 22),
+        'circle-radius': scaleWithZoom(2.2, 6, 22),
         'circle-blur': 1,
         'circle-opacity': colors.glowOpacity,
       },
     },
-    buildDotLayer('light', scaleWithZoom(0.5, 1.9, 6)),
+    buildDotLayer('light', scaleWithZoom(colors.farLightRadius, 1.9, 6)),
     buildDotLayer('equipment', scaleWithZoom(2, 4, 9)),
   ];
 }

@@ -18,7 +18,8 @@ import { getVisibleBounds, toScreenPixel, type Viewport } from './viewport.ts';
 const MIN_RUNWAY_ZOOM = 9;
 const MIN_TAXIWAY_ZOOM = 13.2;
 const MAX_SIGN_COUNT = 24;
-const MAX_DESIGNATOR_LENGTH = 4;
+/** Excludes descriptive names, and intersections such as "E/E4". */
+const TAXIWAY_DESIGNATOR_PATTERN = /^\w{1,4}$/;
 const CANDIDATE_SPACING_PIXELS = 70;
 const MAX_CANDIDATE_COUNT = 500;
 const SIGN_HALF_HEIGHT = 13;
@@ -33,7 +34,6 @@ export interface MapSign {
 }
 
 type SignCandidates = Omit<MapSign, 'position'> & { positions: Position[] };
-
 
 function estimateHalfWidth(legend: string): number {
   return 8 + 4 * legend.length;
@@ -92,7 +92,7 @@ function listCandidates(layers: CatalogLayer[], viewport: Viewport): SignCandida
       .flatMap((layer) => layer.assets);
   const taxiways = listSurfaces('taxiway', MIN_TAXIWAY_ZOOM).filter(
     ({ name, geometry }) =>
-      getDesignator(name).length <= MAX_DESIGNATOR_LENGTH && hasOverlap(getBounds(geometry), visibleBounds),
+      TAXIWAY_DESIGNATOR_PATTERN.test(getDesignator(name)) && hasOverlap(getBounds(geometry), visibleBounds),
   );
   return [
     ...buildRunwayAxes(listSurfaces('runway', MIN_RUNWAY_ZOOM)).map((runway) =>

@@ -1,4 +1,4 @@
-import { isBaseLayer } from '@airfield/domain/assets/layers';
+import { getLayerTag, isBaseLayer } from '@airfield/domain/assets/layers';
 import { getCombinedBounds, type Bounds } from '@airfield/domain/geometry/bounds';
 import { memoizeByIdentity } from '@airfield/domain/geometry/memoizeByIdentity';
 import type { Geometry, Position } from '@airfield/domain/geometry/schemas';
@@ -24,7 +24,8 @@ interface MapCameraControls {
 }
 
 const getAirfieldBounds = memoizeByIdentity((layers: CatalogLayer[]): Bounds | null => {
-  const baseLayers = layers.filter((layer) => isBaseLayer(layer.name));
+  // An export by area can include helipads outside the airport.
+  const baseLayers = layers.filter(({ name }) => isBaseLayer(name) && getLayerTag(name) !== 'helipad');
   const assets = (baseLayers.length > 0 ? baseLayers : layers).flatMap((layer) => layer.assets);
   return getCombinedBounds(assets.map((asset) => asset.geometry));
 });
@@ -42,9 +43,15 @@ export function useMapCamera(
   const [visibleCamera, setVisibleCamera] = useState<MapCamera | null>(null);
 
   const bounds = getCombinedBounds(request?.geometries ?? focus) ?? fullBounds;
-  const { center: [longitude, latitude], zoom } = fitCamera(bounds, frame, request?.maxZoom ?? CONTEXT_ZOOM);
+  const {
+    center: [longitude, latitude],
+    zoom,
+  } = fitCamera(bounds, frame, request?.maxZoom ?? CONTEXT_ZOOM);
   // Including `request` gives a repeated request a new identity, which moves the map back after a gesture.
-  const fittedCamera = useMemo(() => ({ center: [longitude, latitude] as Position, zoom, request }), [longitude, latitude, zoom, request]);
+  const fittedCamera = useMemo(
+    () => ({ center: [longitude, latitude] as Position, zoom, request }),
+    [longitude, latitude, zoom, request],
+  );
   const camera = heldCamera ?? fittedCamera;
 
   function showGeometries(geometries: Geometry[], maxZoom?: number): void {

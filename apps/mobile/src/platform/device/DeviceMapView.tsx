@@ -11,7 +11,13 @@ import {
   type LngLat,
 } from '@maplibre/maplibre-react-native';
 import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
-import { CAMERA_ANIMATION_MS, MAX_MAP_ZOOM, type MapSource, type MapViewProps } from '../mapServices.ts';
+import {
+  CAMERA_ANIMATION_MS,
+  MAX_MAP_ZOOM,
+  type MapAnnotation,
+  type MapSource,
+  type MapViewProps,
+} from '../mapServices.ts';
 
 function toLngLat([longitude, latitude]: Position): LngLat {
   return [longitude, latitude];
@@ -26,6 +32,26 @@ const Source = memo(function Source({ id, data, layers }: MapSource): ReactEleme
     </GeoJSONSource>
   );
 });
+
+function Annotation({ position, content, onPress }: MapAnnotation): ReactElement {
+  // iOS keeps a pressed marker selected, and reports its later removal as a tap on the map. Remounting it
+  // during the press clears the selection without that tap.
+  const [pressCount, setPressCount] = useState(0);
+  return (
+    <Marker
+      key={pressCount}
+      lngLat={toLngLat(position)}
+      onPress={(event) => {
+        // The event would otherwise bubble to the map's `onPress`.
+        event.stopPropagation();
+        setPressCount(pressCount + 1);
+        onPress();
+      }}
+    >
+      {content}
+    </Marker>
+  );
+}
 
 export function DeviceMapView({
   backgroundColor,
@@ -79,18 +105,7 @@ export function DeviceMapView({
         </RasterSource>
       )}
       {annotations.map((annotation) => (
-        <Marker
-          key={annotation.id}
-          id={annotation.id}
-          lngLat={toLngLat(annotation.position)}
-          onPress={(event) => {
-            // The event would otherwise bubble to the map's `onPress`.
-            event.stopPropagation();
-            annotation.onPress();
-          }}
-        >
-          {annotation.content}
-        </Marker>
+        <Annotation key={annotation.id} {...annotation} />
       ))}
     </MapLibreMap>
   );

@@ -33,7 +33,10 @@ interface IdentifiedAsset {
 function getAttributes({ properties }: SourceFeature): AssetFields['attributes'] {
   const entries = Object.entries(properties ?? {}).filter(([, value]) => value !== null);
   return Object.fromEntries(
-    entries.map(([key, value]) => [key, typeof value === 'object' ? JSON.stringify(value) : (value as string | number | boolean)]),
+    entries.map(([key, value]) => [
+      key,
+      typeof value === 'object' ? JSON.stringify(value) : (value as string | number | boolean),
+    ]),
   );
 }
 
@@ -45,7 +48,7 @@ function describeIssue({ code, path, message, input }: z.core.$ZodIssue): string
 }
 
 function getIdentity(feature: SourceFeature, { layer, name, attributes }: AssetFields): string | null {
-  const givenName = attributes.name || attributes.ref ? name : undefined;
+  const givenName = Object.keys(attributes).some((key) => /^(name|ref)$/i.test(key)) ? name : undefined;
   const id = ID_ATTRIBUTE_NAMES.map((key) => attributes[key]).find(Boolean) ?? feature.id ?? givenName;
   return id === undefined ? null : `${layer}:${id}`;
 }
@@ -62,15 +65,27 @@ function assignImportKeys(identifiedAssets: IdentifiedAsset[]): ImportedAsset[] 
 }
 
 /** Converts the features of a file of any format to assets. It writes nothing. */
-export function convertFeatures(features: SourceFeature[]): { assets: ImportedAsset[]; refusals: FeatureRefusal[] } {
+export function convertFeatures(features: SourceFeature[]): {
+  assets: ImportedAsset[];
+  refusals: FeatureRefusal[];
+} {
   const identifiedAssets: IdentifiedAsset[] = [];
   const refusals: FeatureRefusal[] = [];
   for (const [index, feature] of features.entries()) {
     const attributes = getAttributes(feature);
     const { layer, name } = classifyFeature(attributes);
-    const result = assetFieldsSchema.safeParse({ layer, name, attributes, geometry: feature.geometry }, { reportInput: true });
-    if (result.success) identifiedAssets.push({ fields: result.data, identity: getIdentity(feature, result.data) });
-    else refusals.push({ featureNumber: index + 1, name, reason: describeIssue(result.error.issues[0] as z.core.$ZodIssue) });
+    const result = assetFieldsSchema.safeParse(
+      { layer, name, attributes, geometry: feature.geometry },
+      { reportInput: true },
+    );
+    if (result.success)
+      identifiedAssets.push({ fields: result.data, identity: getIdentity(feature, result.data) });
+    else
+      refusals.push({
+        featureNumber: index + 1,
+        name,
+        reason: describeIssue(result.error.issues[0] as z.core.$ZodIssue),
+      });
   }
   return { assets: assignImportKeys(identifiedAssets), refusals };
 }

@@ -1,8 +1,8 @@
 import { formatCount } from '@airfield/domain/text/format';
 import type { WriteContext } from '../../database/context.ts';
-import { countRows } from '../../database/expressions.ts';
+import { countRows, isRecord } from '../../database/expressions.ts';
 import { assertNoDependents, deleteRecord } from '../records/deleteRecord.ts';
-import { lockAsset } from './queries.ts';
+import { getAsset } from './queries.ts';
 
 const DEPENDENT_TABLES = [
   { table: 'inspections', singular: 'inspection', plural: 'inspections' },
@@ -12,7 +12,9 @@ const DEPENDENT_TABLES = [
 
 /** Refuses while records name the asset. They are counted, because the member may not be allowed to read them. */
 export async function deleteAsset(context: WriteContext, id: string): Promise<void> {
-  const asset = await lockAsset(context, id);
+  // Unlike lockRow, this lock also blocks new references to the asset.
+  await context.database.selectFrom('assets').select('id').where(isRecord(context, id)).forUpdate().execute();
+  const asset = await getAsset(context, id);
 
   const dependentNames = [];
   for (const { table, singular, plural } of DEPENDENT_TABLES) {

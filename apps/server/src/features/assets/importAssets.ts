@@ -11,7 +11,10 @@ import { formatBox } from './formatBox.ts';
 import { listBaseAssets } from './layerQueries.ts';
 
 /** Names unnamed lights after the surfaces in the same file and those that the airport has. It writes nothing. */
-export async function nameImportedLights(context: AirportContext, assets: ImportedAsset[]): Promise<ImportedAsset[]> {
+export async function nameImportedLights(
+  context: AirportContext,
+  assets: ImportedAsset[],
+): Promise<ImportedAsset[]> {
   const otherSurfaces = differenceBy(await listBaseAssets(context), assets, (asset) => asset.importKey);
   return nameLights(assets, [...assets, ...otherSurfaces]);
 }

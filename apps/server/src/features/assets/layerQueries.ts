@@ -1,8 +1,8 @@
 import { BASE_KINDS, getLayerNames } from '@airfield/domain/assets/layers';
-import { isAnyOf } from '../../database/expressions.ts';
-import type { AssetFields, AssetFeatureCollection, AssetLayer } from '@airfield/domain/assets/schemas';
+import type { AssetFeatureCollection, AssetFields, AssetLayer } from '@airfield/domain/assets/schemas';
 import { sql } from 'kysely';
 import type { AirportContext } from '../../database/context.ts';
+import { isAnyOf } from '../../database/expressions.ts';
 
 const LAYER_CHECKSUM = sql<number>`coalesce(sum(checksum), 0)::float8`.as('checksum');
 
@@ -53,7 +53,10 @@ export async function getLayerFeatures(
 }
 
 /** Returns the airport's pavement, buildings and boundary. */
-export function listBaseAssets({ database, airportId }: AirportContext): Promise<(AssetFields & { importKey: string | null })[]> {
+export function listBaseAssets({
+  database,
+  airportId,
+}: AirportContext): Promise<(AssetFields & { importKey: string | null })[]> {
   return database
     .selectFrom('assets')
     .select(['layer', 'name', 'geometry', 'attributes', 'importKey'])

@@ -30,7 +30,14 @@ function parseFeatureCollection(text: string): z.infer<typeof featureCollectionS
 /** Refuses the whole file if any feature is invalid, naming the first one. */
 export function parseGeoJsonAssets(text: string): ImportedAsset[] {
   const { features, attribution, copyright } = parseFeatureCollection(text);
-  const { assets, refusals: [refusal] } = convertFeatures(features);
-  if (refusal) throw new DomainError('invalid_input', `feature ${refusal.featureNumber} (${refusal.name}) ${refusal.reason}`);
+  const {
+    assets,
+    refusals: [refusal],
+  } = convertFeatures(features);
+  if (refusal)
+    throw new DomainError(
+      'invalid_input',
+      `feature ${refusal.featureNumber} (${refusal.name}) ${refusal.reason}`,
+    );
   return assets.map((asset) => ({ ...asset, attribution: attribution ?? copyright ?? undefined }));
 }

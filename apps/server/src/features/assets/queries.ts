@@ -6,13 +6,16 @@ import { isAnyOf, isRecord } from '../../database/expressions.ts';
 import { fetchPage } from '../../database/fetchPage.ts';
 import { lockRow } from '../../database/lockRow.ts';
 import { requireRow } from '../../database/rows.ts';
+import { loadMedia } from '../media/queries.ts';
 import type { AssetTables } from './tables.ts';
 
 async function buildAssets(
-  _context: AirportContext,
+  context: AirportContext,
   rows: Selectable<AssetTables['assets']>[],
 ): Promise<Asset[]> {
-  return rows.map((row) => ({ ...row, qrCode: row.id }));
+  const ids = rows.map((row) => row.id);
+  const getMedia = await loadMedia(context, ids);
+  return rows.map((row) => ({ ...row, qrCode: row.id, media: getMedia(row.id) }));
 }
 
 export async function listAssets(context: AirportContext, query: AssetQuery): Promise<Page<Asset>> {

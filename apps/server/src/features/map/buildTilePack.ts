@@ -27,7 +27,8 @@ function toMapZoom(tileZoom: number): number {
 function getTileGrid([west, south, east, north]: Bounds, zoom: number): TileGrid {
   const [left, top] = projectPosition([west, north], toMapZoom(zoom));
   const [right, bottom] = projectPosition([east, south], toMapZoom(zoom));
-  const listIndices = (start: number, end: number): number[] => range(Math.floor(start / TILE_SIZE), Math.ceil(end / TILE_SIZE));
+  const listIndices = (start: number, end: number): number[] =>
+    range(Math.floor(start / TILE_SIZE), Math.ceil(end / TILE_SIZE));
   return { zoom, columns: listIndices(left, right), rows: listIndices(top, bottom) };
 }
 
@@ -41,14 +42,24 @@ async function renderTile(assets: AssetFields[], zoom: number, column: number, r
 /** Renders ground shading around `assets` into a new MBTiles file at `filePath`. */
 export async function buildTilePack(assets: AssetFields[], filePath: string): Promise<void> {
   const bounds = getCombinedBounds(assets.map((asset) => asset.geometry));
-  if (!bounds) throw new DomainError('invalid_input', 'the airport has no runways, taxiways or aprons; import its assets first');
+  if (!bounds)
+    throw new DomainError(
+      'invalid_input',
+      'the airport has no runways, taxiways or aprons; import its assets first',
+    );
 
-  const grids = range(PACK.minZoom, PACK.maxZoom + 1).map((zoom) => getTileGrid(expandBounds(bounds, SHADING_MARGIN_METERS), zoom));
+  const grids = range(PACK.minZoom, PACK.maxZoom + 1).map((zoom) =>
+    getTileGrid(expandBounds(bounds, SHADING_MARGIN_METERS), zoom),
+  );
   if (grids.some(({ columns, rows }) => columns.length * rows.length > MAX_TILE_COUNT))
-    throw new DomainError('invalid_input', `bounds ${bounds.join(', ')} need more than ${MAX_TILE_COUNT} tiles; look for a misplaced asset`);
+    throw new DomainError(
+      'invalid_input',
+      `bounds ${bounds.join(', ')} need more than ${MAX_TILE_COUNT} tiles; look for a misplaced asset`,
+    );
 
   const tiles: Tile[] = [];
   for (const { zoom, columns, rows } of grids)
-    for (const column of columns) tiles.push(...(await Promise.all(rows.map((row) => renderTile(assets, zoom, column, row)))));
+    for (const column of columns)
+      tiles.push(...(await Promise.all(rows.map((row) => renderTile(assets, zoom, column, row)))));
   await writeMbtiles(filePath, PACK, tiles);
 }

@@ -40,7 +40,11 @@ async function computeChecksum(filePath: string): Promise<string> {
 }
 
 /** Replaces the airport's tile pack with the MBTiles file at `filePath`. Must run in a transaction. */
-export async function installTilePack(context: AirportContext, filePath: string, attribution?: string): Promise<StoredTilePack> {
+export async function installTilePack(
+  context: AirportContext,
+  filePath: string,
+  attribution?: string,
+): Promise<StoredTilePack> {
   const { database, airportId } = context;
   const checksum = await computeChecksum(filePath);
   using file = new DatabaseSync(filePath, { readOnly: true });
@@ -50,7 +54,10 @@ export async function installTilePack(context: AirportContext, filePath: string,
   // Phones check the base map whenever assets change.
   await beginBulkWrite(context, 'asset');
   await database.deleteFrom('tilePacks').where('airportId', '=', airportId).execute();
-  await database.insertInto('tilePacks').values({ ...pack, airportId }).execute();
+  await database
+    .insertInto('tilePacks')
+    .values({ ...pack, airportId })
+    .execute();
 
   const selectTiles = file.prepare(`
     select zoom_level as zoomLevel, tile_column as tileColumn, tile_row as tileRow, tile_data as tileData
@@ -59,6 +66,9 @@ export async function installTilePack(context: AirportContext, filePath: string,
   for (let offset = 0; ; offset += TILE_BATCH_SIZE) {
     const tiles = selectTiles.all(offset) as unknown as Tile[];
     if (tiles.length === 0) return pack;
-    await database.insertInto('tiles').values(tiles.map((tile) => ({ ...tile, airportId }))).execute();
+    await database
+      .insertInto('tiles')
+      .values(tiles.map((tile) => ({ ...tile, airportId })))
+      .execute();
   }
 }

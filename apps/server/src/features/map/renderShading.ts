@@ -29,7 +29,12 @@ export function renderShading(assets: AssetFields[], zoom: number, [originX, ori
   function renderOutlines(kinds: LayerKind[]): string[] {
     return assets
       .filter((asset) => kinds.includes(getLayerKind(asset.layer)))
-      .map((asset) => renderPath(asset.geometry, 2 * SHOULDER_WIDTH_METERS + (isArea(asset.geometry) ? 0 : getSurfaceWidthMeters(asset))));
+      .map((asset) =>
+        renderPath(
+          asset.geometry,
+          2 * SHOULDER_WIDTH_METERS + (isArea(asset.geometry) ? 0 : getSurfaceWidthMeters(asset)),
+        ),
+      );
   }
 
   function renderGroup(paths: string[], color: string, opacity: number): string {

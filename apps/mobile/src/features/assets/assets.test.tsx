@@ -1,0 +1,102 @@
+import { createAsset } from '@airfield/testing/factories/assets';
+import { reportDiscrepancy } from '@airfield/testing/factories/discrepancies';
+import { screen } from '@testing-library/react-native';
+import {
+  createAirport,
+  reconnectPhone,
+  renderApp,
+  restartApp,
+  waitUntilSynced,
+} from '../../../test/renderApp.tsx';
+import { scanCode, tapMap } from '../../../test/testMap.tsx';
+import { fillField, press } from '../../../test/userActions.ts';
+
+async function renderWithAsset(route) {
+  const airport = await createAirport();
+  const asset = await createAsset(airport);
+  const phone = await renderApp(airport.supervisor, route.replace(':id', asset.id));
+  return { airport, asset, phone };
+}
+
+it('shows a discrepancy on the map as it is reported', async () => {
+  const { airport } = await renderWithAsset('/map');
+
+  await reportDiscrepancy(airport, { description: 'Ruts in the grass', lat: 40, lng: -105 });
+
+  expect(await screen.findByLabelText('Ruts in the grass')).toBeOnTheScreen();
+});
+
+it("shows a colleague's change to an asset without downloading its layer again", async () => {
+  const { airport, asset, phone } = await renderWithAsset('/map');
+  const fetchSpy = jest.spyOn(phone.services, 'fetch');
+
+  await airport.manager.patch(`assets/${asset.id}`, { version: 1, status: 'out_of_service' });
+  await screen.findByText('1 out');
+  await waitUntilSynced(phone);
+
+  const layerUrls = fetchSpy.mock.calls.map(([url]) => url).filter((url) => url.includes('asset-layers'));
+  expect(layerUrls).toEqual([expect.stringMatching(/asset-layers$/)]);
+});
+
+it('opens a scanned asset after an offline restart, and queues a change of its status', async () => {
+  const { airport, asset, phone } = await renderWithAsset('/');
+  phone.network.setOnline(false);
+  await restartApp(phone, '/scan');
+
+  await scanCode(asset.id);
+  await press('Degraded');
+  await reconnectPhone(phone);
+
+  expect(await airport.field.get(`assets/${asset.id}`)).toMatchObject({ status: 'degraded' });
+});
+
+it('says that any other code is not recognised', async () => {
+  await renderWithAsset('/scan');
+
+  await scanCode('https://example.com');
+
+  expect(await screen.findByText(/not recognised/)).toBeOnTheScreen();
+});
+
+it('places a new asset by hand when location access is denied', async () => {
+  const { airport, phone } = await renderWithAsset('/assets/new?layer=Drains');
+  phone.map.location = 'denied';
+  await fillField('Name', 'Drain 7');
+  await press('Place on the map');
+  await press('Current location');
+  await screen.findByText('Location access is off');
+
+  await tapMap([-105.001, 40.001]);
+  await press('Use this pin');
+  await press('Save asset');
+  await waitUntilSynced(phone);
+
+  expect(await airport.field.list('assets?layer=Drains')).toMatchObject([
+    { name: 'Drain 7', geometry: { coordinates: [-105.001, 40.001] } },
+  ]);
+});
+
+it('undoes the last tap while moving an asset', async () => {
+  const { airport, asset, phone } = await renderWithAsset('/assets/:id');
+  await press('Move asset');
+  await tapMap([-105.001, 40]);
+  await tapMap([-105.002, 40]);
+
+  await press('Undo');
+  await press('Use this pin');
+  await waitUntilSynced(phone);
+
+  expect(await airport.field.get(`assets/${asset.id}`)).toMatchObject({
+    geometry: { coordinates: [-105.001, 40] },
+  });
+});
+
+it('prints a label for each asset of a layer', async () => {
+  const { airport, phone } = await renderWithAsset('/assets?layer=Windsocks');
+  await createAsset(airport, { name: 'Windsock 21' });
+
+  await press('Print labels for this layer');
+  await press('Print 2 labels');
+
+  expect(phone.map.printJobs[0].html.match(/Windsock \d+/g)).toEqual(['Windsock 3', 'Windsock 21']);
+});
