@@ -1,0 +1,1 @@
+export { EditLeaseScreen as default } from '../../../../features/directory/formScreens.tsx';

@@ -1,0 +1,1 @@
+export { LeaseScreen as default } from '../../../../features/directory/LeaseScreen.tsx';

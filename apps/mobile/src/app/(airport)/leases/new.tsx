@@ -1,0 +1,1 @@
+export { NewLeaseScreen as default } from '../../../features/directory/formScreens.tsx';

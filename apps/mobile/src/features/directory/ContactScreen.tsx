@@ -1,0 +1,69 @@
+import type { Contact } from '@airfield/domain/directory/schemas';
+import { MAX_PAGE_SIZE } from '@airfield/domain/records/pagination';
+import { joinDetails } from '@airfield/domain/text/format';
+import Mail from 'lucide-react-native/icons/mail';
+import Phone from 'lucide-react-native/icons/phone';
+import type { ReactElement } from 'react';
+import { useRecordHistory } from '../../sync/useRecordHistory.ts';
+import { Avatar } from '../../ui/Avatar.tsx';
+import { Card } from '../../ui/Card.tsx';
+import { IconTile } from '../../ui/IconTile.tsx';
+import { ListRow } from '../../ui/ListRow.tsx';
+import { ScrollContent } from '../../ui/ScrollContent.tsx';
+import { Section } from '../../ui/Section.tsx';
+import { Text } from '../../ui/Text.tsx';
+import { RecordHeading } from '../records/RecordHeading.tsx';
+import { RouteRecord } from '../records/RouteRecord.tsx';
+import { callContact, emailContact } from './contactLinks.ts';
+import { DirectoryRecordScreen } from './DirectoryRecordScreen.tsx';
+import { LeaseRow } from './LeaseRow.tsx';
+import { contactCollection, leaseCollection } from './queries.ts';
+
+function ContactLeases({ contact }: { contact: Contact }): ReactElement | null {
+  const { data: leases = [] } = useRecordHistory(leaseCollection, {
+    query: { tenantContactId: contact.id, limit: MAX_PAGE_SIZE },
+    matches: (lease) => lease.tenantContactId === contact.id,
+  });
+  if (leases.length === 0) return null;
+  return (
+    <Section title="Leases">
+      <Card>
+        {leases.map((lease) => (
+          <LeaseRow key={lease.id} lease={lease} />
+        ))}
+      </Card>
+    </Section>
+  );
+}
+
+export function ContactScreen(): ReactElement {
+  return (
+    <RouteRecord collection={contactCollection}>
+      {(contact, refetch) => (
+        <DirectoryRecordScreen collection={contactCollection} record={contact}>
+          <ScrollContent onRefresh={refetch}>
+            <Avatar name={contact.name} size={64} />
+            <RecordHeading recordId={contact.id} title={contact.name}>
+              <Text color="textSecondary">{joinDetails(contact.role, contact.org)}</Text>
+            </RecordHeading>
+            <Card>
+              <ListRow
+                title="Call"
+                subtitle={contact.phone || 'No number recorded'}
+                leading={<IconTile icon={Phone} tone={contact.phone ? 'success' : 'neutral'} />}
+                onPress={contact.phone ? () => callContact(contact) : undefined}
+              />
+              <ListRow
+                title="E-mail"
+                subtitle={contact.email || 'No address recorded'}
+                leading={<IconTile icon={Mail} tone={contact.email ? 'primary' : 'neutral'} />}
+                onPress={contact.email ? () => emailContact(contact) : undefined}
+              />
+            </Card>
+            <ContactLeases contact={contact} />
+          </ScrollContent>
+        </DirectoryRecordScreen>
+      )}
+    </RouteRecord>
+  );
+}

@@ -1,0 +1,26 @@
+import { FIRST_NOTICE_DAY_COUNT, getLeaseStatus } from '@airfield/domain/directory/rules';
+import { LEASE_STATUS_LABELS, type LeaseTerm } from '@airfield/domain/directory/schemas';
+import { formatCount } from '@airfield/domain/text/format';
+import { countDaysBetween } from '@airfield/domain/time/airportTime';
+import type { ReactElement } from 'react';
+import { Badge } from '../../ui/Badge.tsx';
+import { useToday } from '../airports/useToday.ts';
+
+const STATUS_TONES = { active: 'success', upcoming: 'primary', ended: 'neutral' } as const;
+
+export function LeaseStatusBadge({ term }: { term: LeaseTerm }): ReactElement {
+  const today = useToday();
+  const status = getLeaseStatus(term, today);
+  const remainingDayCount = countDaysBetween(today, term.endDate);
+  return (
+    <>
+      <Badge label={LEASE_STATUS_LABELS[status]} tone={STATUS_TONES[status]} />
+      {status === 'active' && remainingDayCount <= FIRST_NOTICE_DAY_COUNT && (
+        <Badge
+          label={remainingDayCount === 0 ? 'Ends today' : `Ends in ${formatCount(remainingDayCount, 'day')}`}
+          tone="warning"
+        />
+      )}
+    </>
+  );
+}
