@@ -52,6 +52,7 @@ export default defineConfig(
   },
   {
     files: ['apps/mobile/index.tsx', 'apps/mobile/src/**', 'packages/domain/src/**'],
+    ignores: ['**/*.test.{ts,tsx}'],
     rules: {
       'no-restricted-globals': [
         'error',

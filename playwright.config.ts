@@ -9,13 +9,13 @@ export default defineConfig({
   reporter: 'list',
   use: {
     viewport: { width: 390, height: 844 },
-    deviceScaleFactor: 2,
+    deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE ?? 1),
     actionTimeout: 20_000,
     // No demo airport uses this zone, so a time shown in the phone's zone stands out.
     timezoneId: 'Asia/Kathmandu',
     launchOptions: {
       executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
-      args: ['--enable-unsafe-swiftshader'],
+      args: ['--enable-unsafe-swiftshader', '--font-render-hinting=none', '--disable-lcd-text'],
     },
   },
   projects: [

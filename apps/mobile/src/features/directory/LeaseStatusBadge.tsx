@@ -3,13 +3,13 @@ import { LEASE_STATUS_LABELS, type LeaseTerm } from '@airfield/domain/directory/
 import { formatCount } from '@airfield/domain/text/format';
 import { countDaysBetween } from '@airfield/domain/time/airportTime';
 import type { ReactElement } from 'react';
+import { useAirportDate } from '../../sync/useAirportDate.ts';
 import { Badge } from '../../ui/Badge.tsx';
-import { useToday } from '../airports/useToday.ts';
 
 const STATUS_TONES = { active: 'success', upcoming: 'primary', ended: 'neutral' } as const;
 
 export function LeaseStatusBadge({ term }: { term: LeaseTerm }): ReactElement {
-  const today = useToday();
+  const today = useAirportDate();
   const status = getLeaseStatus(term, today);
   const remainingDayCount = countDaysBetween(today, term.endDate);
   return (

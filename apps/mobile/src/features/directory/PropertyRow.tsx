@@ -1,20 +1,19 @@
 import { getLeaseStatus } from '@airfield/domain/directory/rules';
 import type { LeaseTerm, Property } from '@airfield/domain/directory/schemas';
-import { formatArea } from '@airfield/domain/geometry/measurements';
-import { joinDetails } from '@airfield/domain/text/format';
+import { formatArea, measureArea } from '@airfield/domain/geometry/measurements';
 import { router } from 'expo-router';
 import LandPlot from 'lucide-react-native/icons/land-plot';
 import { memo, type ReactElement } from 'react';
 import { useAirport } from '../../sync/airportContext.ts';
+import { useAirportDate } from '../../sync/useAirportDate.ts';
 import { Badge } from '../../ui/Badge.tsx';
 import { IconTile } from '../../ui/IconTile.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
-import { useToday } from '../airports/useToday.ts';
 import { SyncBadge } from '../sync/SyncBadge.tsx';
 import { useTenantName } from './queries.ts';
 
 export function useCurrentLease(property: Property): LeaseTerm | undefined {
-  const today = useToday();
+  const today = useAirportDate();
   return property.leases.find((lease) => getLeaseStatus(lease, today) === 'active');
 }
 
@@ -33,15 +32,13 @@ export const PropertyRow = memo(function PropertyRow({
   onPress = () => router.push(`/properties/${property.id}`),
 }: PropertyRowProps): ReactElement {
   const { units } = useAirport();
+  const areaText = property.geometry && formatArea(measureArea(property.geometry), units);
   const currentLease = useCurrentLease(property);
   const tenantName = useTenantName(currentLease?.tenantContactId ?? null);
   return (
     <ListRow
       title={property.name}
-      subtitle={joinDetails(
-        currentLease && tenantName,
-        property.areaM2 !== null && formatArea(property.areaM2, units),
-      )}
+      subtitle={[currentLease && tenantName, areaText].filter(Boolean).join('\n')}
       leading={<IconTile icon={LandPlot} />}
       trailing={<SyncBadge recordId={property.id} fallback={<OccupancyBadge property={property} />} />}
       onPress={onPress}

@@ -1,5 +1,5 @@
 import type { Property } from '@airfield/domain/directory/schemas';
-import { formatArea } from '@airfield/domain/geometry/measurements';
+import { formatArea, measureArea } from '@airfield/domain/geometry/measurements';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
@@ -35,7 +35,7 @@ function PropertyDetail({
       <ScrollContent onRefresh={onRefresh}>
         <RecordHeading recordId={property.id} title={property.name}>
           <OccupancyBadge property={property} />
-          {property.areaM2 !== null && <Badge label={formatArea(property.areaM2, units)} />}
+          {property.geometry && <Badge label={formatArea(measureArea(property.geometry), units)} />}
         </RecordHeading>
         {property.geometry && (
           <Card>

@@ -8,10 +8,10 @@ import {
 } from '@airfield/domain/directory/schemas';
 import { matchesSearch } from '@airfield/domain/text/format';
 import { ALL_RECORDS, type Collection } from '../../sync/collection.ts';
+import { useAirportDate } from '../../sync/useAirportDate.ts';
 import { useRecord } from '../../sync/useRecord.ts';
 import { useRecordHistory } from '../../sync/useRecordHistory.ts';
 import type { LoadState } from '../../ui/loadState.ts';
-import { useToday } from '../airports/useToday.ts';
 
 export const contactCollection: Collection<Contact> = {
   entity: 'contact',
@@ -62,7 +62,7 @@ export function useProperties(search: string): LoadState<Property[]> {
 }
 
 export function useLeases(status: LeaseStatus, search: string): LoadState<Lease[]> {
-  const today = useToday();
+  const today = useAirportDate();
   return useRecordHistory(leaseCollection, {
     query: { status, search },
     matches: (lease) =>
