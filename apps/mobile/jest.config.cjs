@@ -20,7 +20,7 @@ function createProject(platform, testMatch) {
   return {
     ...preset,
     testMatch,
-    testEnvironment: '<rootDir>/test/environment.cjs',
+    testEnvironment: '<rootDir>/test/skiaEnvironment.cjs',
     setupFilesAfterEnv: ['@shopify/react-native-skia/jestSetup.js', '<rootDir>/test/setup.cjs'],
     resolver: 'react-native-reanimated/jest/resolver.js',
     transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
