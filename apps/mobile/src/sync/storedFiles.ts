@@ -7,7 +7,7 @@ import type { Services } from '../platform/services.ts';
 
 /** Names a photo, or a video's frame. */
 export function getStoredImageName(mediaId: string): string {
-  return `${mediaId}.image`;
+  return `${mediaId}.jpg`;
 }
 
 export function getStoredFileName({ id, kind, fileName }: MediaFile): string {

@@ -1,6 +1,7 @@
 import { isResolved, isUnresolved } from '@airfield/domain/discrepancies/rules';
 import type { Discrepancy } from '@airfield/domain/discrepancies/schemas';
 import { router } from 'expo-router';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { ButtonRow } from '../../ui/Button.tsx';
 import { Card } from '../../ui/Card.tsx';
@@ -10,36 +11,48 @@ import { Text } from '../../ui/Text.tsx';
 import { SPACING } from '../../ui/theme.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
 import { MediaStrip } from '../media/MediaStrip.tsx';
+import { RecordThumbnail } from '../media/RecordThumbnail.tsx';
 import { SyncBadge } from '../sync/SyncBadge.tsx';
-import { DiscrepancyStatusBadge, SeverityBadge } from './DiscrepancyBadges.tsx';
+import { DiscrepancyStatusBadge, SEVERITY_TONES, SeverityBadge } from './DiscrepancyBadges.tsx';
 import { ResolutionNote, WorkOrderLinkRow } from './DiscrepancyOutcome.tsx';
 import { TriageButtons } from './TriageButtons.tsx';
 
 /** A discrepancy inside an inspection review, with its decisions at hand. */
 export function DiscrepancyCard({ discrepancy }: { discrepancy: Discrepancy }): ReactElement {
+  const needsDecision = isUnresolved(discrepancy);
   return (
     <Card>
       <Column gap="md" padding="lg">
         <Touchable
           onPress={() => router.push(`/discrepancies/${discrepancy.id}`)}
           hitSlop={SPACING.md}
-          style={{ gap: SPACING.sm }}
+          style={{ flexDirection: 'row', gap: SPACING.md }}
         >
-          <Row align="flex-start" justify="space-between">
-            <Text variant="heading" numberOfLines={4}>
-              {discrepancy.description}
-            </Text>
-            <SeverityBadge severity={discrepancy.severity} />
-          </Row>
-          <Row wrap>
-            <LocationBadge locationName={discrepancy.locationName} />
-            {discrepancy.status === 'triaged' && <DiscrepancyStatusBadge status="triaged" />}
-            <SyncBadge recordId={discrepancy.id} />
-            <Text variant="caption">{discrepancy.fieldLabel}</Text>
-          </Row>
+          {!needsDecision && (
+            <RecordThumbnail
+              record={discrepancy}
+              icon={TriangleAlert}
+              tone={SEVERITY_TONES[discrepancy.severity]}
+              size={56}
+            />
+          )}
+          <Column fill gap="sm">
+            <Row align="flex-start" justify="space-between">
+              <Text variant="heading" numberOfLines={4}>
+                {discrepancy.description}
+              </Text>
+              <SeverityBadge severity={discrepancy.severity} />
+            </Row>
+            <Row wrap>
+              <LocationBadge locationName={discrepancy.locationName} />
+              {discrepancy.status === 'triaged' && <DiscrepancyStatusBadge status="triaged" />}
+              <SyncBadge recordId={discrepancy.id} />
+              <Text variant="caption">{discrepancy.fieldLabel}</Text>
+            </Row>
+          </Column>
         </Touchable>
-        <MediaStrip record={discrepancy} />
-        {isUnresolved(discrepancy) && (
+        {needsDecision && <MediaStrip record={discrepancy} />}
+        {needsDecision && (
           <ButtonRow>
             <TriageButtons discrepancy={discrepancy} convertVariant="tinted" />
           </ButtonRow>

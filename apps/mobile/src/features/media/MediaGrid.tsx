@@ -61,6 +61,7 @@ export function MediaGrid({
 }: MediaGridProps): ReactElement | null {
   const [openedIndex, setOpenedIndex] = useState<number | null>(null);
   const visibleFiles = files.slice(0, maxTileCount);
+  if (files.length === 0 && openedIndex !== null) setOpenedIndex(null);
   if (files.length === 0) return onAdd ? <AddButton label={addLabel} isTile={false} onPress={onAdd} /> : null;
 
   return (

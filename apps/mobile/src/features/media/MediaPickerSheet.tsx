@@ -11,11 +11,13 @@ import { useServices } from '../../platform/services.ts';
 import { Banner } from '../../ui/Banner.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { Card } from '../../ui/Card.tsx';
+import { ConfirmSheet } from '../../ui/ConfirmSheet.tsx';
 import type { IconComponent } from '../../ui/Icon.tsx';
 import { IconTile } from '../../ui/IconTile.tsx';
 import { Row } from '../../ui/layout.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { Sheet } from '../../ui/Sheet.tsx';
+import { SheetHost } from '../../ui/SheetHost.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { MediaGrid } from './MediaGrid.tsx';
 import { pickFiles, type PickOptions, type PickSource } from './pickFiles.ts';
@@ -48,6 +50,13 @@ export function MediaPickerSheet({
   const [files, setFiles] = useState<MediaFile[]>([]);
   const [notices, setNotices] = useState<string[]>([]);
   const [step, setStep] = useState<'source' | 'picking' | 'preview'>('source');
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const title = options.isPhotoOnly ? 'Add a photo' : 'Add photos or files';
+
+  function requestClose(): void {
+    if (files.length === 0) onClose();
+    else setIsConfirmingDiscard(true);
+  }
 
   function finishPicking(pickedFiles: MediaFile[]): void {
     onPick(pickedFiles);
@@ -82,10 +91,10 @@ export function MediaPickerSheet({
     showFiles(files);
   }
 
-  return (
+  const pickerSheet = (
     <Sheet
-      title={options.isPhotoOnly ? 'Add a photo' : 'Add photos or files'}
-      onClose={onClose}
+      title={title}
+      onClose={requestClose}
       footer={
         files.length > 0 && (
           <Button
@@ -126,5 +135,21 @@ export function MediaPickerSheet({
         />
       )}
     </Sheet>
+  );
+
+  return (
+    <SheetHost label={title} onRequestClose={requestClose}>
+      {isConfirmingDiscard ? (
+        <ConfirmSheet
+          title={`Discard ${formatCount(files.length, 'file')}?`}
+          message="Nothing has been attached yet. What you took with the camera is not kept."
+          confirmLabel="Discard"
+          onConfirm={onClose}
+          onClose={() => setIsConfirmingDiscard(false)}
+        />
+      ) : (
+        pickerSheet
+      )}
+    </SheetHost>
   );
 }

@@ -84,6 +84,16 @@ describe('picking', () => {
     await waitForMedia(airport, 'tasks', [PHOTO]);
   });
 
+  it('asks before it drops a photo that is not attached yet', async () => {
+    const { phone } = await openTask();
+    await chooseFiles(phone, [PHOTO]);
+    await screen.findByText('Attach 1 file');
+
+    await press('Close sheet');
+
+    expect(await screen.findByText('Discard 1 file?')).toBeOnTheScreen();
+  });
+
   it('deletes a deselected file from the phone at the next start', async () => {
     const { phone } = await openTask();
     await chooseFiles(phone, [PHOTO]);

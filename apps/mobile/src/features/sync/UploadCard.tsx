@@ -4,6 +4,7 @@ import { joinDetails } from '@airfield/domain/text/format';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import { useState, type ReactElement } from 'react';
+import { useServices } from '../../platform/services.ts';
 import { useAccount } from '../../sync/accountContext.ts';
 import type { QueuedUpload } from '../../sync/queuedUpload.ts';
 import { Badge } from '../../ui/Badge.tsx';
@@ -16,6 +17,7 @@ import { Text } from '../../ui/Text.tsx';
 import { RADIUS } from '../../ui/theme.ts';
 import { MediaImage } from '../media/MediaImage.tsx';
 import { useUploadProgress } from '../media/queries.ts';
+import { useOpenFile } from '../media/viewer/useOpenFile.ts';
 import { useOtherAirportName } from './queries.ts';
 import { SYNC_BADGES } from './SyncBadge.tsx';
 
@@ -35,6 +37,8 @@ export function UploadCard({ upload }: { upload: QueuedUpload }): ReactElement {
   const ratio = useUploadProgress(upload.id);
   const otherAirportName = useOtherAirportName(upload.airportId);
   const [isDiscarding, setIsDiscarding] = useState(false);
+  const { openFile: shareFile, isOpening } = useOpenFile(upload, useServices().shareFile);
+  const isRecordDeleted = upload.problem?.status === 404;
 
   return (
     <Column gap="md" padding="lg">
@@ -69,7 +73,10 @@ export function UploadCard({ upload }: { upload: QueuedUpload }): ReactElement {
       )}
       <ButtonRow>
         <Button label="Discard" variant="muted" onPress={() => setIsDiscarding(true)} />
-        {ratio === null && (
+        {isRecordDeleted && (
+          <Button label="Save a copy" variant="tinted" isBusy={isOpening} onPress={shareFile} />
+        )}
+        {!isRecordDeleted && ratio === null && (
           <Button label="Retry" variant="tinted" onPress={() => uploadQueue.retryUpload(upload.id)} />
         )}
       </ButtonRow>

@@ -1,6 +1,5 @@
-import { createWriteStream } from 'node:fs';
+import { open } from 'node:fs/promises';
 import type { IncomingMessage } from 'node:http';
-import { pipeline } from 'node:stream/promises';
 import { DomainError } from '@airfield/domain/errors/DomainError';
 import { getFileSizeError, MAX_FILE_BYTES } from '@airfield/domain/media/rules';
 
@@ -11,26 +10,32 @@ function assertFileSize(sizeBytes: number): void {
   if (code) throw new DomainError(code, `the body has ${sizeBytes} bytes; expected 1 to ${MAX_FILE_BYTES}`);
 }
 
+/** Frees a chunk's memory now. V8 otherwise lets about 64 MB of dead chunks accumulate before it collects them. */
+function releaseChunk(chunk: Buffer<ArrayBuffer>): void {
+  // A smaller chunk is a slice of a buffer that is shared.
+  if (chunk.byteLength === chunk.buffer.byteLength) chunk.buffer.transfer(0);
+}
+
 /** Streams a request body to `filePath`, and returns its size in bytes. */
 export async function receiveFile(body: IncomingMessage, filePath: string): Promise<number> {
   const declaredLength = body.headers['content-length'];
   if (declaredLength !== undefined) assertFileSize(Number(declaredLength));
 
-  let sizeBytes = 0;
+  const file = await open(filePath, 'w');
   const stallTimer = setTimeout(() => body.destroy(), STALL_TIMEOUT_MS);
-
-  async function* readChunks(): AsyncGenerator<Buffer> {
+  let sizeBytes = 0;
+  try {
     // Destroying the request would close the socket before the client has the error response.
-    for await (const chunk of body.iterator({ destroyOnReturn: false }) as AsyncIterable<Buffer>) {
+    for await (const chunk of body.iterator({ destroyOnReturn: false }) as AsyncIterable<
+      Buffer<ArrayBuffer>
+    >) {
       stallTimer.refresh();
       sizeBytes += chunk.length;
       assertFileSize(sizeBytes);
-      yield chunk;
+      await file.appendFile(chunk);
+      releaseChunk(chunk);
     }
-  }
-
-  try {
-    await pipeline(readChunks, createWriteStream(filePath, { flush: true }));
+    await file.sync();
   } catch (error) {
     if (body.readableAborted)
       throw new DomainError('invalid_input', `the body was interrupted after ${sizeBytes} bytes`);
@@ -38,6 +43,7 @@ export async function receiveFile(body: IncomingMessage, filePath: string): Prom
     throw error;
   } finally {
     clearTimeout(stallTimer);
+    await file.close();
   }
   assertFileSize(sizeBytes);
   return sizeBytes;

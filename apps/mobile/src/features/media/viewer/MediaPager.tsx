@@ -1,6 +1,6 @@
 import type { MediaFile } from '@airfield/domain/media/schemas';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { FlatList, View } from 'react-native';
+import { useEffect, useRef, useState, type ComponentRef, type ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
 import { DocumentPage } from './DocumentPage.tsx';
 import { PhotoPage } from './PhotoPage.tsx';
 import { VideoPage } from './VideoPage.tsx';
@@ -13,21 +13,24 @@ interface MediaPagerProps {
   onIndexChange: (index: number) => void;
 }
 
-/** One page for each file. Only the current page plays or zooms. */
+/** One page for each file. Only the current page and its neighbors load, and only the current one plays or zooms. */
 export function MediaPager({ files, index, viewport, onIndexChange }: MediaPagerProps): ReactElement {
-  const listRef = useRef<FlatList<MediaFile>>(null);
+  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const scrolledIndexRef = useRef(index);
-  const [initialIndex] = useState(index);
+  const pageOffset = index * viewport.width;
+  const [initialOffset] = useState({ x: pageOffset, y: 0 });
   const [isZoomed, setIsZoomed] = useState(false);
 
   useEffect(() => {
     if (index === scrolledIndexRef.current) return;
     setIsZoomed(false);
-    listRef.current?.scrollToIndex({ index, animated: false });
-  }, [index]);
+    scrollViewRef.current?.scrollTo({ x: pageOffset, animated: false });
+  }, [index, pageOffset]);
 
-  function handleScroll(offset: number): void {
-    scrolledIndexRef.current = Math.max(0, Math.round(offset / viewport.width));
+  function handleScroll(scrolledRatio: number): void {
+    // The content has no width before its first layout.
+    if (!Number.isFinite(scrolledRatio)) return;
+    scrolledIndexRef.current = Math.max(0, Math.round(scrolledRatio * files.length));
     onIndexChange(scrolledIndexRef.current);
   }
 
@@ -45,28 +48,24 @@ export function MediaPager({ files, index, viewport, onIndexChange }: MediaPager
   }
 
   return (
-    <FlatList
-      ref={listRef}
-      data={files}
-      keyExtractor={(file) => file.id}
-      renderItem={({ item, index: pageIndex }) => (
-        <View aria-hidden={pageIndex !== index} style={viewport}>
-          {renderPage(item, pageIndex === index)}
-        </View>
-      )}
-      getItemLayout={(_files, pageIndex) => ({
-        index: pageIndex,
-        length: viewport.width,
-        offset: viewport.width * pageIndex,
-      })}
-      initialScrollIndex={initialIndex}
-      initialNumToRender={1}
-      windowSize={3}
+    <ScrollView
+      ref={scrollViewRef}
       horizontal
       pagingEnabled
       scrollEnabled={!isZoomed}
       showsHorizontalScrollIndicator={false}
-      onScroll={({ nativeEvent }) => handleScroll(nativeEvent.contentOffset.x)}
-    />
+      contentOffset={initialOffset}
+      onContentSizeChange={() => scrollViewRef.current?.scrollTo({ x: pageOffset, animated: false })}
+      scrollEventThrottle={16}
+      onScroll={({ nativeEvent }) =>
+        handleScroll(nativeEvent.contentOffset.x / nativeEvent.contentSize.width)
+      }
+    >
+      {files.map((file, pageIndex) => (
+        <View key={file.id} aria-hidden={pageIndex !== index} style={viewport}>
+          {Math.abs(pageIndex - index) <= 1 && renderPage(file, pageIndex === index)}
+        </View>
+      ))}
+    </ScrollView>
   );
 }

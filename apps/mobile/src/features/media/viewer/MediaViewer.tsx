@@ -66,7 +66,6 @@ export function MediaViewer({
         />
         <Column fill onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
           <MediaPager
-            key={width}
             files={files}
             index={index}
             viewport={{ width, height }}

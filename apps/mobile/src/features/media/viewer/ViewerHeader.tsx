@@ -41,7 +41,7 @@ export function ViewerHeader({ file, onRemove, onClose }: ViewerHeaderProps): Re
               : 'Only on this phone so far'}
           </Text>
         </Column>
-        {isUploaded && <ViewerButton icon={Share} label="Share" isBusy={isOpening} onPress={openFile} />}
+        <ViewerButton icon={Share} label="Share" isBusy={isOpening} onPress={openFile} />
         {onRemove && <ViewerButton icon={Trash} label="Remove file" onPress={onRemove} />}
       </Row>
       {errorMessage ? <Banner icon={TriangleAlert} tone="danger" message={errorMessage} /> : null}

@@ -78,7 +78,7 @@ export function ZoomView({
   });
 
   return (
-    <GestureDetector gesture={gesture}>
+    <GestureDetector gesture={gesture} touchAction={isZoomed ? 'none' : 'pan-x'}>
       <View collapsable={false} style={styles.viewport}>
         <Animated.View style={[styles.content, animatedStyle]}>{children}</Animated.View>
       </View>
