@@ -1,3 +1,4 @@
+import { Buffer } from 'node:buffer';
 import { MAX_FILE_BYTES } from '@airfield/domain/media/rules';
 import { convertDiscrepancy, reportDiscrepancy } from '@airfield/testing/factories/discrepancies';
 import { uploadMedia } from '@airfield/testing/factories/media';

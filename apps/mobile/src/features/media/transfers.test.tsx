@@ -1,3 +1,4 @@
+import { Buffer } from 'node:buffer';
 import { createTask } from '@airfield/testing/factories/tasks';
 import { renderHook, waitFor } from '@testing-library/react-native';
 import { createAirport } from '../../../test/renderApp.tsx';
