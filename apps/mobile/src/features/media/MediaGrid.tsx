@@ -11,6 +11,8 @@ import { MediaTile } from './MediaTile.tsx';
 import { OVERLAY_COLORS } from './overlayColors.ts';
 import { MediaViewer, type MediaRemoval } from './viewer/MediaViewer.tsx';
 
+const COLUMN_COUNT = 3;
+
 interface MediaGridProps {
   files: MediaFile[];
   /** Further files are counted on the last tile, and reached in the viewer. */
@@ -61,6 +63,7 @@ export function MediaGrid({
 }: MediaGridProps): ReactElement | null {
   const [openedIndex, setOpenedIndex] = useState<number | null>(null);
   const visibleFiles = files.slice(0, maxTileCount);
+  const isLastRowFull = visibleFiles.length % COLUMN_COUNT === 0;
   if (files.length === 0 && openedIndex !== null) setOpenedIndex(null);
   if (files.length === 0) return onAdd ? <AddButton label={addLabel} isTile={false} onPress={onAdd} /> : null;
 
@@ -87,8 +90,8 @@ export function MediaGrid({
         </View>
       ))}
       {onAdd && (
-        <View style={styles.cell}>
-          <AddButton label={addLabel} isTile onPress={onAdd} />
+        <View style={isLastRowFull ? styles.fullRow : styles.cell}>
+          <AddButton label={addLabel} isTile={!isLastRowFull} onPress={onAdd} />
         </View>
       )}
       {openedIndex !== null && (
@@ -106,6 +109,7 @@ export function MediaGrid({
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.xs },
   cell: { width: '33.33%', aspectRatio: 1.2, padding: SPACING.xs },
+  fullRow: { width: '100%', padding: SPACING.xs },
   addButton: {
     alignItems: 'center',
     justifyContent: 'center',

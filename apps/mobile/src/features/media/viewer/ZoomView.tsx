@@ -6,6 +6,9 @@ import {
   usePinchGesture,
   useSimultaneousGestures,
   useTapGesture,
+  type PanGestureConfig,
+  type PinchGestureConfig,
+  type TapGestureConfig,
 } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -13,6 +16,9 @@ import { clampOffset, NO_ZOOM, scaleAroundPoint, type Size } from './zoom.ts';
 
 const DOUBLE_TAP_SCALE = 2.5;
 const MAX_TAP_DISTANCE = 24;
+
+/** Each change of a gesture's config resets GestureDetector's `touchAction` prop, so the configs carry it. */
+type WithTouchAction<Config> = Config & { touchAction: 'none' | 'pan-x' };
 
 interface ZoomViewProps {
   viewport: Size;
@@ -38,7 +44,9 @@ export function ZoomView({
     if (!isZoomed) zoom.set(withTiming({ ...NO_ZOOM }));
   }, [isZoomed, zoom]);
 
-  const pinchGesture = usePinchGesture({
+  const touchAction = isZoomed ? 'none' : 'pan-x';
+  const pinchConfig: WithTouchAction<PinchGestureConfig> = {
+    touchAction,
     onUpdate: ({ scaleChange, focalX, focalY }) => {
       'worklet';
       const scaledZoom = scaleAroundPoint(zoom.get(), scaleChange, { x: focalX, y: focalY }, viewport);
@@ -48,8 +56,9 @@ export function ZoomView({
       'worklet';
       scheduleOnRN(onZoomChange, zoom.get().scale > 1);
     },
-  });
-  const panGesture = usePanGesture({
+  };
+  const panConfig: WithTouchAction<PanGestureConfig> = {
+    touchAction,
     enabled: isZoomed,
     averageTouches: true,
     onUpdate: ({ changeX, changeY }) => {
@@ -57,8 +66,9 @@ export function ZoomView({
       const { scale, x, y } = zoom.get();
       zoom.set(clampOffset({ scale, x: x + changeX, y: y + changeY }, viewport, aspectRatio));
     },
-  });
-  const doubleTapGesture = useTapGesture({
+  };
+  const doubleTapConfig: WithTouchAction<TapGestureConfig> = {
+    touchAction,
     numberOfTaps: 2,
     maxDistance: MAX_TAP_DISTANCE,
     onActivate: ({ x, y }) => {
@@ -69,8 +79,12 @@ export function ZoomView({
       }
       scheduleOnRN(onZoomChange, !isZoomed);
     },
-  });
-  const gesture = useSimultaneousGestures(pinchGesture, panGesture, doubleTapGesture);
+  };
+  const gesture = useSimultaneousGestures(
+    usePinchGesture(pinchConfig),
+    usePanGesture(panConfig),
+    useTapGesture(doubleTapConfig),
+  );
 
   const animatedStyle = useAnimatedStyle(() => {
     const { scale, x, y } = zoom.get();
@@ -78,7 +92,7 @@ export function ZoomView({
   });
 
   return (
-    <GestureDetector gesture={gesture} touchAction={isZoomed ? 'none' : 'pan-x'}>
+    <GestureDetector gesture={gesture}>
       <View collapsable={false} style={styles.viewport}>
         <Animated.View style={[styles.content, animatedStyle]}>{children}</Animated.View>
       </View>
