@@ -32,6 +32,7 @@ export const ENTITIES = {
   meter: { path: 'meters', label: 'meter', readPermission: 'meter:record' },
   notam: { path: 'notams', label: 'NOTAM', readPermission: 'airport:read' },
   part: { path: 'parts', label: 'part', readPermission: 'warehouse:write' },
+  pm_occurrence: { path: 'pm-occurrences', label: 'maintenance item', readPermission: 'pm:read' },
   pm_schedule: { path: 'pm-schedules', label: 'maintenance schedule', readPermission: 'pm:read' },
   property: { path: 'properties', label: 'property', readPermission: 'directory:write' },
   readiness_item: { path: 'readiness-items', label: 'readiness item', readPermission: 'records:manage' },

@@ -31,3 +31,8 @@ export function matchesSearch(search: string, ...texts: (string | null | undefin
 export function formatMoney(cents: number, currency: string): string {
   return new Intl.NumberFormat('en-US', { style: 'currency', currency }).format(cents / 100);
 }
+
+/** "$1,250" */
+export function formatRoundedMoney(cents: number, currency: string): string {
+  return formatMoney(Math.round(cents / 100) * 100, currency).replace(/\.00$/, '');
+}
