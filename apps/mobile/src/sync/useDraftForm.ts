@@ -7,6 +7,7 @@ import type { z } from 'zod';
 import { useServices } from '../platform/services.ts';
 import { readStoredValue, writeStoredValue } from '../platform/storage.ts';
 import { useAccount } from './accountContext.ts';
+import { mergeFields } from './fields.ts';
 
 interface Draft<Values, Item> {
   values: Values;
@@ -52,7 +53,7 @@ export function useDraftForm<Values extends FieldValues, Item extends BaseRecord
   function createDraft(): Draft<Values, Item | undefined> {
     const mutation = mutationQueue.store.getState().mutations.find(({ id }) => id === mutationId);
     return {
-      values: { ...defaultValues, ...mutation?.body },
+      values: mergeFields(defaultValues, mutation?.body ?? {}) as Values,
       recordId: record?.id ?? mutation?.recordId ?? createId(),
       baseRecord: record,
     };

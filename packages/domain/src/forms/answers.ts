@@ -1,9 +1,11 @@
 import { z } from 'zod';
 import { DomainError } from '../errors/DomainError.ts';
 import { lineStringSchema, pointSchema, polygonSchema } from '../geometry/schemas.ts';
-import { dateSchema, idSchema } from '../records/schemas.ts';
+import { dateSchema, idSchema, MAX_TEXT_LENGTH } from '../records/schemas.ts';
+import { annotationSchema, type Annotation } from './annotation.ts';
 import {
   conditionSchema,
+  hasOptions,
   type Answer,
   type AnswerChanges,
   type Answers,
@@ -15,13 +17,13 @@ import {
 export type AnswerErrors = Record<string, string>;
 
 const ANSWER_SCHEMAS: Record<FieldType, z.ZodType> = {
-  text: z.string(),
+  text: z.string().max(MAX_TEXT_LENGTH),
   number: z.number(),
   yes_no: z.boolean(),
   dropdown: z.string(),
   searchable_dropdown: z.string(),
   photo: z.union([idSchema, z.array(idSchema)]),
-  annotation: idSchema,
+  annotation: z.union([idSchema, annotationSchema]),
   line_drawing: z.union([lineStringSchema, polygonSchema]),
   date: dateSchema,
   location: pointSchema,
@@ -30,8 +32,7 @@ const ANSWER_SCHEMAS: Record<FieldType, z.ZodType> = {
 };
 
 function isValidAnswer(field: FormField, answer: Answer): boolean {
-  const isAllowedOption =
-    !field.type.endsWith('dropdown') || field.options?.some((option) => option === answer);
+  const isAllowedOption = !hasOptions(field.type) || field.options?.some((option) => option === answer);
   return Boolean(isAllowedOption) && ANSWER_SCHEMAS[field.type].safeParse(answer).success;
 }
 
@@ -56,7 +57,10 @@ export function findInvalidAnswers(fields: FormField[], changes: AnswerChanges):
     const field = fields.find((candidate) => candidate.key === key);
     if (!field) errors[key] = 'This form has no such field.';
     else if (isAnswered(answer) && !isValidAnswer(field, answer))
-      errors[key] = `This answer does not fit “${field.label}”.`;
+      errors[key] =
+        field.type === 'number'
+          ? `Enter a number for “${field.label}”, such as 1250 or 12.5.`
+          : `This answer does not fit “${field.label}”.`;
   }
   return errors;
 }
@@ -81,9 +85,23 @@ export function assertNoAnswerErrors(errors: AnswerErrors): void {
   }
 }
 
+/** An annotation answer may be a bare media id, for a photo without marks. */
+export function toAnnotation(answer: Answer): Annotation {
+  return typeof answer === 'string' ? { mediaId: answer, marks: [] } : (answer as Annotation);
+}
+
+export function listAnswerMediaIds(field: FormField, answer: Answer | null | undefined): string[] {
+  if (!isAnswered(answer)) return [];
+  if (field.type === 'annotation') return [toAnnotation(answer).mediaId];
+  return field.type === 'photo' ? ([answer].flat() as string[]) : [];
+}
+
+export function countAnswers(fields: FormField[], answers: AnswerChanges): number {
+  return fields.filter((field) => isAnswered(answers[field.key])).length;
+}
+
 /** Returns the share of questions that have an answer, from 0 to 1. */
 export function getCompletionRatio(fields: FormField[], answers: Answers): number {
-  const questions = getQuestions(fields);
-  const answeredCount = questions.filter((field) => isAnswered(answers[field.key])).length;
-  return questions.length === 0 ? 0 : answeredCount / questions.length;
+  const questionCount = getQuestions(fields).length;
+  return questionCount === 0 ? 0 : countAnswers(fields, answers) / questionCount;
 }

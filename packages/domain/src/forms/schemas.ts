@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { lineStringSchema, pointSchema, polygonSchema } from '../geometry/schemas.ts';
 import { createRequiredTextSchema, idSchema, MAX_TEXT_LENGTH, MAX_TITLE_LENGTH } from '../records/schemas.ts';
+import { annotationSchema } from './annotation.ts';
 
 const MAX_FIELD_COUNT = 500;
 const MAX_OPTION_COUNT = 1000;
@@ -21,6 +22,25 @@ const fieldTypeSchema = z.enum([
 ]);
 export type FieldType = z.infer<typeof fieldTypeSchema>;
 
+export const FIELD_TYPE_LABELS: Record<FieldType, string> = {
+  condition: 'Condition',
+  yes_no: 'Yes or no',
+  text: 'Text',
+  number: 'Number',
+  dropdown: 'Dropdown',
+  searchable_dropdown: 'Searchable dropdown',
+  date: 'Date',
+  photo: 'Photo',
+  annotation: 'Annotation',
+  location: 'Location',
+  line_drawing: 'Line drawing',
+  section: 'Section heading',
+};
+
+export function hasOptions(type: FieldType): boolean {
+  return type === 'dropdown' || type === 'searchable_dropdown';
+}
+
 export const conditionSchema = z.enum(['satisfactory', 'unsatisfactory', 'not_applicable']);
 export type Condition = z.infer<typeof conditionSchema>;
 
@@ -36,7 +56,7 @@ export const fieldKeySchema = z
   .max(100)
   .refine((key) => !(key in Object.prototype), 'This key is reserved.');
 
-const formFieldSchema = z
+export const formFieldSchema = z
   .object({
     key: fieldKeySchema,
     type: fieldTypeSchema,
@@ -44,10 +64,11 @@ const formFieldSchema = z
     required: z.boolean().optional(),
     options: z
       .array(createRequiredTextSchema(MAX_TITLE_LENGTH, 'Enter an option.'))
-      .max(MAX_OPTION_COUNT)
+      .max(MAX_OPTION_COUNT, `Use ${MAX_OPTION_COUNT} options or fewer.`)
+      .refine((options) => new Set(options).size === options.length, 'List each option once.')
       .optional(),
   })
-  .refine((field) => !field.type.endsWith('dropdown') || Boolean(field.options?.length), {
+  .refine((field) => !hasOptions(field.type) || Boolean(field.options?.length), {
     path: ['options'],
     error: 'Add at least one option.',
   });
@@ -69,6 +90,7 @@ const answerSchema = z.union([
   pointSchema,
   lineStringSchema,
   polygonSchema,
+  annotationSchema,
 ]);
 export type Answer = z.infer<typeof answerSchema>;
 

@@ -1,58 +1,24 @@
-import { isAnswered } from '@airfield/domain/forms/answers';
-import {
-  CONDITION_LABELS,
-  type Answer,
-  type Answers,
-  type Condition,
-  type FormField,
-} from '@airfield/domain/forms/schemas';
-import { splitIntoSections } from '@airfield/domain/forms/sections';
-import { formatDate } from '@airfield/domain/time/format';
+import type { Answers, FormField } from '@airfield/domain/forms/schemas';
 import type { ReactElement } from 'react';
-import { Badge } from '../../ui/Badge.tsx';
-import { Card } from '../../ui/Card.tsx';
-import { DetailRow } from '../../ui/DetailRow.tsx';
-import { Column } from '../../ui/layout.tsx';
-import { ListRow } from '../../ui/ListRow.tsx';
-import { SectionHeader } from '../../ui/Section.tsx';
-import type { Tone } from '../../ui/theme.ts';
+import { useRecordFiles, type MediaRecord } from '../media/queries.ts';
+import { AnswerFilesContext } from './answerFiles.ts';
+import { AnswerRow } from './AnswerRow.tsx';
+import { SectionCards } from './SectionCards.tsx';
 
-const CONDITION_TONES: Record<Condition, Tone> = {
-  satisfactory: 'success',
-  unsatisfactory: 'danger',
-  not_applicable: 'neutral',
-};
-
-function formatAnswer(field: FormField, answer: Answer): string {
-  if (typeof answer === 'boolean') return answer ? 'Yes' : 'No';
-  if (typeof answer === 'object' || field.type === 'photo' || field.type === 'annotation') return 'Recorded';
-  return field.type === 'date' ? formatDate(String(answer), 'utc') : String(answer);
+interface AnswerListProps {
+  fields: FormField[];
+  answers: Answers;
+  /** The record that the answers' photos are attached to. */
+  record: MediaRecord;
 }
 
-function AnswerRow({ field, answer }: { field: FormField; answer: Answer | undefined }): ReactElement {
-  if (!isAnswered(answer)) return <DetailRow label={field.label} value="Not answered" />;
-  if (field.type !== 'condition')
-    return <DetailRow label={field.label} value={formatAnswer(field, answer)} />;
-
-  const condition = answer as Condition;
+export function AnswerList({ fields, answers, record }: AnswerListProps): ReactElement {
   return (
-    <ListRow
-      title={field.label}
-      titleVariant="body"
-      trailing={<Badge label={CONDITION_LABELS[condition]} tone={CONDITION_TONES[condition]} />}
-    />
+    <AnswerFilesContext value={useRecordFiles(record)}>
+      <SectionCards
+        fields={fields}
+        renderRow={(field) => <AnswerRow field={field} answer={answers[field.key]} />}
+      />
+    </AnswerFilesContext>
   );
-}
-
-export function AnswerList({ fields, answers }: { fields: FormField[]; answers: Answers }): ReactElement[] {
-  return splitIntoSections(fields).map(({ key, title, questions }) => (
-    <Column key={key}>
-      {title ? <SectionHeader title={title} /> : null}
-      <Card>
-        {questions.map((field) => (
-          <AnswerRow key={field.key} field={field} answer={answers[field.key]} />
-        ))}
-      </Card>
-    </Column>
-  ));
 }

@@ -69,7 +69,9 @@ function InspectionReview({
         ) : null}
         <SegmentedControl label="Show" options={tabs} value={tab} onChange={setTab} />
         {tab === 'discrepancies' && <InspectionDiscrepancies inspection={inspection} />}
-        {tab === 'answers' && <AnswerList fields={inspection.fields} answers={inspection.answers} />}
+        {tab === 'answers' && (
+          <AnswerList fields={inspection.fields} answers={inspection.answers} record={inspection} />
+        )}
         {tab === 'media' && <InspectionMedia inspection={inspection} discrepancies={discrepancies} />}
       </ScrollContent>
       {inspection.status === 'submitted' && (

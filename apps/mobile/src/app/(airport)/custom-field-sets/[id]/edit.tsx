@@ -1,0 +1,1 @@
+export { EditCustomFieldSetScreen as default } from '../../../../features/customFields/EditCustomFieldSetScreen.tsx';

@@ -1,0 +1,1 @@
+export { CustomFieldSetListScreen as default } from '../../../features/customFields/CustomFieldSetListScreen.tsx';

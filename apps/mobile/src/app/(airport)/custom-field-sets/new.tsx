@@ -1,0 +1,1 @@
+export { NewCustomFieldSetScreen as default } from '../../../features/customFields/NewCustomFieldSetScreen.tsx';

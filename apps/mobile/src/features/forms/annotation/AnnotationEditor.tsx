@@ -1,0 +1,150 @@
+import {
+  extendMark,
+  MARK_COLORS,
+  MAX_MARK_COUNT,
+  type Annotation,
+  type Mark,
+  type MarkPoint,
+} from '@airfield/domain/forms/annotation';
+import { clamp, round } from 'es-toolkit/math';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { BottomBar } from '../../../ui/BottomBar.tsx';
+import { Button } from '../../../ui/Button.tsx';
+import { IconButton } from '../../../ui/IconButton.tsx';
+import { Column, Row } from '../../../ui/layout.tsx';
+import { ModalScreen } from '../../../ui/ModalScreen.tsx';
+import { toOptions } from '../../../ui/OptionSheet.tsx';
+import { SegmentedControl } from '../../../ui/SegmentedControl.tsx';
+import { Text } from '../../../ui/Text.tsx';
+import { RADIUS, SPACING, TOUCH_TARGET_SIZE, useColors } from '../../../ui/theme.ts';
+import { Touchable } from '../../../ui/Touchable.tsx';
+import { AnnotatedPhoto, type PhotoSize } from './AnnotatedPhoto.tsx';
+
+const TOOL_OPTIONS = toOptions<Mark['tool']>({ pen: 'Pen', arrow: 'Arrow', circle: 'Circle' });
+const COLOR_OPTIONS = toOptions<Mark['color']>({
+  red: 'Red',
+  yellow: 'Yellow',
+  blue: 'Blue',
+  white: 'White',
+});
+
+interface AnnotationEditorProps {
+  title: string;
+  annotation: Annotation;
+  /** Called after each mark, so closing the editor loses nothing. */
+  onChange: (annotation: Annotation) => void;
+  onClose: () => void;
+}
+
+function getTouchPoint({ nativeEvent }: GestureResponderEvent, { width, height }: PhotoSize): MarkPoint {
+  const toRatio = (offset: number, length: number): number => round(clamp(offset / length, 0, 1), 3);
+  return [toRatio(nativeEvent.locationX, width), toRatio(nativeEvent.locationY, height)];
+}
+
+export function AnnotationEditor({
+  title,
+  annotation,
+  onChange,
+  onClose,
+}: AnnotationEditorProps): ReactElement {
+  const colors = useColors();
+  const [tool, setTool] = useState<Mark['tool']>('pen');
+  const [color, setColor] = useState<Mark['color']>('red');
+  const [activeMark, setActiveMark] = useState<Mark | null>(null);
+  // Several touch events can arrive between two renders.
+  const activeMarkRef = useRef(activeMark);
+  const { marks } = annotation;
+  const isFull = marks.length >= MAX_MARK_COUNT;
+
+  function updateActiveMark(mark: Mark | null): void {
+    activeMarkRef.current = mark;
+    setActiveMark(mark);
+  }
+
+  function finishMark(): void {
+    const mark = activeMarkRef.current;
+    if (mark && mark.points.length > 1) onChange({ ...annotation, marks: [...marks, mark] });
+    updateActiveMark(null);
+  }
+
+  const renderDrawingArea = (size: PhotoSize): ReactElement => (
+    <View
+      accessible
+      role="img"
+      aria-label="Drawing area"
+      onStartShouldSetResponder={() => !isFull}
+      onResponderTerminationRequest={() => false}
+      onResponderGrant={(event) => updateActiveMark({ tool, color, points: [getTouchPoint(event, size)] })}
+      onResponderMove={(event) =>
+        updateActiveMark(
+          activeMarkRef.current && extendMark(activeMarkRef.current, getTouchPoint(event, size)),
+        )
+      }
+      onResponderRelease={finishMark}
+      onResponderTerminate={finishMark}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+
+  const undoButton = (
+    <IconButton
+      icon={Undo2}
+      label="Undo"
+      isDisabled={marks.length === 0}
+      onPress={() => onChange({ ...annotation, marks: marks.slice(0, -1) })}
+    />
+  );
+
+  return (
+    <ModalScreen title={title} actions={undoButton} onClose={onClose}>
+      <AnnotatedPhoto
+        annotation={{ ...annotation, marks: activeMark ? [...marks, activeMark] : marks }}
+        label={title}
+        renderOverlay={renderDrawingArea}
+      />
+      <Column gap="sm" padding="md">
+        <Text variant="caption" align="center">
+          {isFull
+            ? 'No more marks fit. Undo one to draw another.'
+            : 'Drag to draw. The original photo is kept.'}
+        </Text>
+        <SegmentedControl label="Tool" options={TOOL_OPTIONS} value={tool} onChange={setTool} />
+        <Row role="radiogroup" justify="center" gap="md">
+          {COLOR_OPTIONS.map(({ value, label }) => (
+            <Touchable
+              key={value}
+              role="radio"
+              aria-label={label}
+              aria-checked={value === color}
+              onPress={() => setColor(value)}
+              style={[styles.colorButton, { borderColor: value === color ? colors.primary : 'transparent' }]}
+            >
+              <View
+                style={[
+                  styles.swatch,
+                  { backgroundColor: MARK_COLORS[value], borderColor: colors.textSecondary },
+                ]}
+              />
+            </Touchable>
+          ))}
+        </Row>
+      </Column>
+      <BottomBar>
+        <Button label="Done" onPress={onClose} />
+      </BottomBar>
+    </ModalScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  colorButton: {
+    width: TOUCH_TARGET_SIZE,
+    height: TOUCH_TARGET_SIZE,
+    padding: SPACING.xs,
+    borderWidth: 3,
+    borderRadius: RADIUS.pill,
+  },
+  swatch: { flex: 1, borderWidth: 1, borderRadius: RADIUS.pill },
+});
