@@ -15,6 +15,7 @@ create table work_orders (
     check (status in ('pending_approval', 'open', 'in_progress', 'in_review', 'closed', 'rejected')),
   part139 boolean not null default false,
   map_point jsonb,
+  terminal_pin jsonb,
   location_name text,
   due_at timestamptz(3),
   discrepancy_id uuid,
@@ -33,6 +34,7 @@ create table work_orders (
   check ((status = 'closed') = (closed_at is not null)),
   check (status not in ('in_progress', 'in_review', 'closed') or assignee_id is not null),
   check (status not in ('in_review', 'closed') or (completion_note, submitted_by, submitted_at) is not null),
+  foreign key (airport_id, category) references categories (airport_id, name) on update cascade,
   foreign key (airport_id, discrepancy_id) references discrepancies on delete set null (discrepancy_id),
   foreign key (airport_id, inspection_id) references inspections on delete set null (inspection_id),
   foreign key (airport_id, approved_by) references members,
@@ -40,11 +42,22 @@ create table work_orders (
   foreign key (airport_id, submitted_by) references members
 );
 create index on work_orders (airport_id, status, number);
+-- The included columns let a filtered count read the index alone.
+create index on work_orders (airport_id, status, priority, number) include (scope, part139);
+create index on work_orders (airport_id, category, status, number) include (scope, part139, priority);
 create index on work_orders (airport_id, inspection_id) where inspection_id is not null;
 create index on work_orders (airport_id, discrepancy_id) where discrepancy_id is not null;
 create unique index one_work_order_per_discrepancy on work_orders (airport_id, discrepancy_id)
 where discrepancy_id is not null and status <> 'rejected';
 call track_record_table('work_orders', 'work_order', owner_column => 'assignee_id');
+
+create extension if not exists pg_trgm;
+
+create function get_work_order_search_text(number integer, title text, location_name text) returns text
+language sql immutable parallel safe
+return lower('WO-' || number::text || ' ' || title || ' ' || coalesce(location_name, ''));
+
+create index on work_orders using gin (get_work_order_search_text(number, title, location_name) gin_trgm_ops);
 
 alter table discrepancies
 add foreign key (airport_id, work_order_id) references work_orders on delete set null (work_order_id);

@@ -65,6 +65,7 @@ create table stock_movements (
   check ((kind in ('issue', 'return')) = (work_order_id is not null))
 );
 create index on stock_movements (airport_id, part_id, sequence_number);
+create index on stock_movements (airport_id, work_order_id) where work_order_id is not null;
 call track_child_table('stock_movements', 'part_id');
 
 create trigger reject_modification before update or delete on stock_movements
@@ -86,6 +87,7 @@ create table work_order_parts (
   foreign key (airport_id, part_id) references parts
 );
 create index on work_order_parts (airport_id, part_id);
+create index on work_order_parts (airport_id, work_order_id) where quantity_issued < quantity_needed;
 call track_child_table('work_order_parts', 'work_order_id');
 
 -- A part has a row here while it is below its minimum, so each shortage raises one alert.

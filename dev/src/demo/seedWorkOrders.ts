@@ -1,8 +1,8 @@
 import type { Discrepancy } from '@airfield/domain/discrepancies/schemas';
+import type { ReviewPolicy } from '@airfield/domain/reviewPolicies/schemas';
 import type { WorkOrder } from '@airfield/domain/workOrders/schemas';
 import type { DemoContext } from './demoContext.ts';
 import { findDemoDiscrepancy, type DemoDiscrepancyKey } from './findDemoDiscrepancy.ts';
-import { drawSignature } from './signatures.ts';
 import { DEMO_WORK_ORDERS, type DemoWorkOrder } from './workOrders.ts';
 
 /** Performs a supervisor's action on a finding shortly after it was reported. */
@@ -35,33 +35,38 @@ async function raiseWorkOrder(
   return demo.main.supervisor.get(`work-orders/${workOrderId}`);
 }
 
-function performNextAction(
-  { main }: DemoContext,
-  { id, version, status, scope }: WorkOrder,
-  target: DemoWorkOrder,
-): Promise<WorkOrder> {
-  const assignee = scope === 'airfield' ? main.maintenance : main.facilities;
-  if (target.status === 'rejected')
-    return main.manager.post(`work-orders/${id}/reject`, { reason: 'Already in the spring paint contract.' });
-  if (status === 'pending_approval') return main.supervisor.post(`work-orders/${id}/approve`, { version });
-  if (status === 'open')
-    return main.supervisor.post(`work-orders/${id}/assign`, { assigneeId: assignee.userId });
-  if (status === 'in_progress')
-    return assignee.post(`work-orders/${id}/submit`, { completionNote: target.completionNote });
-  return main.supervisor.post(`work-orders/${id}/sign`, {
-    version,
-    signature: drawSignature(main.supervisor.tokens.user.name),
+/** Takes a work order as far as its assignment. `seedWorkOrderDetails` finishes it. */
+async function decideWorkOrder(
+  demo: DemoContext,
+  { id, version, scope }: WorkOrder,
+  { status }: DemoWorkOrder,
+): Promise<void> {
+  const { manager, supervisor, maintenance, facilities, technician } = demo.main;
+  if (status === 'pending_approval') return;
+
+  demo.advanceMinutes(25);
+  if (status === 'rejected')
+    return manager.post(`work-orders/${id}/reject`, { reason: 'Already in the spring paint contract.' });
+  await supervisor.post(`work-orders/${id}/approve`, { version });
+  if (status === 'open') return;
+
+  demo.advanceMinutes(25);
+  const lead = scope === 'airfield' ? maintenance : facilities;
+  await supervisor.post(`work-orders/${id}/assign`, {
+    assigneeId: (status === 'in_progress' ? lead : technician).userId,
   });
 }
 
 export async function seedWorkOrders(demo: DemoContext): Promise<void> {
-  for (const target of DEMO_WORK_ORDERS) {
-    let workOrder = await raiseWorkOrder(demo, target);
-    while (workOrder.status !== target.status) {
-      demo.advanceMinutes(workOrder.status === 'in_progress' ? 310 : 25);
-      workOrder = await performNextAction(demo, workOrder, target);
-    }
-  }
+  const policies = await demo.main.manager.list<ReviewPolicy>('review-policies');
+  const policy = policies.find(({ scope }) => scope === 'airfield');
+  await demo.main.manager.patch(`review-policies/${policy?.id}`, {
+    version: policy?.version,
+    roles: ['maintenance', 'supervisor'],
+  });
+
+  for (const target of DEMO_WORK_ORDERS)
+    await decideWorkOrder(demo, await raiseWorkOrder(demo, target), target);
   await decideDiscrepancy(demo, 'ponding', 'dismiss', {
     reason: 'Drained within ten minutes. No standing water on recheck.',
   });

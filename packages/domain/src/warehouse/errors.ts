@@ -10,7 +10,7 @@ export const WAREHOUSE_ERRORS = {
   insufficient_stock: { status: 409, message: 'Only {availableQuantity} in stock.' },
   lot_expired: { status: 409, message: 'Only {availableQuantity} usable. Expired stock cannot be issued.' },
   part_in_stock: { status: 409, message: 'Issue or write off this part’s stock first.' },
-  part_scope_mismatch: { status: 409, message: '{partName} is not stocked for this scope of work.' },
+  part_scope_mismatch: { status: 409, message: 'A part here is kept for the other scope of work.' },
   return_exceeds_issue: { status: 409, message: 'Only {issuedQuantity} issued to this work order.' },
   serial_tracking_locked: {
     status: 409,

@@ -19,14 +19,11 @@ export function isPartInScope(part: Pick<Part, 'scope'>, scope: Scope): boolean 
   return part.scope === null || part.scope === scope;
 }
 
-export function assertPartInScope(part: Pick<Part, 'id' | 'name' | 'scope'>, scope: Scope): void {
+export function assertPartInScope(part: Pick<Part, 'id' | 'scope'>, scope: Scope): void {
   if (!isPartInScope(part, scope)) {
     throw new DomainError(
       'part_scope_mismatch',
       `partId ${part.id} has scope ${part.scope}; expected ${scope} or null`,
-      {
-        parameters: { partName: part.name },
-      },
     );
   }
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { mediaSchema } from '../media/schemas.ts';
 import { scopeSchema } from '../members/schemas.ts';
 import {
   createRequiredTextSchema,
@@ -50,6 +51,7 @@ export const partSchema = recordSchema.extend({
   usableQuantity: z.int().describe('onHandQuantity less expired lots'),
   lots: z.array(lotSchema).describe('The lots in stock, by expiry date'),
   issuedSerials: z.array(z.string()),
+  media: z.array(mediaSchema),
 });
 export type Part = z.infer<typeof partSchema>;
 

@@ -1,8 +1,9 @@
 import type { Correction } from '../discrepancies/schemas.ts';
 import { hasPermission, type Permission } from '../members/permissions.ts';
 import type { Membership } from '../members/schemas.ts';
+import { getRetentionEndDate, INSPECTION_RETENTION_MONTHS } from '../records/retention.ts';
 import { assertStatus } from '../records/rules.ts';
-import type { WorkOrder, WorkOrderStatus } from './schemas.ts';
+import { UNFINISHED_WORK_ORDER_STATUSES, type WorkOrder, type WorkOrderStatus } from './schemas.ts';
 
 export type WorkOrderAction = 'approve' | 'reject' | 'assign' | 'submit' | 'sendBack' | 'sign';
 
@@ -31,12 +32,29 @@ export function assertActionStatus(workOrder: WorkOrder, action: WorkOrderAction
   assertStatus(workOrder, WORK_ORDER_ACTIONS[action].statuses);
 }
 
+export function isWorkOrderUnfinished({ status }: Pick<WorkOrder, 'status'>): boolean {
+  return UNFINISHED_WORK_ORDER_STATUSES.includes(status);
+}
+
+export function canDeleteWorkOrder(membership: Membership, { status }: Pick<WorkOrder, 'status'>): boolean {
+  const isApproved = status !== 'pending_approval' && status !== 'rejected';
+  return hasPermission(membership, isApproved ? 'work_order:approve' : 'work_order:write');
+}
+
+export function getWorkOrderRetentionEndDate(workOrder: WorkOrder, timezone: string): string | null {
+  if (!workOrder.part139) return null;
+  return getRetentionEndDate(
+    workOrder.closedAt ?? workOrder.updatedAt,
+    INSPECTION_RETENTION_MONTHS,
+    timezone,
+  );
+}
+
 export function isWorkOrderOverdue(
   { status, dueAt }: Pick<WorkOrder, 'status' | 'dueAt'>,
   now: string,
 ): boolean {
-  const isUnfinished = status === 'pending_approval' || status === 'open' || status === 'in_progress';
-  return isUnfinished && dueAt !== null && dueAt < now;
+  return isWorkOrderUnfinished({ status }) && dueAt !== null && dueAt < now;
 }
 
 export function formatWorkOrderNumber({ number }: Pick<WorkOrder, 'number'>): string {

@@ -3,7 +3,6 @@ import { commentSchema } from '../comments/schemas.ts';
 import { latitudeSchema, longitudeSchema } from '../geometry/schemas.ts';
 import { mediaSchema } from '../media/schemas.ts';
 import { roleSchema, scopeSchema } from '../members/schemas.ts';
-import { createListParameterSchema, pageQuerySchema } from '../records/pagination.ts';
 import { prioritySchema } from '../records/priority.ts';
 import {
   actionSchema,
@@ -16,12 +15,15 @@ import {
   recordSchema,
   titleSchema,
   versionedActionSchema,
+  versionSchema,
 } from '../records/schemas.ts';
+import { terminalPinSchema } from '../terminalMaps/schemas.ts';
+import { invoiceSchema, neededPartsSchema, workOrderPartSchema } from './costSchemas.ts';
 
 const MAX_ASSET_COUNT = 500;
 export const MAX_SIGNATURE_POINT_COUNT = 5000;
 
-const workOrderStatusSchema = z.enum([
+export const workOrderStatusSchema = z.enum([
   'pending_approval',
   'open',
   'in_progress',
@@ -31,12 +33,9 @@ const workOrderStatusSchema = z.enum([
 ]);
 export type WorkOrderStatus = z.infer<typeof workOrderStatusSchema>;
 
-export const ACTIVE_WORK_ORDER_STATUSES: WorkOrderStatus[] = [
-  'pending_approval',
-  'open',
-  'in_progress',
-  'in_review',
-];
+/** The work is not submitted yet, so the work order can be edited and parts can be issued to it. */
+export const UNFINISHED_WORK_ORDER_STATUSES: WorkOrderStatus[] = ['pending_approval', 'open', 'in_progress'];
+export const ACTIVE_WORK_ORDER_STATUSES: WorkOrderStatus[] = [...UNFINISHED_WORK_ORDER_STATUSES, 'in_review'];
 
 export const WORK_ORDER_STATUS_LABELS: Record<WorkOrderStatus, string> = {
   pending_approval: 'Pending approval',
@@ -76,9 +75,13 @@ export const workOrderFieldsSchema = z.object({
   description: longTextSchema,
   assetIds: z.array(idSchema).max(MAX_ASSET_COUNT),
   mapPoint: z.object({ lat: latitudeSchema, lng: longitudeSchema }).nullable(),
+  terminalPin: terminalPinSchema.nullable(),
+  neededParts: neededPartsSchema,
+  inspectionId: idSchema.nullable(),
   dueAt: instantSchema.nullable(),
   part139: z.boolean(),
 });
+export type WorkOrderFields = z.infer<typeof workOrderFieldsSchema>;
 
 export const workOrderSchema = recordSchema.extend({
   ...workOrderFieldsSchema.shape,
@@ -87,7 +90,6 @@ export const workOrderSchema = recordSchema.extend({
   status: workOrderStatusSchema,
   locationName: z.string().nullable(),
   discrepancyId: idSchema.nullable(),
-  inspectionId: idSchema.nullable(),
   approvedBy: idSchema.nullable(),
   approvedAt: instantSchema.nullable(),
   rejectionReason: z.string().nullable(),
@@ -97,6 +99,8 @@ export const workOrderSchema = recordSchema.extend({
   submittedAt: instantSchema.nullable(),
   sendBackReason: z.string().nullable(),
   closedAt: instantSchema.nullable(),
+  parts: z.array(workOrderPartSchema).describe('Each part that is needed or issued'),
+  invoices: z.array(invoiceSchema),
   reviewSteps: z.array(reviewStepSchema),
   comments: z.array(commentSchema),
   media: z.array(mediaSchema),
@@ -111,6 +115,9 @@ export const newWorkOrderSchema = workOrderFieldsSchema
   .extend({ id: idSchema.optional() });
 export type NewWorkOrder = z.infer<typeof newWorkOrderSchema>;
 
+export const workOrderPatchSchema = workOrderFieldsSchema.partial().extend({ version: versionSchema });
+export type WorkOrderPatch = z.infer<typeof workOrderPatchSchema>;
+
 export const assignmentSchema = actionSchema.extend({ assigneeId: idSchema });
 export type AssignmentInput = z.infer<typeof assignmentSchema>;
 
@@ -121,8 +128,3 @@ export type SubmissionInput = z.infer<typeof submissionSchema>;
 
 export const signOffSchema = versionedActionSchema.extend({ signature: signatureSchema });
 export type SignOffInput = z.infer<typeof signOffSchema>;
-
-export const workOrderQuerySchema = pageQuerySchema.extend({
-  status: createListParameterSchema(workOrderStatusSchema).optional(),
-});
-export type WorkOrderQuery = z.infer<typeof workOrderQuerySchema>;

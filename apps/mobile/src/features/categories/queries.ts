@@ -7,6 +7,8 @@ export const categoryCollection: Collection<Category> = {
   permission: 'airport:read',
   activeSet: ALL_RECORDS,
   getTitle: (category) => category.name,
+  hasForm: true,
+  fields: { name: { label: 'Name' }, subCategories: { label: 'Sub-categories' } },
 };
 
 export function useCategoryNames(): string[] {

@@ -3,7 +3,7 @@ import { getCellIndex, type BinCell } from '@airfield/domain/warehouse/binLayout
 import type { Bin } from '@airfield/domain/warehouse/binSchemas';
 import { router } from 'expo-router';
 import { useRef, useState, type ReactElement } from 'react';
-import { Animated, Pressable, StyleSheet, type ViewStyle } from 'react-native';
+import { Animated, Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { Text } from '../../ui/Text.tsx';
 import { RADIUS, SPACING, useColors } from '../../ui/theme.ts';
@@ -95,58 +95,61 @@ export function BinTile({
   const contents = formatCount(partCount, 'part');
   const textColor = isHighlighted ? 'onPrimary' : undefined;
   return (
-    <GestureDetector gesture={dragGesture}>
-      <Animated.View
-        style={[
-          getCellStyle(cell, cellWidth),
-          { zIndex: isDragged ? 1 : 0, transform: translation.getTranslateTransform() },
-        ]}
-      >
-        <Pressable
-          role="button"
-          aria-label={joinDetails(
-            `Bin ${bin.name}`,
-            contents,
-            hasLowStock && 'low stock',
-            isHighlighted && 'match',
-          )}
-          accessibilityActions={MOVE_ACTIONS.map(({ name, label }) => ({ name, label }))}
-          onAccessibilityAction={({ nativeEvent }) => performMoveAction(nativeEvent.actionName)}
-          onPressIn={() => (wasDraggedRef.current = false)}
-          onPress={() => !wasDraggedRef.current && router.push(`/bins/${bin.id}`)}
-          style={({ pressed }) => [
-            styles.tile,
-            {
-              backgroundColor: isHighlighted ? colors.primary : colors.surface,
-              borderColor: pressed || isDragged ? colors.primary : colors.border,
-            },
-            isDragged && styles.dragged,
-          ]}
-        >
-          <Text
-            variant="heading"
-            color={textColor}
-            numberOfLines={1}
-            adjustsFontSizeToFit
-            maxFontSizeMultiplier={1.3}
+    <Animated.View
+      style={[
+        getCellStyle(cell, cellWidth),
+        { zIndex: isDragged ? 1 : 0, transform: translation.getTranslateTransform() },
+      ]}
+    >
+      <GestureDetector gesture={dragGesture}>
+        <View collapsable={false} style={styles.dragArea}>
+          <Pressable
+            role="button"
+            aria-label={joinDetails(
+              `Bin ${bin.name}`,
+              contents,
+              hasLowStock && 'low stock',
+              isHighlighted && 'match',
+            )}
+            accessibilityActions={MOVE_ACTIONS.map(({ name, label }) => ({ name, label }))}
+            onAccessibilityAction={({ nativeEvent }) => performMoveAction(nativeEvent.actionName)}
+            onPressIn={() => (wasDraggedRef.current = false)}
+            onPress={() => !wasDraggedRef.current && router.push(`/bins/${bin.id}`)}
+            style={({ pressed }) => [
+              styles.tile,
+              {
+                backgroundColor: isHighlighted ? colors.primary : colors.surface,
+                borderColor: pressed || isDragged ? colors.primary : colors.border,
+              },
+              isDragged && styles.dragged,
+            ]}
           >
-            {bin.name}
-          </Text>
-          <Text variant="caption" color={textColor} numberOfLines={1} maxFontSizeMultiplier={1.1}>
-            {contents}
-          </Text>
-          {hasLowStock && (
-            <Text variant="badge" color={textColor ?? 'danger'} maxFontSizeMultiplier={1.1}>
-              Low
+            <Text
+              variant="heading"
+              color={textColor}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={1.3}
+            >
+              {bin.name}
             </Text>
-          )}
-        </Pressable>
-      </Animated.View>
-    </GestureDetector>
+            <Text variant="caption" color={textColor} numberOfLines={1} maxFontSizeMultiplier={1.1}>
+              {contents}
+            </Text>
+            {hasLowStock && (
+              <Text variant="badge" color={textColor ?? 'danger'} maxFontSizeMultiplier={1.1}>
+                Low
+              </Text>
+            )}
+          </Pressable>
+        </View>
+      </GestureDetector>
+    </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
+  dragArea: { flex: 1 },
   tile: {
     flex: 1,
     alignItems: 'center',

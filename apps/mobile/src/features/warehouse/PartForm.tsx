@@ -55,7 +55,7 @@ export function PartForm({ part }: { part?: Part }): ReactElement {
       ? updateRecord(baseRecord, fields, options)
       : createRecord(
           { id: recordId, ...fields },
-          { onHandQuantity: 0, usableQuantity: 0, lots: [], issuedSerials: [] },
+          { onHandQuantity: 0, usableQuantity: 0, lots: [], issuedSerials: [], media: [] },
           options,
         );
   }

@@ -17,6 +17,7 @@ import { Row } from '../../ui/layout.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { Section } from '../../ui/Section.tsx';
 import { StatTile } from '../../ui/StatTile.tsx';
+import { MediaSection } from '../media/MediaSection.tsx';
 import { RecordHeading } from '../records/RecordHeading.tsx';
 import { useFlags } from '../system/queries.ts';
 import { LotRow } from './LotRow.tsx';
@@ -93,6 +94,7 @@ export function PartOverview({ part }: { part: Part }): ReactElement {
         </Section>
       )}
       {part.serialized && <SerialUnitSection part={part} />}
+      <MediaSection entity="part" record={part} recordTitle={part.name} />
     </>
   );
 }

@@ -20,7 +20,9 @@ import { CountForm } from './counter/CountForm.tsx';
 import { IssueForm } from './counter/IssueForm.tsx';
 import { PartScanner } from './counter/PartScanner.tsx';
 import { ReceiptForm } from './counter/ReceiptForm.tsx';
+import { ReturnForm } from './counter/ReturnForm.tsx';
 import { SelectionRow } from './counter/SelectionRow.tsx';
+import { SuggestedParts } from './counter/SuggestedParts.tsx';
 import { WorkOrderPickerSheet } from './counter/WorkOrderPickerSheet.tsx';
 import { PartPickerSheet } from './PartPickerSheet.tsx';
 import { useBinLabels, useParts } from './queries.ts';
@@ -88,7 +90,11 @@ export function PartsCounterScreen(): ReactElement {
   function renderForm(): ReactElement {
     if (!part) {
       const scanButton = { label: 'Scan a label', icon: ScanLine, onPress: () => setOpenPicker('scanner') };
-      return <CounterLayout selectionRows={selectionRows} submitButton={scanButton} />;
+      return (
+        <CounterLayout selectionRows={selectionRows} submitButton={scanButton}>
+          <SuggestedParts workOrder={workOrder} isReturn={mode === 'return'} onSelect={selectPart} />
+        </CounterLayout>
+      );
     }
     const formProps = { part, selectionRows, serials, onSerialsChange: setSerials, onDone: finishMovement };
     if (mode === 'receive') return <ReceiptForm {...formProps} />;
@@ -97,6 +103,7 @@ export function PartsCounterScreen(): ReactElement {
       const continueButton = { label: 'Continue', onPress: () => setOpenPicker('workOrder') };
       return <CounterLayout selectionRows={selectionRows} submitButton={continueButton} />;
     }
+    if (mode === 'return') return <ReturnForm {...formProps} workOrder={workOrder} />;
     return <IssueForm {...formProps} workOrder={workOrder} />;
   }
 
@@ -114,6 +121,7 @@ export function PartsCounterScreen(): ReactElement {
       {openPicker === 'workOrder' && (
         <WorkOrderPickerSheet
           part={part}
+          isReturn={mode === 'return'}
           value={workOrderId}
           onSelect={setWorkOrderId}
           onClose={closePicker}

@@ -1,18 +1,26 @@
+import type { WorkOrderSort } from '@airfield/domain/workOrders/filters';
 import {
   ACTIVE_WORK_ORDER_STATUSES,
-  WORK_ORDER_STATUS_LABELS,
+  workOrderStatusSchema,
   type WorkOrderStatus,
 } from '@airfield/domain/workOrders/schemas';
 import { router, useLocalSearchParams } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import Search from 'lucide-react-native/icons/search';
 import Wrench from 'lucide-react-native/icons/wrench';
-import type { ReactElement } from 'react';
-import { useActiveRecords } from '../../sync/useActiveRecords.ts';
-import { EmptyState } from '../../ui/EmptyState.tsx';
-import { toOptions } from '../../ui/OptionSheet.tsx';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactElement } from 'react';
+import { EmptyState, NoMatches } from '../../ui/EmptyState.tsx';
+import { IconButton } from '../../ui/IconButton.tsx';
 import { RecordList } from '../../ui/RecordList.tsx';
-import { Screen } from '../../ui/Screen.tsx';
-import { TabStrip } from '../../ui/TabStrip.tsx';
-import { useWorkOrders, workOrderCollection } from './queries.ts';
+import { Screen, Toolbar } from '../../ui/Screen.tsx';
+import { SearchField } from '../../ui/SearchField.tsx';
+import { useDebouncedValue } from '../../ui/useDebouncedValue.ts';
+import { useFilterLabels, type ListFilters } from './list/listFilters.ts';
+import { WorkOrderFilterBar } from './list/WorkOrderFilterBar.tsx';
+import { WorkOrderTabs } from './list/WorkOrderTabs.tsx';
+import { WorkOrderTiles } from './list/WorkOrderTiles.tsx';
+import { useWorkOrders } from './queries.ts';
 import { WorkOrderRow } from './WorkOrderRow.tsx';
 
 const EMPTY_MESSAGES: Record<WorkOrderStatus, string> = {
@@ -24,30 +32,81 @@ const EMPTY_MESSAGES: Record<WorkOrderStatus, string> = {
   rejected: 'Work orders that were not approved are kept here with their reason.',
 };
 
+function openNewWorkOrder(): void {
+  router.push('/work-orders/new');
+}
+
+function showTab(status: WorkOrderStatus): void {
+  router.setParams({ status });
+}
+
 export function WorkOrderListScreen(): ReactElement {
-  const parameters = useLocalSearchParams<{ status?: string }>();
-  const { data: activeWorkOrders } = useActiveRecords(workOrderCollection);
-  const tabs = toOptions(WORK_ORDER_STATUS_LABELS).map((tab) => ({
-    ...tab,
-    count: ACTIVE_WORK_ORDER_STATUSES.includes(tab.value)
-      ? activeWorkOrders?.filter((workOrder) => workOrder.status === tab.value).length
-      : undefined,
-  }));
-  const status = tabs.find((tab) => tab.value === parameters.status)?.value ?? 'pending_approval';
+  const status = workOrderStatusSchema.catch('pending_approval').parse(useLocalSearchParams().status);
+  const [chipFilters, setChipFilters] = useState<ListFilters>({});
+  const [sort, setSort] = useState<WorkOrderSort | null>(null);
+  // Null while the search field is closed.
+  const [search, setSearch] = useState<string | null>(null);
+
+  const isActiveTab = ACTIVE_WORK_ORDER_STATUSES.includes(status);
+  const appliedSort = sort ?? (isActiveTab ? 'priority' : 'newest');
+  const filters = { ...chipFilters, search: useDebouncedValue(search?.trim() || undefined) };
+  const filterLabels = useFilterLabels(filters);
+  const workOrders = useWorkOrders({ ...filters, status: [status] }, appliedSort);
+
+  function applyTile(newFilters: ListFilters, matchingStatuses: WorkOrderStatus[]): void {
+    setChipFilters(newFilters);
+    if (matchingStatuses[0] && !matchingStatuses.includes(status)) showTab(matchingStatuses[0]);
+  }
+
+  function clearFilters(): void {
+    setChipFilters({});
+    setSearch(null);
+  }
+
+  const actions = (
+    <>
+      {search === null ? (
+        <IconButton icon={Search} label="Search work orders" onPress={() => setSearch('')} />
+      ) : (
+        <IconButton icon={X} label="Close search" onPress={() => setSearch(null)} />
+      )}
+      <IconButton icon={Plus} label="New work order" isFilled onPress={openNewWorkOrder} />
+    </>
+  );
+  const emptyState =
+    filterLabels.length > 0 ? (
+      <NoMatches filterLabels={filterLabels} onClear={clearFilters} />
+    ) : (
+      <EmptyState
+        icon={Wrench}
+        title="No work orders here"
+        message={EMPTY_MESSAGES[status]}
+        action={status === 'pending_approval' && { label: 'Add a work order', onPress: openNewWorkOrder }}
+      />
+    );
 
   return (
-    <Screen title="Work orders" variant="tab">
-      <TabStrip
-        options={tabs}
-        value={status}
-        onChange={(newStatus) => router.setParams({ status: newStatus })}
+    <Screen title="Work orders" variant="tab" actions={actions}>
+      <Toolbar>
+        {search === null ? (
+          <WorkOrderTiles filters={chipFilters} onChange={applyTile} />
+        ) : (
+          <SearchField label="Number, title or location" value={search} onChange={setSearch} autoFocus />
+        )}
+      </Toolbar>
+      <WorkOrderTabs filters={filters} value={status} onChange={showTab} />
+      <WorkOrderFilterBar
+        filters={chipFilters}
+        onChange={setChipFilters}
+        sort={appliedSort}
+        onSortChange={setSort}
       />
       <RecordList
         key={status}
-        state={useWorkOrders(status)}
+        state={workOrders}
         renderRow={(workOrder) => <WorkOrderRow workOrder={workOrder} />}
         hasSeparateCards
-        empty={<EmptyState icon={Wrench} title="No work orders here" message={EMPTY_MESSAGES[status]} />}
+        empty={emptyState}
       />
     </Screen>
   );

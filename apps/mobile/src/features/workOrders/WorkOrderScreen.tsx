@@ -1,4 +1,8 @@
-import { formatWorkOrderNumber, isWorkOrderOverdue } from '@airfield/domain/workOrders/rules';
+import {
+  formatWorkOrderNumber,
+  isWorkOrderOverdue,
+  isWorkOrderUnfinished,
+} from '@airfield/domain/workOrders/rules';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Undo from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
@@ -13,19 +17,24 @@ import { MediaSection } from '../media/MediaSection.tsx';
 import { PriorityBadge } from '../records/PriorityBadge.tsx';
 import { RecordHeading } from '../records/RecordHeading.tsx';
 import { RouteRecord } from '../records/RouteRecord.tsx';
+import { CostSection } from './costs/CostSection.tsx';
 import { workOrderCollection } from './queries.ts';
 import { SignOffSection } from './SignOffSection.tsx';
 import { WorkOrderActions } from './WorkOrderActions.tsx';
+import { WorkOrderAssets } from './WorkOrderAssets.tsx';
 import { WorkOrderFacts } from './WorkOrderFacts.tsx';
+import { WorkOrderLocation } from './WorkOrderLocation.tsx';
+import { WorkOrderMenu } from './WorkOrderMenu.tsx';
 import { WorkOrderProgress } from './WorkOrderProgress.tsx';
 import { WorkOrderSummary } from './WorkOrderSummary.tsx';
+import { WorkOrderTimeline } from './WorkOrderTimeline.tsx';
 
 export function WorkOrderScreen(): ReactElement {
   const { now } = useAirportClock();
   return (
     <RouteRecord collection={workOrderCollection}>
       {(workOrder, refetch) => (
-        <Screen title={formatWorkOrderNumber(workOrder)}>
+        <Screen title={formatWorkOrderNumber(workOrder)} actions={<WorkOrderMenu workOrder={workOrder} />}>
           <ScrollContent onRefresh={refetch}>
             <RecordHeading recordId={workOrder.id} title={workOrder.title}>
               <LocationBadge locationName={workOrder.locationName} />
@@ -45,16 +54,23 @@ export function WorkOrderScreen(): ReactElement {
             {workOrder.sendBackReason ? (
               <Banner icon={Undo} tone="warning" title="Sent back" message={workOrder.sendBackReason} />
             ) : null}
+            <WorkOrderLocation workOrder={workOrder} />
             <WorkOrderSummary workOrder={workOrder} />
-            {workOrder.status !== 'rejected' && <SignOffSection workOrder={workOrder} />}
+            {(workOrder.status === 'in_review' || workOrder.status === 'closed') && (
+              <SignOffSection workOrder={workOrder} />
+            )}
+            <CostSection workOrder={workOrder} />
+            <WorkOrderAssets assetIds={workOrder.assetIds} />
             <MediaSection entity="work_order" record={workOrder} recordTitle={workOrder.title} />
             <WorkOrderFacts workOrder={workOrder} />
+            {isWorkOrderUnfinished(workOrder) && <SignOffSection workOrder={workOrder} />}
             <CommentSection
               entity="work_order"
               recordId={workOrder.id}
               recordTitle={workOrder.title}
               comments={workOrder.comments}
             />
+            {workOrder.number !== null && <WorkOrderTimeline workOrderId={workOrder.id} />}
           </ScrollContent>
           <WorkOrderActions workOrder={workOrder} />
         </Screen>

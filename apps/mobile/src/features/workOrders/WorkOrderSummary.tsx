@@ -4,7 +4,7 @@ import type { WorkOrder } from '@airfield/domain/workOrders/schemas';
 import { router } from 'expo-router';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import { useState, type ReactElement } from 'react';
-import { useAirportClock } from '../../sync/airportContext.ts';
+import { useAirportClock, usePermission } from '../../sync/airportContext.ts';
 import { useRecord } from '../../sync/useRecord.ts';
 import { Card } from '../../ui/Card.tsx';
 import { Icon } from '../../ui/Icon.tsx';
@@ -12,6 +12,7 @@ import { Column, Row } from '../../ui/layout.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { discrepancyCollection } from '../discrepancies/queries.ts';
+import { InspectionLinkRow } from '../inspections/InspectionLinkRow.tsx';
 import { MediaGrid } from '../media/MediaGrid.tsx';
 import { MediaTile } from '../media/MediaTile.tsx';
 import { useRecordFiles } from '../media/queries.ts';
@@ -55,7 +56,9 @@ function SourceDiscrepancy({
 /** The note, beside the latest photo of the work. */
 function CompletionNote({ workOrder }: { workOrder: WorkOrder }): ReactElement {
   const [isViewerOpen, setIsViewerOpen] = useState(false);
-  const photos = workOrder.media.filter(({ kind }) => kind === 'photo');
+  const photos = workOrder.media.filter(
+    ({ id, kind }) => kind === 'photo' && workOrder.invoices.every(({ mediaId }) => mediaId !== id),
+  );
   const latestPhoto = photos.at(-1);
   return (
     <Row align="flex-start" gap="md" padding="lg">
@@ -78,7 +81,9 @@ function CompletionNote({ workOrder }: { workOrder: WorkOrder }): ReactElement {
 /** What was asked for, what was done, and where it came from. */
 export function WorkOrderSummary({ workOrder }: { workOrder: WorkOrder }): ReactElement | null {
   const { description, completionNote, discrepancyId } = workOrder;
-  if (!description && !completionNote && !discrepancyId) return null;
+  // A finding's page links to its own inspection.
+  const inspectionId = usePermission('inspection:run') && !discrepancyId ? workOrder.inspectionId : null;
+  if (!description && !completionNote && !discrepancyId && !inspectionId) return null;
 
   return (
     <Card>
@@ -91,6 +96,7 @@ export function WorkOrderSummary({ workOrder }: { workOrder: WorkOrder }): React
       {discrepancyId ? (
         <SourceDiscrepancy discrepancyId={discrepancyId} media={workOrder.discrepancyMedia} />
       ) : null}
+      {inspectionId ? <InspectionLinkRow inspectionId={inspectionId} /> : null}
     </Card>
   );
 }

@@ -9,6 +9,7 @@ import type { Signature, WorkOrder } from '@airfield/domain/workOrders/schemas';
 import { useMembership } from '../../sync/airportContext.ts';
 import type { OptimisticChange } from '../../sync/queuedMutation.ts';
 import { useRecordMutations } from '../../sync/useRecordMutations.ts';
+import { useReviewSteps } from '../reviewPolicies/queries.ts';
 import { workOrderCollection } from './queries.ts';
 
 interface WorkOrderMutations {
@@ -30,6 +31,7 @@ function changeSourceDiscrepancy(
 export function useWorkOrderMutations(workOrder: WorkOrder): WorkOrderMutations {
   const { userId } = useMembership();
   const { performAction } = useRecordMutations(workOrderCollection);
+  const getReviewSteps = useReviewSteps();
 
   function signWorkOrder(signature: Signature): boolean {
     const signedAt = new Date().toISOString();
@@ -85,6 +87,7 @@ export function useWorkOrderMutations(workOrder: WorkOrder): WorkOrderMutations 
           submittedBy: userId,
           submittedAt: new Date().toISOString(),
           sendBackReason: null,
+          reviewSteps: getReviewSteps(workOrder.scope),
         },
       }),
     sendBackWorkOrder: (reason) =>

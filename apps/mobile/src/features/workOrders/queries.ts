@@ -1,12 +1,17 @@
 import { SCOPE_LABELS } from '@airfield/domain/members/schemas';
-import { compareByPriorityDescending, PRIORITY_LABELS } from '@airfield/domain/records/priority';
-import { compareInstants } from '@airfield/domain/time/airportTime';
+import { PRIORITY_LABELS } from '@airfield/domain/records/priority';
+import {
+  compareWorkOrders,
+  matchesWorkOrderFilters,
+  type WorkOrderFilters,
+  type WorkOrderSort,
+} from '@airfield/domain/workOrders/filters';
 import {
   ACTIVE_WORK_ORDER_STATUSES,
   WORK_ORDER_STATUS_LABELS,
   type WorkOrder,
-  type WorkOrderStatus,
 } from '@airfield/domain/workOrders/schemas';
+import { useAirportClock } from '../../sync/airportContext.ts';
 import { selectByStatus, type Collection } from '../../sync/collection.ts';
 import { useRecordList } from '../../sync/useRecordList.ts';
 import type { LoadState } from '../../ui/loadState.ts';
@@ -16,11 +21,22 @@ export const workOrderCollection: Collection<WorkOrder> = {
   permission: 'work_order:perform',
   activeSet: selectByStatus(ACTIVE_WORK_ORDER_STATUSES),
   getTitle: (workOrder) => workOrder.title,
+  hasForm: true,
   fields: {
     scope: { label: 'Scope', format: SCOPE_LABELS },
     title: { label: 'Title' },
     category: { label: 'Category' },
     priority: { label: 'Priority', format: PRIORITY_LABELS },
+    description: { label: 'Description' },
+    assetIds: { label: 'Assets' },
+    neededParts: { label: 'Parts needed' },
+    mapPoint: { label: 'Pin on the map' },
+    terminalPin: { label: 'Pin on a terminal map' },
+    inspectionId: { label: 'Linked inspection' },
+    dueAt: { label: 'Due', format: 'dateTime' },
+    part139: { label: 'Part 139 record' },
+    vendor: { label: 'Vendor' },
+    amountCents: { label: 'Amount', format: 'money' },
     status: { label: 'Status', format: WORK_ORDER_STATUS_LABELS },
     assigneeId: { label: 'Assignee', format: 'member' },
     completionNote: { label: 'What was done' },
@@ -28,13 +44,13 @@ export const workOrderCollection: Collection<WorkOrder> = {
   },
 };
 
-export function useWorkOrders(status: WorkOrderStatus): LoadState<WorkOrder[]> {
+export function useWorkOrders(filters: WorkOrderFilters, sort: WorkOrderSort): LoadState<WorkOrder[]> {
+  const { now } = useAirportClock();
+  const isActive = filters.status?.every((status) => ACTIVE_WORK_ORDER_STATUSES.includes(status));
   return useRecordList(workOrderCollection, {
-    source: ACTIVE_WORK_ORDER_STATUSES.includes(status) ? 'active' : 'history',
-    query: { status },
-    matches: (workOrder) => workOrder.status === status,
-    compare: (first, second) =>
-      compareByPriorityDescending(first.priority, second.priority) ||
-      compareInstants(second.createdAt, first.createdAt),
+    source: isActive ? 'active' : 'history',
+    query: { ...filters, sort },
+    matches: (workOrder) => matchesWorkOrderFilters(workOrder, filters, now),
+    compare: (first, second) => compareWorkOrders(first, second, sort),
   });
 }

@@ -1,1 +1,8 @@
-export type TerminalMapTables = object;
+import type { TerminalMap } from '@airfield/domain/terminalMaps/schemas';
+import type { RecordTable } from '../../database/columns.ts';
+
+export type TerminalMapRow = Omit<TerminalMap, 'media'>;
+
+export interface TerminalMapTables {
+  terminalMaps: RecordTable<TerminalMapRow>;
+}

@@ -1,12 +1,11 @@
 import { DomainError } from '@airfield/domain/errors/DomainError';
-import { hasScope } from '@airfield/domain/members/permissions';
-import { formatWorkOrderNumber } from '@airfield/domain/workOrders/rules';
+import { sql } from 'kysely';
 import type { WriteContext } from '../../database/context.ts';
-import { assertNoDependents, deleteRecord } from '../records/deleteRecord.ts';
+import { deleteRecord } from '../records/deleteRecord.ts';
+import { assertNoWorkOrders } from '../workOrders/assertNoWorkOrders.ts';
 import { lockPart } from './queries.ts';
 
 export async function deletePart(context: WriteContext, id: string): Promise<void> {
-  const { database, airportId, membership } = context;
   const part = await lockPart(context, id);
   if (part.onHandQuantity > 0) {
     throw new DomainError(
@@ -14,23 +13,12 @@ export async function deletePart(context: WriteContext, id: string): Promise<voi
       `partId ${id} has onHandQuantity ${part.onHandQuantity}; expected 0`,
     );
   }
-
-  const workOrderIds = database
+  const workOrderIds = context.database
     .selectFrom('workOrderParts')
     .select('workOrderId')
-    .where('airportId', '=', airportId)
+    .where('airportId', '=', context.airportId)
     .where('partId', '=', id);
-  const workOrders = await database
-    .selectFrom('workOrders')
-    .select(['number', 'scope'])
-    .where('airportId', '=', airportId)
-    .where('id', 'in', workOrderIds)
-    .orderBy('number', 'desc')
-    .execute();
-  const names = workOrders.map((workOrder) =>
-    hasScope(membership, workOrder.scope) ? formatWorkOrderNumber(workOrder) : 'other records',
-  );
-  assertNoDependents(id, [...new Set(names)]);
+  await assertNoWorkOrders(context, id, sql`id in ${workOrderIds}`);
 
   await deleteRecord(context, 'parts', part);
 }

@@ -11,16 +11,15 @@ import { isAnyOf, isRecord } from '../../database/expressions.ts';
 import { fetchPage } from '../../database/fetchPage.ts';
 import { lockRow } from '../../database/lockRow.ts';
 import { groupRows, requireRow } from '../../database/rows.ts';
+import { loadMedia } from '../media/queries.ts';
 import { assertRecordAccess } from '../records/recordAccess.ts';
 import type { PartRow } from './tables.ts';
 
 export async function buildParts(context: AirportContext, rows: PartRow[]): Promise<Part[]> {
   const { database, airportId } = context;
   const today = getAirportDate(context.now, context.timezone);
-  const isOfParts = isAnyOf(
-    'partId',
-    rows.map((row) => row.id),
-  );
+  const ids = rows.map((row) => row.id);
+  const isOfParts = isAnyOf('partId', ids);
   const lotRows = await database
     .selectFrom('lots')
     .selectAll()
@@ -34,6 +33,7 @@ export async function buildParts(context: AirportContext, rows: PartRow[]): Prom
     .where(isOfParts)
     .orderBy('serial')
     .execute();
+  const getMedia = await loadMedia(context, ids);
   const getLots = groupRows(sortBy(lotRows, [getLotKey]), (lot) => lot.partId);
   const getUnits = groupRows(unitRows, (unit) => unit.partId);
 
@@ -55,6 +55,7 @@ export async function buildParts(context: AirportContext, rows: PartRow[]): Prom
       onHandQuantity: sumQuantities(lots),
       usableQuantity: getUsableQuantity({ lots }, today),
       issuedSerials: issuedUnits.map((unit) => unit.serial),
+      media: getMedia(row.id),
     };
   });
 }

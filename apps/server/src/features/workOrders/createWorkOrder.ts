@@ -1,10 +1,10 @@
-import { assertScopeAccess } from '@airfield/domain/members/permissions';
-import { buildReviewSteps, DEFAULT_REVIEW_ROLES } from '@airfield/domain/workOrders/reviewSteps';
+import { assertPermission, assertScopeAccess } from '@airfield/domain/members/permissions';
 import type { NewWorkOrder, WorkOrder } from '@airfield/domain/workOrders/schemas';
 import { sql } from 'kysely';
 import type { AirportContext, WriteContext } from '../../database/context.ts';
-import { findLocationName } from '../assets/findLocationName.ts';
 import { getCategoryByName } from '../categories/queries.ts';
+import { assertPartsInScope, resetReviewSteps, saveAssetLinks, saveNeededParts } from './childRows.ts';
+import { inheritPart139, resolveLocation } from './derivedFields.ts';
 import { getWorkOrder } from './queries.ts';
 import type { WorkOrderRow } from './tables.ts';
 
@@ -25,40 +25,32 @@ async function allocateNumber({ database, airportId }: AirportContext): Promise<
   return lastNumber;
 }
 
-/** Inserts a work order with its assets and review steps, and returns its id. */
-export async function insertWorkOrder(
-  context: AirportContext,
-  { assetIds = [], ...values }: WorkOrderValues,
-): Promise<string> {
-  const { database, airportId } = context;
+/** Inserts a work order with its assets, needed parts and review steps, and returns its id. */
+export async function insertWorkOrder(context: AirportContext, values: WorkOrderValues): Promise<string> {
+  const { assetIds = [], neededParts = [], ...columns } = values;
   const category = await getCategoryByName(context, values.category);
-  const locationName = values.mapPoint ? await findLocationName(context, values.mapPoint) : null;
 
-  const { id: workOrderId } = await database
+  const { id } = await context.database
     .insertInto('workOrders')
     .values({
-      ...values,
-      airportId,
+      ...columns,
+      ...(await resolveLocation(context, values)),
+      ...(await inheritPart139(context, values.inspectionId)),
+      airportId: context.airportId,
       category: category.name,
-      locationName,
       number: await allocateNumber(context),
     })
     .returning('id')
     .executeTakeFirstOrThrow();
-  await database
-    .insertInto('reviewSteps')
-    .values(buildReviewSteps(DEFAULT_REVIEW_ROLES).map((step) => ({ ...step, airportId, workOrderId })))
-    .execute();
-  if (assetIds.length > 0) {
-    await database
-      .insertInto('workOrderAssets')
-      .values([...new Set(assetIds)].map((assetId) => ({ airportId, workOrderId, assetId })))
-      .execute();
-  }
-  return workOrderId;
+  await resetReviewSteps(context, id, values.scope);
+  if (assetIds.length > 0) await saveAssetLinks(context, id, assetIds);
+  if (neededParts.length > 0) await saveNeededParts(context, id, neededParts);
+  return id;
 }
 
 export async function createWorkOrder(context: WriteContext, values: WorkOrderValues): Promise<WorkOrder> {
   assertScopeAccess(context.membership, values.scope);
+  if (values.inspectionId) assertPermission(context.membership, 'inspection:run');
+  if (values.neededParts) await assertPartsInScope(context, values.neededParts, values.scope);
   return getWorkOrder(context, await insertWorkOrder(context, values));
 }

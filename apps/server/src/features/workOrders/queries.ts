@@ -1,23 +1,27 @@
 import { hasPermission } from '@airfield/domain/members/permissions';
 import type { Page } from '@airfield/domain/records/pagination';
-import type { WorkOrder, WorkOrderQuery } from '@airfield/domain/workOrders/schemas';
-import type { SelectQueryBuilder } from 'kysely';
-import type { AirportContext, MemberContext, WriteContext } from '../../database/context.ts';
+import {
+  MAX_SEARCH_MATCH_COUNT,
+  type WorkOrderCount,
+  type WorkOrderFilters,
+  type WorkOrderQuery,
+} from '@airfield/domain/workOrders/filters';
+import type { WorkOrder } from '@airfield/domain/workOrders/schemas';
+import type { MemberContext, WriteContext } from '../../database/context.ts';
 import { countRows, isAnyOf, isRecord } from '../../database/expressions.ts';
 import { fetchPage } from '../../database/fetchPage.ts';
 import { lockRow } from '../../database/lockRow.ts';
-import { groupRows, requireRow } from '../../database/rows.ts';
-import type { Tables } from '../../database/tables.ts';
-import { loadComments } from '../comments/queries.ts';
-import { loadMedia } from '../media/queries.ts';
+import { requireRow } from '../../database/rows.ts';
 import { assertAudienceAccess } from '../records/recordAccess.ts';
+import { buildWorkOrders } from './buildWorkOrders.ts';
+import { filterWorkOrders, type WorkOrderSelection } from './filterWorkOrders.ts';
 import type { WorkOrderRow } from './tables.ts';
 
 export function selectVisibleWorkOrders({
   database,
   airportId,
   membership,
-}: MemberContext): SelectQueryBuilder<Tables, 'workOrders', object> {
+}: MemberContext): WorkOrderSelection {
   const workOrders = database
     .selectFrom('workOrders')
     .where('airportId', '=', airportId)
@@ -27,47 +31,29 @@ export function selectVisibleWorkOrders({
     : workOrders.where('assigneeId', '=', membership.userId);
 }
 
-async function buildWorkOrders(context: AirportContext, rows: WorkOrderRow[]): Promise<WorkOrder[]> {
-  const { database, airportId } = context;
-  const ids = rows.map((row) => row.id);
-  const reviewSteps = await database
-    .selectFrom('reviewSteps')
-    .selectAll()
-    .where('airportId', '=', airportId)
-    .where(isAnyOf('workOrderId', ids))
-    .orderBy('order')
-    .execute();
-  const assetLinks = await database
-    .selectFrom('workOrderAssets')
-    .selectAll()
-    .where('airportId', '=', airportId)
-    .where(isAnyOf('workOrderId', ids))
-    .execute();
-  const getReviewSteps = groupRows(reviewSteps, (step) => step.workOrderId);
-  const getAssetLinks = groupRows(assetLinks, (link) => link.workOrderId);
-  const getComments = await loadComments(context, ids);
-  const getMedia = await loadMedia(context, [...ids, ...rows.flatMap((row) => row.discrepancyId ?? [])]);
-
-  return rows.map((row) => ({
-    ...row,
-    assetIds: getAssetLinks(row.id).map((link) => link.assetId),
-    reviewSteps: getReviewSteps(row.id),
-    comments: getComments(row.id),
-    media: getMedia(row.id),
-    // A rejection unlinks the discrepancy, which the work order's readers may then no longer read.
-    discrepancyMedia: row.discrepancyId && row.status !== 'rejected' ? getMedia(row.discrepancyId) : [],
-  }));
-}
-
 export async function listWorkOrders(
   context: MemberContext,
   query: WorkOrderQuery,
 ): Promise<Page<WorkOrder>> {
-  let workOrders = selectVisibleWorkOrders(context).selectAll();
-  if (query.status) workOrders = workOrders.where(isAnyOf('status', query.status));
-
-  const page = await fetchPage(workOrders, query, { columns: ['number'], direction: 'desc' });
+  const workOrders = filterWorkOrders(selectVisibleWorkOrders(context), query, context.now);
+  const page = await fetchPage(workOrders.selectAll(), query, {
+    columns: query.sort === 'priority' ? ['priority', 'number'] : ['number'],
+    direction: query.sort === 'oldest' ? 'asc' : 'desc',
+  });
   return { ...page, items: await buildWorkOrders(context, page.items) };
+}
+
+export async function countWorkOrders(
+  context: MemberContext,
+  filters: WorkOrderFilters,
+): Promise<WorkOrderCount> {
+  const workOrders = filterWorkOrders(selectVisibleWorkOrders(context), filters, context.now);
+  if (!filters.search) return { count: await countRows(workOrders), isCapped: false };
+
+  const count = await countRows(
+    context.database.selectFrom(workOrders.select('id').limit(MAX_SEARCH_MATCH_COUNT).as('matches')),
+  );
+  return { count, isCapped: count === MAX_SEARCH_MATCH_COUNT };
 }
 
 export function countPendingApprovals(context: MemberContext): Promise<number> {

@@ -1,6 +1,7 @@
 import type { ReasonActionInput } from '@airfield/domain/records/schemas';
 import type { WorkOrder } from '@airfield/domain/workOrders/schemas';
 import type { WriteContext } from '../../database/context.ts';
+import { isChildOf } from './childRows.ts';
 import { lockForAction } from './lockForAction.ts';
 import { updateWorkOrder } from './queries.ts';
 
@@ -15,8 +16,7 @@ export async function sendBackWorkOrder(
   await context.database
     .updateTable('reviewSteps')
     .set({ signedBy: null, signedAt: null, signature: null })
-    .where('airportId', '=', context.airportId)
-    .where('workOrderId', '=', id)
+    .where(isChildOf(context, id))
     .execute();
   return updateWorkOrder(context, id, { status: 'in_progress', sendBackReason: input.reason });
 }

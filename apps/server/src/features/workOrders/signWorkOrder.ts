@@ -4,6 +4,7 @@ import type { SignOffInput, WorkOrder } from '@airfield/domain/workOrders/schema
 import { getPerformedAt, type WriteContext } from '../../database/context.ts';
 import { toJsonb } from '../../database/expressions.ts';
 import { recordCorrection } from '../discrepancies/correctDiscrepancy.ts';
+import { isChildOf } from './childRows.ts';
 import { lockForAction } from './lockForAction.ts';
 import { updateWorkOrder } from './queries.ts';
 
@@ -30,8 +31,7 @@ export async function signWorkOrder(
   await context.database
     .updateTable('reviewSteps')
     .set({ signedBy: context.userId, signedAt, signature: toJsonb(input.signature) })
-    .where('airportId', '=', context.airportId)
-    .where('workOrderId', '=', id)
+    .where(isChildOf(context, id))
     .where('order', '=', step.order)
     .execute();
 

@@ -1,5 +1,6 @@
 import type { SubmissionInput, WorkOrder } from '@airfield/domain/workOrders/schemas';
 import { getPerformedAt, type WriteContext } from '../../database/context.ts';
+import { resetReviewSteps } from './childRows.ts';
 import { lockForAction } from './lockForAction.ts';
 import { updateWorkOrder } from './queries.ts';
 
@@ -8,8 +9,9 @@ export async function submitWorkOrder(
   id: string,
   input: SubmissionInput,
 ): Promise<WorkOrder> {
-  await lockForAction(context, id, 'submit', input);
+  const workOrder = await lockForAction(context, id, 'submit', input);
 
+  await resetReviewSteps(context, id, workOrder.scope);
   return updateWorkOrder(context, id, {
     status: 'in_review',
     completionNote: input.completionNote,

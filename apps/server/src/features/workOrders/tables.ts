@@ -1,14 +1,29 @@
+import type { Invoice } from '@airfield/domain/workOrders/costSchemas';
 import type { ReviewStep, WorkOrder } from '@airfield/domain/workOrders/schemas';
+import type { Generated } from 'kysely';
 import type { RecordTable } from '../../database/columns.ts';
 
 export type WorkOrderRow = Omit<
   WorkOrder,
-  'assetIds' | 'reviewSteps' | 'comments' | 'media' | 'discrepancyMedia'
+  | 'assetIds'
+  | 'neededParts'
+  | 'parts'
+  | 'invoices'
+  | 'reviewSteps'
+  | 'comments'
+  | 'media'
+  | 'discrepancyMedia'
 >;
+
+interface WorkOrderChildColumns {
+  airportId: string;
+  workOrderId: string;
+}
 
 export interface WorkOrderTables {
   workOrders: RecordTable<WorkOrderRow, 'description' | 'priority' | 'status' | 'part139'>;
   workOrderCounters: { airportId: string; lastNumber: number };
-  workOrderAssets: { airportId: string; workOrderId: string; assetId: string };
-  reviewSteps: ReviewStep & { airportId: string; workOrderId: string };
+  workOrderAssets: WorkOrderChildColumns & { assetId: string };
+  reviewSteps: WorkOrderChildColumns & ReviewStep;
+  invoices: WorkOrderChildColumns & Omit<Invoice, 'id'> & { id: Generated<string> };
 }

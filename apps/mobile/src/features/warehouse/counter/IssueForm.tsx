@@ -2,6 +2,7 @@ import { formatNumber } from '@airfield/domain/text/format';
 import { formatQuantity } from '@airfield/domain/warehouse/format';
 import { isLotExpired, sumQuantities } from '@airfield/domain/warehouse/lots';
 import { planIssue } from '@airfield/domain/warehouse/stockChanges';
+import { getMissingQuantity } from '@airfield/domain/workOrders/costs';
 import type { WorkOrder } from '@airfield/domain/workOrders/schemas';
 import { partition } from 'es-toolkit/array';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -26,7 +27,10 @@ export function IssueForm({
 }: CounterFormProps & { workOrder: WorkOrder }): ReactElement {
   const today = useAirportDate();
   const movement = useDirectMovement(onDone);
-  const [steppedQuantity, setSteppedQuantity] = useState(1);
+  const listedPart = workOrder.parts.find(({ partId }) => partId === part.id);
+  const [steppedQuantity, setSteppedQuantity] = useState(
+    Math.max(1, listedPart ? getMissingQuantity(listedPart) : 0),
+  );
 
   const quantity = part.serialized ? serials.length : steppedQuantity;
   const quantityText = formatQuantity(quantity, part.unit);

@@ -1,0 +1,1 @@
+export { EditReviewPolicyScreen as default } from '../../../../features/reviewPolicies/EditReviewPolicyScreen.tsx';

@@ -1,0 +1,1 @@
+export { ReviewPolicyListScreen as default } from '../../../features/reviewPolicies/ReviewPolicyListScreen.tsx';

@@ -1,0 +1,1 @@
+export { EditTerminalMapScreen as default } from '../../../../features/terminalMaps/EditTerminalMapScreen.tsx';

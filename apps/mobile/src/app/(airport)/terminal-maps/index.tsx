@@ -1,0 +1,1 @@
+export { TerminalMapListScreen as default } from '../../../features/terminalMaps/TerminalMapListScreen.tsx';

@@ -1,0 +1,1 @@
+export { NewTerminalMapScreen as default } from '../../../features/terminalMaps/NewTerminalMapScreen.tsx';

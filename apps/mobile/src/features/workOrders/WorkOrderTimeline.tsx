@@ -1,0 +1,93 @@
+import { joinDetails } from '@airfield/domain/text/format';
+import { formatDayAndTime } from '@airfield/domain/time/format';
+import type { Timeline, TimelineEvent } from '@airfield/domain/workOrders/timeline';
+import Check from 'lucide-react-native/icons/check';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Package from 'lucide-react-native/icons/package';
+import Paperclip from 'lucide-react-native/icons/paperclip';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
+import Receipt from 'lucide-react-native/icons/receipt';
+import Send from 'lucide-react-native/icons/send';
+import SignatureIcon from 'lucide-react-native/icons/signature';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactElement } from 'react';
+import { useAirportClock } from '../../sync/airportContext.ts';
+import { useAirportView } from '../../sync/useAirportView.ts';
+import { Card } from '../../ui/Card.tsx';
+import type { IconComponent } from '../../ui/Icon.tsx';
+import { IconTile } from '../../ui/IconTile.tsx';
+import { Column, Row } from '../../ui/layout.tsx';
+import { LoadFallback } from '../../ui/LoadFallback.tsx';
+import { Section } from '../../ui/Section.tsx';
+import { Text } from '../../ui/Text.tsx';
+import { TextButton } from '../../ui/TextButton.tsx';
+import { SPACING, useColors, type Tone } from '../../ui/theme.ts';
+
+const COLLAPSED_EVENT_COUNT = 5;
+const MARKER_SIZE = 32;
+
+const EVENT_APPEARANCES: Record<TimelineEvent['kind'], { icon: IconComponent; tone: Tone }> = {
+  raised: { icon: Plus, tone: 'primary' },
+  edited: { icon: Pencil, tone: 'neutral' },
+  approved: { icon: Check, tone: 'success' },
+  rejected: { icon: X, tone: 'danger' },
+  assigned: { icon: UserPlus, tone: 'primary' },
+  submitted: { icon: Send, tone: 'review' },
+  sent_back: { icon: Undo2, tone: 'warning' },
+  signed: { icon: SignatureIcon, tone: 'review' },
+  closed: { icon: CircleCheck, tone: 'success' },
+  part: { icon: Package, tone: 'neutral' },
+  invoice: { icon: Receipt, tone: 'neutral' },
+  file: { icon: Paperclip, tone: 'neutral' },
+};
+
+function EventRow({ event, isLast }: { event: TimelineEvent; isLast: boolean }): ReactElement {
+  const clock = useAirportClock();
+  const colors = useColors();
+  return (
+    <Row accessible gap="md" align="stretch">
+      <Column align="center">
+        <IconTile {...EVENT_APPEARANCES[event.kind]} size={MARKER_SIZE} isRound />
+        {!isLast && <Column fill style={{ width: 2, backgroundColor: colors.border }} />}
+      </Column>
+      <Column fill gap="xxs" style={{ paddingBottom: isLast ? 0 : SPACING.lg }}>
+        <Text variant="bodyStrong">{event.title}</Text>
+        {event.detail ? <Text>{event.detail}</Text> : null}
+        <Text variant="caption">
+          {joinDetails(event.actorName ?? 'Automatic', formatDayAndTime(event.occurredAt, clock))}
+        </Text>
+      </Column>
+    </Row>
+  );
+}
+
+/** Who did what, newest first. */
+export function WorkOrderTimeline({ workOrderId }: { workOrderId: string }): ReactElement {
+  const timeline = useAirportView<Timeline>({
+    path: `/work-orders/${workOrderId}/timeline`,
+    entities: ['work_order'],
+  });
+  const [isExpanded, setIsExpanded] = useState(false);
+  const events = timeline.data?.items ?? [];
+  const shownEvents = events.slice(isExpanded ? 0 : -COLLAPSED_EVENT_COUNT).reverse();
+
+  const expandButton = <TextButton label={`Show all ${events.length}`} onPress={() => setIsExpanded(true)} />;
+  return (
+    <Section title="Timeline" action={shownEvents.length < events.length && expandButton}>
+      {timeline.status === 'ready' ? (
+        <Card isPadded>
+          <Column>
+            {shownEvents.map((event) => (
+              <EventRow key={event.id} event={event} isLast={event === shownEvents.at(-1)} />
+            ))}
+          </Column>
+        </Card>
+      ) : (
+        <LoadFallback state={timeline} />
+      )}
+    </Section>
+  );
+}

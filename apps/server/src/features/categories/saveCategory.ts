@@ -1,0 +1,35 @@
+import type { Category, CategoryPatch, NewCategory } from '@airfield/domain/categories/schemas';
+import type { Entity } from '@airfield/domain/records/entities';
+import { assertVersion } from '@airfield/domain/records/rules';
+import type { WriteContext } from '../../database/context.ts';
+import { isRecord } from '../../database/expressions.ts';
+import { lockRow } from '../../database/lockRow.ts';
+import { beginBulkWrite } from '../../database/runTransaction.ts';
+import { getCategory } from './queries.ts';
+
+const RENAME_AFFECTED_ENTITIES: Entity[] = ['category', 'work_order', 'pm_schedule', 'meter'];
+
+export function createCategory({ database, airportId }: WriteContext, input: NewCategory): Promise<Category> {
+  return database
+    .insertInto('categories')
+    .values({ ...input, airportId })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+export async function editCategory(
+  context: WriteContext,
+  id: string,
+  patch: CategoryPatch,
+): Promise<Category> {
+  await lockRow(context, 'categories', id);
+  const category = await getCategory(context, id);
+  assertVersion(category, patch.version);
+
+  if (patch.name !== undefined && patch.name !== category.name) {
+    // The rename cascades to every record of the category, which would otherwise notify one by one.
+    for (const entity of RENAME_AFFECTED_ENTITIES) await beginBulkWrite(context, entity);
+  }
+  await context.database.updateTable('categories').set(patch).where(isRecord(context, id)).execute();
+  return getCategory(context, id);
+}

@@ -1,0 +1,49 @@
+import type { WorkOrderFilters } from '@airfield/domain/workOrders/filters';
+import { UNFINISHED_WORK_ORDER_STATUSES } from '@airfield/domain/workOrders/schemas';
+import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import { isAnyOf } from '../../database/expressions.ts';
+import type { Tables } from '../../database/tables.ts';
+
+export type WorkOrderSelection = SelectQueryBuilder<Tables, 'workOrders', object>;
+
+const isUnfinished = isAnyOf('status', UNFINISHED_WORK_ORDER_STATUSES);
+
+function containsWord(word: string): RawBuilder<SqlBool> {
+  const pattern = `%${word.replace(/[\\%_]/g, '\\$&')}%`;
+  return sql`get_work_order_search_text(number, title, location_name) like lower(${pattern})`;
+}
+
+function hasChildRow(table: keyof Tables, condition: RawBuilder<unknown>): RawBuilder<SqlBool> {
+  return sql`exists (
+    select from ${sql.table(table)}
+    where airport_id = work_orders.airport_id and work_order_id = work_orders.id and ${condition}
+  )`;
+}
+
+function hasTruthValue(condition: RawBuilder<unknown>, expectedValue: boolean): RawBuilder<SqlBool> {
+  return expectedValue ? sql`${condition}` : sql`(${condition}) is not true`;
+}
+
+/** The server's counterpart of the phone's `matchesWorkOrderFilters`. */
+export function filterWorkOrders(
+  selection: WorkOrderSelection,
+  filters: WorkOrderFilters,
+  now: string,
+): WorkOrderSelection {
+  const { status, search = '', category, priority, assetId, part139, overdue, needsParts } = filters;
+  let workOrders = selection;
+  if (status) workOrders = workOrders.where(isAnyOf('status', status));
+  if (category) workOrders = workOrders.where('category', '=', category);
+  if (priority) workOrders = workOrders.where('priority', '=', priority);
+  if (part139 !== undefined) workOrders = workOrders.where('part139', '=', part139);
+  for (const word of search.match(/\S+/g) ?? []) workOrders = workOrders.where(containsWord(word));
+  if (assetId) workOrders = workOrders.where(hasChildRow('workOrderAssets', sql`asset_id = ${assetId}`));
+  if (overdue !== undefined) {
+    workOrders = workOrders.where(hasTruthValue(sql`${isUnfinished} and due_at < ${now}`, overdue));
+  }
+  if (needsParts !== undefined) {
+    const lacksParts = hasChildRow('workOrderParts', sql`quantity_issued < quantity_needed`);
+    workOrders = workOrders.where(hasTruthValue(sql`${isUnfinished} and ${lacksParts}`, needsParts));
+  }
+  return workOrders;
+}
