@@ -12,6 +12,7 @@ const serverConfigSchema = databaseConfigSchema.extend({
     z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }),
   ),
   MAIL_FROM: requiredTextSchema,
+  SPECIES_DATA_DIRECTORY: z.string().optional(),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number('must be a number').int().min(0).max(65535).default(3000),
   TRUSTED_PROXIES: z.string().default('loopback'),

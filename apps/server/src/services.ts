@@ -3,6 +3,7 @@ import type { Pool } from 'pg';
 import type { Database } from './database/tables.ts';
 import type { Mailer } from './features/mail/mailer.ts';
 import type { MediaStore } from './features/media/mediaStore.ts';
+import type { SpeciesData } from './features/species/speciesData.ts';
 
 export interface Clock {
   /** Returns the current instant in ISO 8601 UTC. */
@@ -12,7 +13,7 @@ export interface Clock {
 export const systemClock: Clock = { getNow: () => new Date().toISOString() };
 
 /** Everything that an entry point hands to the server. */
-export interface Services {
+export interface Services extends SpeciesData {
   database: Database;
   /** The pool under `database`, for the connections that LISTEN and run jobs. */
   pool: Pool;

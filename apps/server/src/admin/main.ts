@@ -2,6 +2,7 @@ import { Command } from 'commander';
 import { exitWithError } from '../exitWithError.ts';
 import { registerAirportCommands } from './airportCommands.ts';
 import { registerImportCommands } from './importCommands.ts';
+import { registerSpeciesCommands } from './speciesCommands.ts';
 import { registerTileCommands } from './tileCommands.ts';
 import { withDatabase } from './withDatabase.ts';
 
@@ -9,7 +10,7 @@ import { withDatabase } from './withDatabase.ts';
 process.chdir(process.env.INIT_CWD ?? '.');
 
 const program = new Command('npm run admin --').description(
-  'Operator commands. Each reads DATABASE_URL and applies pending migrations first.',
+  'Operator commands. Those that use the database read DATABASE_URL and apply pending migrations first.',
 );
 
 program
@@ -21,6 +22,7 @@ program
   });
 registerAirportCommands(program);
 registerImportCommands(program);
+registerSpeciesCommands(program);
 registerTileCommands(program);
 
 await program.parseAsync().catch(exitWithError);

@@ -4,6 +4,7 @@ import { connectDatabase } from '@airfield/server/database/connectDatabase';
 import { migrateDatabase } from '@airfield/server/database/migrateDatabase';
 import { createSmtpMailer } from '@airfield/server/features/mail/mailer';
 import { openMediaStore } from '@airfield/server/features/media/mediaStore';
+import { openSpeciesData } from '@airfield/server/features/species/speciesData';
 import type { Server } from '@airfield/server/http/fastifyTypes';
 import type { Services } from '@airfield/server/services';
 import { createAdjustableClock, type AdjustableClock } from './adjustableClock.ts';
@@ -12,6 +13,7 @@ import { startMailbox, type Mailbox } from './mailbox.ts';
 export interface LocalServerOptions {
   host?: string;
   port?: number;
+  speciesDataDirectory?: string;
   /** Replaces the default services. */
   services?: Partial<Services>;
   /** Adds routes or plugins before the server listens. */
@@ -38,6 +40,7 @@ export async function startLocalServer(
   const services: Services = {
     mailer: createSmtpMailer(mailbox.smtpUrl, 'airfield@example.com'),
     ...connectDatabase(databaseUrl),
+    ...(await openSpeciesData(options.speciesDataDirectory)),
     clock,
     mediaStore: await openMediaStore(mediaDirectory),
     jwtSecret: randomBytes(32).toString('hex'),
@@ -53,6 +56,7 @@ export async function startLocalServer(
   async function stop(): Promise<void> {
     await fastify.close();
     await mailbox.stop();
+    await services.speciesClassifier?.stop();
     await services.database.destroy();
   }
   return { url, fastify, services, clock, mailbox, stop };

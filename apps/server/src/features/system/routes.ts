@@ -1,10 +1,11 @@
-import { crashReportSchema, DEFAULT_FLAGS, flagsSchema } from '@airfield/domain/system/schemas';
+import { crashReportSchema, flagsSchema } from '@airfield/domain/system/schemas';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Server } from '../../http/fastifyTypes.ts';
+import { getFlags } from './flags.ts';
 
 export function registerSystemRoutes(server: Server): void {
-  const { database, disabledFlags } = server.services;
+  const { database } = server.services;
 
   server.get(
     '/health',
@@ -18,10 +19,7 @@ export function registerSystemRoutes(server: Server): void {
   server.get(
     '/config/flags',
     { config: { permission: 'public' }, schema: { response: { 200: flagsSchema } } },
-    () => ({
-      ...DEFAULT_FLAGS,
-      ...Object.fromEntries(disabledFlags.map((name) => [name, false])),
-    }),
+    () => getFlags(server.services),
   );
 
   server.post(
