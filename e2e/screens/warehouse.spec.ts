@@ -77,3 +77,19 @@ test('the first part and bin', async ({ app, airport }) => {
   await app.press('Rename bin');
   await app.captureScreen('bin-edit', 'Save bin');
 });
+
+test('a return', async ({ app }) => {
+  await app.openPath('/parts/counter?mode=return', await signInAs('maintenance'));
+  await app.press('Choose a work order');
+  await app.press('Patch spall on Taxiway A');
+  await app.press('Rapid-set patching mix, 50 lb');
+  await app.captureScreen('counter-return', 'Return 1 bag');
+});
+
+test('bins without the map flag', async ({ app, page }) => {
+  await page.route('**/config/flags', async (route) =>
+    route.fulfill({ response: await route.fetch(), json: { warehouse_map_dnd: false } }),
+  );
+  await app.openPath('/bins', await signInAs('manager'));
+  await app.captureScreen('bin-list', 'Bin A3');
+});

@@ -1,18 +1,16 @@
-import { listNearbyAssets } from '@airfield/domain/assets/locationName';
 import type { TerminalMap } from '@airfield/domain/terminalMaps/schemas';
 import { formatMoney } from '@airfield/domain/text/format';
 import type { WorkOrder } from '@airfield/domain/workOrders/schemas';
 import { buildFacts, buildTitle } from '@airfield/server/pdf/blocks';
 import { renderPdf } from '@airfield/server/pdf/renderPdf';
 import { uploadMedia } from '@airfield/testing/factories/media';
+import { findDemoAsset } from './airfield/findDemoAsset.ts';
 import type { DemoContext } from './demoContext.ts';
 import { FLOOR_NAMES, renderFloorPlan, type FloorName } from './floorPlans.ts';
 import { findDemoPart } from './seedWarehouse.ts';
 import { drawSignature } from './signatures.ts';
 import { DEMO_WORK_ORDER_DETAILS, type DemoWorkOrderDetails } from './workOrderDetails.ts';
 import { DEMO_WORK_ORDERS, type DemoWorkOrder } from './workOrders.ts';
-
-const ASSET_SEARCH_RADIUS_METERS = 300;
 
 async function createTerminalMap({ main }: DemoContext, name: FloorName): Promise<TerminalMap> {
   const terminalMap = await main.manager.post<TerminalMap>('terminal-maps', { name });
@@ -24,23 +22,6 @@ async function createTerminalMap({ main }: DemoContext, name: FloorName): Promis
     bytes,
   });
   return terminalMap;
-}
-
-async function findNearestAssetIds(
-  { main, server }: DemoContext,
-  { mapPoint }: WorkOrder,
-  { nearestAssets }: DemoWorkOrderDetails,
-): Promise<string[] | undefined> {
-  if (!nearestAssets || !mapPoint) return undefined;
-  const assets = await server.services.database
-    .selectFrom('assets')
-    .selectAll()
-    .where('airportId', '=', main.id)
-    .where('layer', '=', nearestAssets.layer)
-    .execute();
-  return listNearbyAssets([mapPoint.lng, mapPoint.lat], assets, ASSET_SEARCH_RADIUS_METERS)
-    .slice(0, nearestAssets.count)
-    .map(({ asset }) => asset.id);
 }
 
 async function addInvoice(
@@ -81,12 +62,15 @@ async function planAndSupply(
   const parts = await Promise.all(
     (details.parts ?? []).map(async (part) => ({ ...part, partId: (await findDemoPart(demo, part.sku)).id })),
   );
+  const assets = await Promise.all(
+    (details.assets ?? []).map(({ layer, title }) => findDemoAsset(demo.main, layer, title)),
+  );
   const terminalMapId = terminalMaps.find(({ name }) => name === details.pin?.floorName)?.id;
 
   await lead.patch(`work-orders/${id}`, {
     version,
     neededParts: parts,
-    assetIds: await findNearestAssetIds(demo, workOrder, details),
+    assetIds: assets.map((asset) => asset.id),
     terminalPin: details.pin && { ...details.pin, terminalMapId },
   });
   for (const { partId, quantityIssued } of parts.filter((part) => part.quantityIssued)) {

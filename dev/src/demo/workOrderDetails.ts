@@ -2,8 +2,7 @@ import type { PlanPoint } from '@airfield/domain/terminalMaps/schemas';
 import type { FloorName } from './floorPlans.ts';
 
 export interface DemoWorkOrderDetails {
-  /** Links the assets of a layer that are nearest to the work order's pin. */
-  nearestAssets?: { layer: string; count: number };
+  assets?: { layer: string; title: string }[];
   pin?: PlanPoint & { floorName: FloorName };
   parts?: { sku: string; quantityNeeded: number; quantityIssued?: number; note?: string }[];
   invoice?: { number: number; vendor: string; amountCents: number };
@@ -12,7 +11,6 @@ export interface DemoWorkOrderDetails {
 /** By the title of the work order. */
 export const DEMO_WORK_ORDER_DETAILS: Record<string, DemoWorkOrderDetails> = {
   'Replace broken edge light fixture': {
-    nearestAssets: { layer: 'Runway edge lights', count: 1 },
     parts: [{ sku: 'FIX-862', quantityNeeded: 1, quantityIssued: 1 }],
   },
   'Close the gap under the west fence': {
@@ -27,12 +25,15 @@ export const DEMO_WORK_ORDER_DETAILS: Record<string, DemoWorkOrderDetails> = {
   'Replace sweeper 2 main broom': { parts: [{ sku: 'BRM-046', quantityNeeded: 1 }] },
   'Fix leak above baggage claim 2': { pin: { floorName: 'Arrivals', x: 0.37, y: 0.38 } },
   'Replace torn windsock': {
-    nearestAssets: { layer: 'Windsocks', count: 1 },
+    assets: [{ layer: 'Windsocks', title: 'Windsock 3' }],
     parts: [{ sku: 'SOCK-3612', quantityNeeded: 1, quantityIssued: 1, note: 'Last orange one' }],
     invoice: { number: 2291, vendor: 'Front Range Lift Rental', amountCents: 42_000 },
   },
   'Replace three edge light lamps': {
-    nearestAssets: { layer: 'Runway edge lights', count: 3 },
+    assets: ['R-009', 'R-014', 'R-020'].map((name) => ({
+      layer: 'Runway edge lights',
+      title: `Edge light ${name} (10L-28R)`,
+    })),
     parts: [{ sku: 'LAMP-120', quantityNeeded: 3 }],
   },
 };

@@ -8,7 +8,7 @@ import { PAGE_MARGIN, PDF_COLORS, PDF_STYLES } from './theme.ts';
 /** A heading that starts below this share of the page's height moves to the next page with its content. */
 const MAX_HEADING_POSITION = 0.9;
 
-export interface PdfDocument {
+interface PdfDocument {
   /** Shown in the header of each page, and stored as the file's title. */
   title: string;
   airport: Pick<Airport, 'name' | 'icao' | 'timezone'>;

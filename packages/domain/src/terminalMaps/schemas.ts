@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { mediaSchema } from '../media/schemas.ts';
 import { createRequiredTextSchema, idSchema, recordSchema, versionSchema } from '../records/schemas.ts';
 
-export const MAX_TERMINAL_MAP_NAME_LENGTH = 60;
+const MAX_TERMINAL_MAP_NAME_LENGTH = 60;
 
 export const terminalMapFieldsSchema = z.object({
   name: createRequiredTextSchema(MAX_TERMINAL_MAP_NAME_LENGTH, 'Enter a name.'),

@@ -21,7 +21,7 @@ import { terminalPinSchema } from '../terminalMaps/schemas.ts';
 import { invoiceSchema, neededPartsSchema, workOrderPartSchema } from './costSchemas.ts';
 
 const MAX_ASSET_COUNT = 500;
-export const MAX_SIGNATURE_POINT_COUNT = 5000;
+const MAX_SIGNATURE_POINT_COUNT = 5000;
 
 export const workOrderStatusSchema = z.enum([
   'pending_approval',

@@ -4,13 +4,16 @@ import {
   type Category,
   type CategoryFields,
 } from '@airfield/domain/categories/schemas';
+import { formatCount } from '@airfield/domain/text/format';
 import { uniqBy } from 'es-toolkit/array';
+import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { useActiveRecords } from '../../sync/useActiveRecords.ts';
 import { useDraftForm } from '../../sync/useDraftForm.ts';
 import { useRecordMutations } from '../../sync/useRecordMutations.ts';
+import { Banner } from '../../ui/Banner.tsx';
 import { FieldFrame } from '../../ui/form/FieldFrame.tsx';
 import { FormScreen } from '../../ui/form/FormScreen.tsx';
 import { TextField } from '../../ui/form/TextField.tsx';
@@ -18,9 +21,18 @@ import { useField } from '../../ui/form/useField.ts';
 import { goBack } from '../../ui/navigation.ts';
 import { addTag, TagInput } from '../../ui/TagInput.tsx';
 import { DeleteButton } from '../records/DeleteButton.tsx';
+import { useWorkOrderCount } from '../workOrders/queries.ts';
 import { categoryCollection } from './queries.ts';
 
 const categoryFormSchema = categoryFieldsSchema.extend({ typedSubCategory: z.string() });
+
+function CategoryDeletion({ category }: { category: Category }): ReactElement {
+  const { count = 0 } = useWorkOrderCount({ category: category.name }) ?? {};
+  if (count === 0) return <DeleteButton collection={categoryCollection} record={category} />;
+  return (
+    <Banner icon={Wrench} message={`Used by ${formatCount(count, 'work order')}, so it cannot be deleted.`} />
+  );
+}
 
 /** Edits `category`, or creates a category without it. */
 export function CategoryForm({ category }: { category?: Category }): ReactElement {
@@ -82,7 +94,7 @@ export function CategoryForm({ category }: { category?: Category }): ReactElemen
           onTextChange={(text) => setValue('typedSubCategory', text)}
         />
       </FieldFrame>
-      {category && <DeleteButton collection={categoryCollection} record={category} />}
+      {category && <CategoryDeletion category={category} />}
     </FormScreen>
   );
 }

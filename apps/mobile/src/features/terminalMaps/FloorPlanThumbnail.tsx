@@ -8,7 +8,7 @@ import { useImageUri } from '../media/queries.ts';
 import { getPinStyle, PlanPin } from './PlanPin.tsx';
 import { useFloorPlan } from './queries.ts';
 
-const MAX_HEIGHT = 190;
+const MAX_HEIGHT = 220;
 const INITIAL_ASPECT_RATIO = 2;
 
 export function FloorPlanThumbnail({

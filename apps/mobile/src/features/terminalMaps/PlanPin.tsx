@@ -13,7 +13,7 @@ export function getPinStyle({ x, y }: PlanPoint): ViewStyle {
 
 export function PlanPin(): ReactElement {
   return (
-    <View accessible role="img" aria-label="Pin" style={styles.pin}>
+    <View style={styles.pin}>
       <Wrench size={16} color={SIGN_COLORS.white} />
     </View>
   );

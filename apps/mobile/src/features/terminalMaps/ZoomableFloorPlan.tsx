@@ -93,10 +93,13 @@ export function ZoomableFloorPlan({ uri, point, onTap }: ZoomableFloorPlanProps)
           }
           style={[styles.viewport, { backgroundColor: colors.muted }]}
         >
-          <Animated.View style={[{ width: planWidth, height: planHeight, pointerEvents: 'none' }, planStyle]}>
+          <Animated.View
+            aria-hidden
+            style={[{ width: planWidth, height: planHeight, pointerEvents: 'none' }, planStyle]}
+          >
             <Image
               source={{ uri }}
-              alt=""
+
               cachePolicy="none"
               allowDownscaling={false}
               onLoad={({ source }) => setAspectRatio(source.width / source.height)}

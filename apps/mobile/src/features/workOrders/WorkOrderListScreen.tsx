@@ -4,6 +4,7 @@ import {
   workOrderStatusSchema,
   type WorkOrderStatus,
 } from '@airfield/domain/workOrders/schemas';
+import { omit } from 'es-toolkit/object';
 import { router, useLocalSearchParams } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
@@ -58,6 +59,12 @@ export function WorkOrderListScreen(): ReactElement {
     if (matchingStatuses[0] && !matchingStatuses.includes(status)) showTab(matchingStatuses[0]);
   }
 
+  /** The search field replaces the tiles, so it also clears the filters that only they show. */
+  function openSearch(): void {
+    setChipFilters(omit(chipFilters, ['overdue', 'needsParts']));
+    setSearch('');
+  }
+
   function clearFilters(): void {
     setChipFilters({});
     setSearch(null);
@@ -66,7 +73,7 @@ export function WorkOrderListScreen(): ReactElement {
   const actions = (
     <>
       {search === null ? (
-        <IconButton icon={Search} label="Search work orders" onPress={() => setSearch('')} />
+        <IconButton icon={Search} label="Search work orders" onPress={openSearch} />
       ) : (
         <IconButton icon={X} label="Close search" onPress={() => setSearch(null)} />
       )}

@@ -3,6 +3,7 @@ import { PRIORITY_LABELS } from '@airfield/domain/records/priority';
 import {
   compareWorkOrders,
   matchesWorkOrderFilters,
+  type WorkOrderCount,
   type WorkOrderFilters,
   type WorkOrderSort,
 } from '@airfield/domain/workOrders/filters';
@@ -13,6 +14,7 @@ import {
 } from '@airfield/domain/workOrders/schemas';
 import { useAirportClock } from '../../sync/airportContext.ts';
 import { selectByStatus, type Collection } from '../../sync/collection.ts';
+import { useAirportView } from '../../sync/useAirportView.ts';
 import { useRecordList } from '../../sync/useRecordList.ts';
 import type { LoadState } from '../../ui/loadState.ts';
 
@@ -53,4 +55,13 @@ export function useWorkOrders(filters: WorkOrderFilters, sort: WorkOrderSort): L
     matches: (workOrder) => matchesWorkOrderFilters(workOrder, filters, now),
     compare: (first, second) => compareWorkOrders(first, second, sort),
   });
+}
+
+/** Returns the server's count, which leaves out queued changes. */
+export function useWorkOrderCount(filters: WorkOrderFilters): WorkOrderCount | undefined {
+  return useAirportView<WorkOrderCount>({
+    path: '/work-orders/count',
+    query: filters,
+    entities: ['work_order'],
+  }).data;
 }

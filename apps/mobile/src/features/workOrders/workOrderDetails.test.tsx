@@ -33,6 +33,24 @@ it('creates a prefilled work order offline', async () => {
   ]);
 });
 
+it('edits the title and a part note in the form', async () => {
+  const airport = await createAirport();
+  const part = await createPart(airport, { name: 'Lamp' });
+  const { id } = await createWorkOrder(airport, { neededParts: [{ partId: part.id, quantityNeeded: 2 }] });
+  const phone = await renderApp(airport.supervisor, `/work-orders/${id}/edit`);
+
+  await fillField('Title', 'Relamp');
+  await press('Add a note for Lamp');
+  await fillField('Note for Lamp', 'Clear lens');
+  await press('Save work order');
+  await waitUntilSynced(phone);
+
+  expect(await airport.manager.get(`work-orders/${id}`)).toMatchObject({
+    title: 'Relamp',
+    parts: [{ quantityNeeded: 2, note: 'Clear lens' }],
+  });
+});
+
 it('opens the tab that holds the work orders of a selected tile', async () => {
   const airport = await createAirport();
   await createWorkOrder(airport, { title: 'Repair, late', status: 'open', dueAt: '2020-01-01T00:00:00Z' });

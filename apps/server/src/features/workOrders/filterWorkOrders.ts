@@ -1,4 +1,5 @@
 import type { WorkOrderFilters } from '@airfield/domain/workOrders/filters';
+import { isWorkOrderUnfinished } from '@airfield/domain/workOrders/rules';
 import { UNFINISHED_WORK_ORDER_STATUSES } from '@airfield/domain/workOrders/schemas';
 import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { isAnyOf } from '../../database/expressions.ts';
@@ -31,6 +32,10 @@ export function filterWorkOrders(
   now: string,
 ): WorkOrderSelection {
   const { status, search = '', category, priority, assetId, part139, overdue, needsParts } = filters;
+  // The planner does not see this contradiction, and would read every closed work order to find no match.
+  const isFinishedOnly = status?.every((value) => !isWorkOrderUnfinished({ status: value }));
+  if (isFinishedOnly && (overdue || needsParts)) return selection.where(sql.lit(false));
+
   let workOrders = selection;
   if (status) workOrders = workOrders.where(isAnyOf('status', status));
   if (category) workOrders = workOrders.where('category', '=', category);

@@ -1,13 +1,12 @@
 import { formatNumber } from '@airfield/domain/text/format';
-import { matchesWorkOrderFilters, type WorkOrderCount } from '@airfield/domain/workOrders/filters';
+import { matchesWorkOrderFilters } from '@airfield/domain/workOrders/filters';
 import { WORK_ORDER_STATUS_LABELS, type WorkOrderStatus } from '@airfield/domain/workOrders/schemas';
 import type { ReactElement } from 'react';
 import { useAirportClock } from '../../../sync/airportContext.ts';
 import { useActiveRecords } from '../../../sync/useActiveRecords.ts';
-import { useAirportView } from '../../../sync/useAirportView.ts';
 import { toOptions } from '../../../ui/OptionSheet.tsx';
 import { TabStrip } from '../../../ui/TabStrip.tsx';
-import { workOrderCollection } from '../queries.ts';
+import { useWorkOrderCount, workOrderCollection } from '../queries.ts';
 import type { ListFilters } from './listFilters.ts';
 
 interface WorkOrderTabsProps {
@@ -16,21 +15,13 @@ interface WorkOrderTabsProps {
   onChange: (status: WorkOrderStatus) => void;
 }
 
-function useServerCount(status: WorkOrderStatus, filters: ListFilters): WorkOrderCount | undefined {
-  return useAirportView<WorkOrderCount>({
-    path: '/work-orders/count',
-    query: { ...filters, status },
-    entities: ['work_order'],
-  }).data;
-}
-
 /** Each tab counts its work orders that match `filters`. */
 export function WorkOrderTabs({ filters, value, onChange }: WorkOrderTabsProps): ReactElement {
   const { now } = useAirportClock();
   const { data: activeWorkOrders } = useActiveRecords(workOrderCollection);
   const serverCounts = {
-    closed: useServerCount('closed', filters),
-    rejected: useServerCount('rejected', filters),
+    closed: useWorkOrderCount({ ...filters, status: ['closed'] }),
+    rejected: useWorkOrderCount({ ...filters, status: ['rejected'] }),
   };
   const matches = activeWorkOrders?.filter((workOrder) => matchesWorkOrderFilters(workOrder, filters, now));
 
