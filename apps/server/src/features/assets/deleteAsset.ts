@@ -8,6 +8,9 @@ const DEPENDENT_TABLES = [
   { table: 'inspections', singular: 'inspection', plural: 'inspections' },
   { table: 'discrepancies', singular: 'discrepancy', plural: 'discrepancies' },
   { table: 'workOrderAssets', singular: 'work order', plural: 'work orders' },
+  { table: 'pmSchedules', singular: 'maintenance schedule', plural: 'maintenance schedules' },
+  { table: 'pmOccurrences', singular: 'maintenance record', plural: 'maintenance records' },
+  { table: 'meters', singular: 'meter', plural: 'meters' },
 ] as const;
 
 /** Refuses while records name the asset. They are counted, because the member may not be allowed to read them. */

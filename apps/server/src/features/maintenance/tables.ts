@@ -1,6 +1,24 @@
-import type { Scope } from '@airfield/domain/members/schemas';
+import type { Meter, MeterReading } from '@airfield/domain/maintenance/meterSchemas';
+import type { PmOccurrence, PmSchedule } from '@airfield/domain/maintenance/schemas';
+import type { Generated } from 'kysely';
 import type { RecordTable } from '../../database/columns.ts';
 
+export type MeterRow = Omit<Meter, 'readings'>;
+export type PmScheduleRow = Omit<PmSchedule, 'neededParts' | 'dueOccurrence'>;
+
 export interface MaintenanceTables {
-  pmSchedules: RecordTable<{ scope: Scope; title: string; nextDue: string | null }>;
+  meters: RecordTable<MeterRow, 'totalUsage'>;
+  meterReadings: Pick<MeterReading, 'reading' | 'readAt' | 'readBy'> & {
+    airportId: string;
+    id: Generated<string>;
+    sequenceNumber: Generated<number>;
+    meterId: string;
+    isReplacement: Generated<boolean>;
+  };
+  pmSchedules: RecordTable<
+    PmScheduleRow & { sortDate: string },
+    'scope' | 'intervalBasis' | 'leadDays' | 'instructions' | 'isPaused' | 'sortDate'
+  >;
+  pmScheduleParts: PmSchedule['neededParts'][number] & { airportId: string; scheduleId: string };
+  pmOccurrences: RecordTable<PmOccurrence & { isOverdueAlerted: boolean }, 'status' | 'isOverdueAlerted'>;
 }

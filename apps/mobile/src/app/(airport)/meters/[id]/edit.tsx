@@ -1,0 +1,1 @@
+export { EditMeterScreen as default } from '../../../../features/maintenance/EditMeterScreen.tsx';

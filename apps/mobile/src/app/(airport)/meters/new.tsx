@@ -1,0 +1,1 @@
+export { NewMeterScreen as default } from '../../../features/maintenance/NewMeterScreen.tsx';

@@ -1,0 +1,1 @@
+export { OccurrenceListScreen as default } from '../../features/maintenance/OccurrenceListScreen.tsx';

@@ -1,0 +1,1 @@
+export { EditPmScheduleScreen as default } from '../../../../features/maintenance/EditPmScheduleScreen.tsx';

@@ -1,0 +1,1 @@
+export { PmScheduleScreen as default } from '../../../../features/maintenance/PmScheduleScreen.tsx';

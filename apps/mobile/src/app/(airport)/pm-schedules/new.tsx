@@ -1,0 +1,1 @@
+export { NewPmScheduleScreen as default } from '../../../features/maintenance/NewPmScheduleScreen.tsx';

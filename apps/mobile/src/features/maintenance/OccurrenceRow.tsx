@@ -1,0 +1,47 @@
+import type { PmOccurrence, PmOccurrenceQuery } from '@airfield/domain/maintenance/schemas';
+import { formatMoney, joinDetails } from '@airfield/domain/text/format';
+import { formatDate } from '@airfield/domain/time/format';
+import { router } from 'expo-router';
+import { memo, type ReactElement } from 'react';
+import { formatQueryString } from '../../api/sendRequest.ts';
+import { useAirport } from '../../sync/airportContext.ts';
+import { Row } from '../../ui/layout.tsx';
+import { ListRow } from '../../ui/ListRow.tsx';
+import { Text } from '../../ui/Text.tsx';
+import { OutcomeBadge } from './OutcomeBadge.tsx';
+
+export function openOccurrences(title: string, query: Partial<PmOccurrenceQuery>): void {
+  router.push(`/pm-occurrences${formatQueryString({ ...query, title })}`);
+}
+
+function getOccurrencePath({ workOrderId, scheduleId }: PmOccurrence, isInSchedule: boolean): string | null {
+  if (workOrderId) return `/work-orders/${workOrderId}`;
+  return scheduleId && !isInSchedule ? `/pm-schedules/${scheduleId}` : null;
+}
+
+export const OccurrenceRow = memo(function OccurrenceRow({
+  occurrence,
+  isInSchedule = false,
+}: {
+  occurrence: PmOccurrence;
+  isInSchedule?: boolean;
+}): ReactElement {
+  const { currency, timezone } = useAirport();
+  const { estimatedCostCents } = occurrence;
+  const dueText = `Due ${formatDate(occurrence.dueDate, timezone)}`;
+  const path = getOccurrencePath(occurrence, isInSchedule);
+  return (
+    <ListRow
+      title={isInSchedule ? dueText : occurrence.title}
+      subtitle={joinDetails(!isInSchedule && dueText, occurrence.skipReason)}
+      onPress={path ? () => router.push(path) : undefined}
+    >
+      <Row wrap>
+        <OutcomeBadge occurrence={occurrence} />
+        {estimatedCostCents ? (
+          <Text variant="caption">{formatMoney(estimatedCostCents, currency)}</Text>
+        ) : null}
+      </Row>
+    </ListRow>
+  );
+});

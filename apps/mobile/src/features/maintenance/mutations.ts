@@ -1,0 +1,66 @@
+import type { Meter, MeterReading, NewReading } from '@airfield/domain/maintenance/meterSchemas';
+import type { PmSchedule } from '@airfield/domain/maintenance/schemas';
+import { useServices } from '../../platform/services.ts';
+import { useMembership } from '../../sync/airportContext.ts';
+import { useEnqueueMutation } from '../../sync/useEnqueueMutation.ts';
+import { useRecordMutations } from '../../sync/useRecordMutations.ts';
+import { pmScheduleCollection } from './queries.ts';
+
+interface PmScheduleMutations {
+  setPaused: (isPaused: boolean) => boolean;
+  raiseWorkOrder: () => boolean;
+  skipOccurrence: (reason: string) => boolean;
+}
+
+export function usePmScheduleMutations(schedule: PmSchedule): PmScheduleMutations {
+  const { updateRecord, performAction } = useRecordMutations(pmScheduleCollection);
+  return {
+    setPaused: (isPaused) =>
+      updateRecord(
+        schedule,
+        { isPaused },
+        { confirmation: isPaused ? 'Schedule paused' : 'Schedule resumed' },
+      ),
+    raiseWorkOrder: () =>
+      performAction(schedule, 'raise', {
+        label: 'Raise work order',
+        confirmation: 'Work order submitted for approval',
+        optimisticFields: { dueOccurrence: null },
+      }),
+    skipOccurrence: (reason) =>
+      performAction(schedule, 'skip', {
+        label: 'Skip maintenance',
+        confirmation: 'Skipped this time',
+        body: { reason },
+        optimisticFields: { dueOccurrence: null },
+      }),
+  };
+}
+
+/** A reading carries no version, so that it never conflicts with a colleague's. */
+export function useAddReading(meter: Meter): (reading: number, isReplacement: boolean) => boolean {
+  const { createId } = useServices();
+  const { userId } = useMembership();
+  const enqueueMutation = useEnqueueMutation();
+
+  return (reading, isReplacement) => {
+    const body = {
+      id: createId(),
+      reading,
+      isReplacement,
+      performedAt: new Date().toISOString(),
+    } satisfies NewReading;
+    const unsentReading: MeterReading = { ...body, readAt: body.performedAt, readBy: userId };
+    const target = { entity: 'meter', recordId: meter.id } as const;
+    return enqueueMutation({
+      ...target,
+      method: 'POST',
+      path: `/meters/${meter.id}/read`,
+      body,
+      changes: [{ ...target, type: 'append', fields: { readings: [unsentReading] } }],
+      label: 'Meter reading',
+      recordTitle: meter.name,
+      confirmation: 'Reading saved',
+    });
+  };
+}

@@ -1,0 +1,95 @@
+import { assertValidTriggers } from '@airfield/domain/maintenance/rules';
+import type {
+  NewPmSchedule,
+  PmSchedule,
+  PmScheduleFields,
+  PmSchedulePatch,
+} from '@airfield/domain/maintenance/schemas';
+import { assertScopeAccess } from '@airfield/domain/members/permissions';
+import { assertVersion } from '@airfield/domain/records/rules';
+import { addDays, getAirportDate } from '@airfield/domain/time/airportTime';
+import type { WriteContext } from '../../database/context.ts';
+import { isRecord } from '../../database/expressions.ts';
+import { getCategoryByName } from '../categories/queries.ts';
+import { assertAssignable } from '../members/queries.ts';
+import { assertPartsInScope } from '../workOrders/childRows.ts';
+import { getMeter } from './meters.ts';
+import { getPmSchedule, lockPmSchedule } from './queries.ts';
+import { raiseDueMaintenance } from './raiseDueMaintenance.ts';
+
+type DerivedColumns = Pick<PmSchedule, 'category' | 'nextDue' | 'meterBaseline'>;
+
+/** Checks the schedule as it will be saved, and returns the columns that follow from its fields. */
+async function validateSchedule(
+  context: WriteContext,
+  fields: Omit<NewPmSchedule, 'estimatedCostCents'>,
+  previous?: PmSchedule,
+): Promise<DerivedColumns> {
+  const { scope = 'airfield', assigneeId, intervalDays, meterId } = fields;
+  assertScopeAccess(context.membership, scope);
+  assertValidTriggers(fields);
+  if (fields.neededParts) await assertPartsInScope(context, fields.neededParts, scope);
+  if (assigneeId && assigneeId !== previous?.assigneeId) await assertAssignable(context, assigneeId, scope);
+
+  const category = await getCategoryByName(context, fields.category);
+  const newMeter = meterId && meterId !== previous?.meterId ? await getMeter(context, meterId) : undefined;
+  const firstDueDate = intervalDays
+    ? addDays(getAirportDate(context.now, context.timezone), intervalDays)
+    : null;
+  return {
+    category: category.name,
+    nextDue: fields.nextDue ?? firstDueDate,
+    meterBaseline: newMeter?.totalUsage ?? previous?.meterBaseline ?? null,
+  };
+}
+
+async function replaceParts(
+  { database, airportId }: WriteContext,
+  scheduleId: string,
+  neededParts: PmScheduleFields['neededParts'],
+): Promise<void> {
+  await database
+    .deleteFrom('pmScheduleParts')
+    .where('airportId', '=', airportId)
+    .where('scheduleId', '=', scheduleId)
+    .execute();
+  if (neededParts.length > 0)
+    await database
+      .insertInto('pmScheduleParts')
+      .values(neededParts.map((part) => ({ ...part, airportId, scheduleId })))
+      .execute();
+}
+
+export async function createPmSchedule(context: WriteContext, input: NewPmSchedule): Promise<PmSchedule> {
+  const { neededParts, ...columns } = input;
+  const derivedColumns = await validateSchedule(context, input);
+
+  const { id } = await context.database
+    .insertInto('pmSchedules')
+    .values({ ...columns, ...derivedColumns, airportId: context.airportId })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  if (neededParts) await replaceParts(context, id, neededParts);
+  await raiseDueMaintenance(context, { id });
+  return getPmSchedule(context, id);
+}
+
+export async function editPmSchedule(
+  context: WriteContext,
+  id: string,
+  patch: PmSchedulePatch,
+): Promise<PmSchedule> {
+  const { neededParts, ...columns } = patch;
+  const schedule = await lockPmSchedule(context, id);
+  assertVersion(schedule, patch.version);
+  const derivedColumns = await validateSchedule(context, { ...schedule, ...patch }, schedule);
+
+  await context.database
+    .updateTable('pmSchedules')
+    .set({ ...columns, ...derivedColumns })
+    .where(isRecord(context, id))
+    .execute();
+  if (neededParts) await replaceParts(context, id, neededParts);
+  await raiseDueMaintenance(context, { id });
+  return getPmSchedule(context, id);
+}
