@@ -1,3 +1,4 @@
 import type { Collection } from '../../sync/collection.ts';
+import { fodCollection } from './queries.ts';
 
-export const FOD_COLLECTIONS: Collection[] = [];
+export const FOD_COLLECTIONS: Collection[] = [fodCollection];

@@ -1,3 +1,4 @@
 import type { Collection } from '../../sync/collection.ts';
+import { hazardCollection } from './queries.ts';
 
-export const HAZARD_COLLECTIONS: Collection[] = [];
+export const HAZARD_COLLECTIONS: Collection[] = [hazardCollection];

@@ -1,1 +1,1 @@
-export { NewContactScreen as default } from '../../../features/directory/formScreens.tsx';
+export { NewContactScreen as default } from '../../../features/directory/NewContactScreen.tsx';

@@ -1,1 +1,1 @@
-export { NewLeaseScreen as default } from '../../../features/directory/formScreens.tsx';
+export { NewLeaseScreen as default } from '../../../features/directory/NewLeaseScreen.tsx';

@@ -1,1 +1,1 @@
-export { NewPropertyScreen as default } from '../../../features/directory/formScreens.tsx';
+export { NewPropertyScreen as default } from '../../../features/directory/NewPropertyScreen.tsx';

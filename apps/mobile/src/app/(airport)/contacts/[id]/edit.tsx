@@ -1,1 +1,1 @@
-export { EditContactScreen as default } from '../../../../features/directory/formScreens.tsx';
+export { EditContactScreen as default } from '../../../../features/directory/EditContactScreen.tsx';

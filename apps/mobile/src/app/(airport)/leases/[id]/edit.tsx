@@ -1,1 +1,1 @@
-export { EditLeaseScreen as default } from '../../../../features/directory/formScreens.tsx';
+export { EditLeaseScreen as default } from '../../../../features/directory/EditLeaseScreen.tsx';

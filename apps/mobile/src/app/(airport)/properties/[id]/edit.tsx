@@ -1,1 +1,1 @@
-export { EditPropertyScreen as default } from '../../../../features/directory/formScreens.tsx';
+export { EditPropertyScreen as default } from '../../../../features/directory/EditPropertyScreen.tsx';

@@ -1,0 +1,1 @@
+export { EditFodReportScreen as default } from '../../../../features/fod/EditFodReportScreen.tsx';

@@ -1,0 +1,1 @@
+export { FodReportScreen as default } from '../../../../features/fod/FodReportScreen.tsx';

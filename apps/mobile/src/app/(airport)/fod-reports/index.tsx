@@ -1,0 +1,1 @@
+export { FodListScreen as default } from '../../../features/fod/FodListScreen.tsx';

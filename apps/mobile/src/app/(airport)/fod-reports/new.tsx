@@ -1,0 +1,1 @@
+export { NewFodReportScreen as default } from '../../../features/fod/NewFodReportScreen.tsx';

@@ -1,0 +1,1 @@
+export { EditHazardScreen as default } from '../../../../features/hazards/EditHazardScreen.tsx';

@@ -1,0 +1,1 @@
+export { HazardScreen as default } from '../../../../features/hazards/HazardScreen.tsx';

@@ -1,0 +1,1 @@
+export { HazardListScreen as default } from '../../../features/hazards/HazardListScreen.tsx';

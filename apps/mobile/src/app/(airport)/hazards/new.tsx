@@ -1,0 +1,1 @@
+export { NewHazardScreen as default } from '../../../features/hazards/NewHazardScreen.tsx';

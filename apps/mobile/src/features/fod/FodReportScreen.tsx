@@ -1,0 +1,96 @@
+import { getFodRetentionEndDate } from '@airfield/domain/fod/rules';
+import type { FodReport } from '@airfield/domain/fod/schemas';
+import { router } from 'expo-router';
+import Bolt from 'lucide-react-native/icons/bolt';
+import Check from 'lucide-react-native/icons/check';
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactElement } from 'react';
+import { useAirport } from '../../sync/airportContext.ts';
+import { getFieldValue } from '../../sync/fields.ts';
+import { useRecordMutations } from '../../sync/useRecordMutations.ts';
+import { BottomBar } from '../../ui/BottomBar.tsx';
+import { Button } from '../../ui/Button.tsx';
+import { Card } from '../../ui/Card.tsx';
+import { DetailRow } from '../../ui/DetailRow.tsx';
+import { OverflowMenu } from '../../ui/OverflowMenu.tsx';
+import { Screen } from '../../ui/Screen.tsx';
+import { ScrollContent } from '../../ui/ScrollContent.tsx';
+import { CustomAnswersSection } from '../customFields/CustomAnswersSection.tsx';
+import { RecordMap } from '../map/RecordMap.tsx';
+import { MediaSection } from '../media/MediaSection.tsx';
+import { useMemberNames } from '../members/queries.ts';
+import { RecordHeading } from '../records/RecordHeading.tsx';
+import { RouteRecord } from '../records/RouteRecord.tsx';
+import { useDeleteMenuItem } from '../records/useDeleteMenuItem.tsx';
+import { useFieldFormatter } from '../sync/useFieldFormatter.ts';
+import { FodBadges, getFodStatus } from './FodRow.tsx';
+import { FOD_DETAIL_FIELDS, fodCollection } from './queries.ts';
+
+function FodReportDetail({
+  report,
+  onRefresh,
+}: {
+  report: FodReport;
+  onRefresh: () => Promise<unknown>;
+}): ReactElement {
+  const { timezone } = useAirport();
+  const { updateRecord } = useRecordMutations(fodCollection);
+  const { getLabel, formatValue } = useFieldFormatter('fod_report');
+  const reporterName = useMemberNames()(report.createdBy);
+  const deleteItem = useDeleteMenuItem(fodCollection, report, getFodRetentionEndDate(report, timezone));
+  const editItem = {
+    label: 'Edit report',
+    icon: Pencil,
+    onPress: () => router.push(`/fod-reports/${report.id}/edit`),
+  };
+  const recordedFieldNames = Object.keys(FOD_DETAIL_FIELDS).filter((name) => getFieldValue(report, name));
+
+  function markRemoved(): void {
+    updateRecord(
+      report,
+      { removed: true, removedAt: new Date().toISOString() },
+      { label: 'Mark removed', confirmation: 'Debris removed' },
+    );
+  }
+
+  return (
+    <Screen title="FOD report" actions={<OverflowMenu title={report.item} items={[editItem, deleteItem]} />}>
+      <ScrollContent onRefresh={onRefresh}>
+        <RecordHeading recordId={report.id} title={report.item}>
+          <FodBadges report={report} />
+        </RecordHeading>
+        {report.location && (
+          <Card>
+            <RecordMap
+              geometry={report.location}
+              title={report.item}
+              icon={Bolt}
+              tone={getFodStatus(report).tone}
+            />
+          </Card>
+        )}
+        <MediaSection entity="fod_report" record={report} recordTitle={report.item} title="Photos" />
+        <Card>
+          {recordedFieldNames.map((name) => (
+            <DetailRow key={name} label={getLabel(name)} value={formatValue(report, name)} />
+          ))}
+          {reporterName ? <DetailRow label="Reported by" value={reporterName} /> : null}
+        </Card>
+        <CustomAnswersSection module="fod" record={report} />
+      </ScrollContent>
+      {!report.removed && (
+        <BottomBar>
+          <Button label="Mark removed" icon={Check} onPress={markRemoved} />
+        </BottomBar>
+      )}
+    </Screen>
+  );
+}
+
+export function FodReportScreen(): ReactElement {
+  return (
+    <RouteRecord collection={fodCollection}>
+      {(report, refetch) => <FodReportDetail report={report} onRefresh={refetch} />}
+    </RouteRecord>
+  );
+}

@@ -1,0 +1,22 @@
+import { ACTIVE_HAZARD_STATUSES, HAZARD_STATUS_LABELS, type Hazard } from '@airfield/domain/hazards/schemas';
+import { selectByStatus, type Collection } from '../../sync/collection.ts';
+
+export const hazardCollection: Collection<Hazard> = {
+  entity: 'hazard',
+  permission: 'airport:read',
+  activeSet: selectByStatus(ACTIVE_HAZARD_STATUSES),
+  getTitle: (hazard) => hazard.title,
+  hasForm: true,
+  fields: {
+    title: { label: 'Title' },
+    description: { label: 'Description' },
+    location: { label: 'Location' },
+    likelihood: { label: 'Likelihood' },
+    severity: { label: 'Severity' },
+    status: { label: 'Status', format: HAZARD_STATUS_LABELS },
+    correctiveActions: { label: 'Corrective actions' },
+    note: { label: 'Reasoning' },
+    ownerId: { label: 'Owner', format: 'member' },
+    dueAt: { label: 'Due', format: 'dateTime' },
+  },
+};
