@@ -33,7 +33,7 @@ export function ChoiceList<Value>({
       {options.map(({ value, label, description }) => {
         const isChecked = checkedValues.includes(value);
         return (
-          <Touchable key={label} role={role} aria-checked={isChecked} onPress={() => onPress(value)}>
+          <Touchable key={String(value)} role={role} aria-checked={isChecked} onPress={() => onPress(value)}>
             <ListRow
               title={label}
               subtitle={description}

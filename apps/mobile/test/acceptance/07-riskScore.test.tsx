@@ -14,6 +14,5 @@ it('acceptance check 7: likelihood 4 and severity 4 show 16, "High", and raise a
   await press('Report hazard');
 
   expect(await screen.findByText('High hazard')).toBeOnTheScreen();
-  expect(screen.getByText('16')).toBeOnTheScreen();
-  expect(screen.getByText('High')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Risk score 16, High')).toHaveTextContent(/^16High/);
 });

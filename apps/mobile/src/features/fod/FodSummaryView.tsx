@@ -111,7 +111,7 @@ export function FodSummaryView({ tab }: { tab: 'hotSpots' | 'counts' }): ReactEl
         ))}
       </ChipBar>
       {tab === 'hotSpots' && (
-        <Column fill>
+        <Column style={{ flex: 1.5 }}>
           <AirfieldMap heatPositions={state.data?.positions} />
         </Column>
       )}

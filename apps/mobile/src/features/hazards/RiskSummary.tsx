@@ -59,7 +59,12 @@ export function RiskSummary({
   residualRisk?: Risk | null;
 }): ReactElement {
   return (
-    <Row gap="md" aria-live="polite">
+    <Row
+      gap="md"
+      role="group"
+      aria-label={`Risk score ${getRiskScore(risk)}, ${getRiskLevelLabel(risk)}`}
+      aria-live="polite"
+    >
       <RiskScoreTile risk={risk} isLarge />
       <Column fill>
         <Text variant="heading">{getRiskLevelLabel(risk)}</Text>

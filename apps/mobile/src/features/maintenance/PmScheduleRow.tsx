@@ -31,7 +31,7 @@ export function PmScheduleBadges({
       {dueOccurrence && <OutcomeBadge occurrence={dueOccurrence} />}
       {isPaused && <Badge label="Paused" icon={Pause} />}
       {!dueOccurrence && !isPaused && (
-        <Badge label={nextDue ? `Next ${formatDay(nextDue, clock)}` : 'Due by usage'} tone="primary" />
+        <Badge label={nextDue ? `Due ${formatDay(nextDue, clock)}` : 'Due by usage'} tone="primary" />
       )}
     </>
   );

@@ -25,6 +25,7 @@ export function ReadingChart({ readings }: { readings: MeterReading[] }): ReactE
       xLabelLayout="edges"
     >
       <CartesianChart
+        yAxis={[{ lineWidth: 0 }]}
         data={data}
         xKey="timeMs"
         yKeys={['reading']}

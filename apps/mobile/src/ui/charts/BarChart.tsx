@@ -48,6 +48,7 @@ export function BarChart({ bars, maxValue, formatValue = formatNumber }: BarChar
       xLabelLayout="columns"
     >
       <CartesianChart
+        yAxis={[{ lineWidth: 0 }]}
         data={data}
         xKey="index"
         yKeys={['value', 'comparisonValue']}
