@@ -1,3 +1,5 @@
+import { createAsset } from '@airfield/testing/factories/assets';
+import { reportDiscrepancy } from '@airfield/testing/factories/discrepancies';
 import { signInAs, test } from '../support/fixtures.ts';
 
 test('an open discrepancy', async ({ app, page }) => {
@@ -24,4 +26,12 @@ test('a corrected discrepancy', async ({ app }) => {
   await app.press('More actions');
   await app.press('Void discrepancy');
   await app.captureScreen('discrepancy-void', 'Void');
+});
+
+test('a report beside an open discrepancy', async ({ app, airport }) => {
+  const { id } = await createAsset(airport);
+  await reportDiscrepancy(airport, { assetId: id, description: 'Windsock frayed' });
+  await app.openPath(`/discrepancies/new?assetId=${id}`, airport.supervisor);
+  await app.getText('Add to that finding').scrollIntoViewIfNeeded();
+  await app.captureScreen('discrepancy-nearby', 'Add to that finding');
 });

@@ -2,11 +2,18 @@ import type { Permission } from '@airfield/domain/members/permissions';
 import { ENTITIES, type Entity } from '@airfield/domain/records/entities';
 import type { BaseRecord } from '@airfield/domain/records/schemas';
 import type { QueryParameters } from '../api/sendRequest.ts';
+import type { Fields } from './queuedMutation.ts';
 
 export interface FieldDescription {
   label: string;
   /** Without a format, text, numbers and booleans are shown as they are. A record maps enum values to labels. */
-  format?: 'member' | 'date' | 'dateTime' | 'money' | Record<string, string>;
+  format?:
+    | 'member'
+    | 'date'
+    | 'dateTime'
+    | 'money'
+    | Record<string, string>
+    | ((value: string, record: Fields) => string);
 }
 
 /** The records that load whole and stay on the phone. `query` and `includes` select the same records. */

@@ -4,7 +4,7 @@ import type { ApiClient } from '../api/apiClient.ts';
 import { ApiError, hasStatus } from '../api/errors.ts';
 import { readStoredValue, writeStoredValue, type KeyValueStorage } from '../platform/storage.ts';
 import { getUnblockedMutations, type MutationRequest, type QueuedMutation } from './queuedMutation.ts';
-import { addMutation, completeMutation, replaceMutation } from './queueOperations.ts';
+import { addMutation, completeMutation, replaceMutation, replaceRecordId } from './queueOperations.ts';
 import { createRetryingWorker, type RetryingWorker } from './retryingWorker.ts';
 
 const STORAGE_KEY = 'mutations';
@@ -17,8 +17,14 @@ interface MutationQueueOptions {
   onConfirmed: (mutation: QueuedMutation, record: BaseRecord | undefined) => Promise<void>;
 }
 
+interface MutationQueueState {
+  mutations: QueuedMutation[];
+  /** The records that the server replaced since the app started; see `mayReplaceRecord`. */
+  replacements: { oldId: string; newId: string }[];
+}
+
 export interface MutationQueue {
-  store: StoreApi<{ mutations: QueuedMutation[] }>;
+  store: StoreApi<MutationQueueState>;
   worker: RetryingWorker;
   /** Stores the request durably before it returns. */
   enqueueMutation: (request: MutationRequest) => void;
@@ -33,8 +39,9 @@ export function createMutationQueue({
   createId,
   onConfirmed,
 }: MutationQueueOptions): MutationQueue {
-  const store = createStore(() => ({
+  const store = createStore<MutationQueueState>(() => ({
     mutations: readStoredValue<QueuedMutation[]>(storage, STORAGE_KEY) ?? [],
+    replacements: [],
   }));
   /** Maps `recordId@version` to the version that this user's own change made of it. */
   const ownVersions = new Map<string, number>();
@@ -51,6 +58,18 @@ export function createMutationQueue({
     return nextVersion === undefined ? version : skipOwnVersions(recordId, nextVersion);
   }
 
+  async function completeWithReplacement(mutation: QueuedMutation, record: BaseRecord): Promise<void> {
+    const replaceId = (queued: QueuedMutation): QueuedMutation =>
+      replaceRecordId(queued, mutation.recordId, record.id);
+    await onConfirmed(replaceId(mutation), record);
+    if (!worker.isStarted()) return;
+    // Uploads move before the dequeue, so a kill between the two writes repeats this request.
+    store.setState(({ replacements }) => ({
+      replacements: [...replacements, { oldId: mutation.recordId, newId: record.id }],
+    }));
+    updateMutations((mutations) => completeMutation(mutations, mutation, record.version).map(replaceId));
+  }
+
   async function sendMutation(mutation: QueuedMutation): Promise<void> {
     const { id, airportId, recordId, method, path, query, body, version } = mutation;
     if (!mutation.wasSent)
@@ -65,6 +84,7 @@ export function createMutationQueue({
     });
     const record = response?.id === recordId ? response : undefined;
     await onConfirmed(mutation, record);
+    if (mutation.mayReplaceRecord && response && !record) return completeWithReplacement(mutation, response);
     // After a sign-out, the stored queue belongs to the next session, which repeats this request.
     if (!worker.isStarted()) return;
 

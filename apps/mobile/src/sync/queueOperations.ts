@@ -72,3 +72,8 @@ export function completeMutation(
       : mutation,
   );
 }
+
+/** An id is a UUID, so each occurrence in a path, a body or an optimistic change refers to that record. */
+export function replaceRecordId(mutation: QueuedMutation, oldId: string, newId: string): QueuedMutation {
+  return JSON.parse(JSON.stringify(mutation).replaceAll(oldId, newId)) as QueuedMutation;
+}

@@ -41,6 +41,8 @@ export interface MutationRequest {
   isAttestation?: boolean;
   /** Holds no user input, so a refusal drops it without asking. */
   isDisposable?: boolean;
+  /** The server may answer with another record, to which the later mutations and uploads then apply. */
+  mayReplaceRecord?: boolean;
 }
 
 export interface QueuedMutation extends MutationRequest {

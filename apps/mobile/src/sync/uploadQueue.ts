@@ -124,6 +124,15 @@ export function createUploadQueue(options: UploadQueueOptions): UploadQueue {
   }
 
   const worker = createRetryingWorker(sendPendingUploads);
+
+  mutationQueue.store.subscribe(({ replacements }, previousState) => {
+    for (const { oldId, newId } of replacements.slice(previousState.replacements.length)) {
+      const { uploads } = store.getState();
+      saveUploads(
+        uploads.map((upload) => (upload.recordId === oldId ? { ...upload, recordId: newId } : upload)),
+      );
+    }
+  });
   return {
     store,
     worker,

@@ -8,7 +8,10 @@ import type { Fields, OptimisticChange } from './queuedMutation.ts';
 import { useEnqueueMutation, type AirportMutation } from './useEnqueueMutation.ts';
 
 interface MutationOptions extends Partial<
-  Pick<AirportMutation, 'label' | 'confirmation' | 'dependencyIds' | 'isUrgent' | 'isAttestation'>
+  Pick<
+    AirportMutation,
+    'label' | 'confirmation' | 'dependencyIds' | 'isUrgent' | 'isAttestation' | 'mayReplaceRecord'
+  >
 > {
   /** Optimistic changes to other records. They are fetched again once the server confirms. */
   sideEffects?: OptimisticChange[];

@@ -1,3 +1,4 @@
+import type { LatLng } from '../geometry/positions.ts';
 import { compareByPriorityDescending } from '../records/priority.ts';
 import { getRetentionEndDate, INSPECTION_RETENTION_MONTHS } from '../records/retention.ts';
 import type { Discrepancy, DiscrepancyStatus } from './schemas.ts';
@@ -38,4 +39,8 @@ export function getDiscrepancyRetentionEndDate(discrepancy: Discrepancy, timezon
     INSPECTION_RETENTION_MONTHS,
     timezone,
   );
+}
+
+export function getPin({ lat, lng }: Pick<Discrepancy, 'lat' | 'lng'>): LatLng | null {
+  return lat === null || lng === null ? null : { lat, lng };
 }

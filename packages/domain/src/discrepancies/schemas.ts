@@ -59,19 +59,21 @@ export type Discrepancy = z.infer<typeof discrepancySchema>;
 
 export type Correction = Pick<Discrepancy, 'correctiveAction' | 'correctedBy' | 'correctedAt'>;
 
-export const newDiscrepancySchema = z
-  .object({
-    id: idSchema.optional(),
-    description: createRequiredTextSchema(MAX_TEXT_LENGTH, 'Describe what you found.'),
-    severity: severitySchema,
-    lat: latitudeSchema.nullish(),
-    lng: longitudeSchema.nullish(),
-    inspectionId: idSchema.nullish(),
-    fieldKey: fieldKeySchema.nullish(),
-    assetId: idSchema.nullish(),
-    notamRequired: z.boolean().optional(),
-    performedAt: instantSchema.optional(),
-  })
+export const discrepancyFieldsSchema = z.object({
+  description: createRequiredTextSchema(MAX_TEXT_LENGTH, 'Describe what you found.'),
+  severity: severitySchema,
+  lat: latitudeSchema.nullable(),
+  lng: longitudeSchema.nullable(),
+  inspectionId: idSchema.nullable(),
+  fieldKey: fieldKeySchema.nullable(),
+  assetId: idSchema.nullable(),
+  notamRequired: z.boolean(),
+});
+export type DiscrepancyFields = z.infer<typeof discrepancyFieldsSchema>;
+
+export const newDiscrepancySchema = discrepancyFieldsSchema
+  .partial({ lat: true, lng: true, inspectionId: true, fieldKey: true, assetId: true, notamRequired: true })
+  .extend({ id: idSchema.optional(), performedAt: instantSchema.optional() })
   .refine(({ lat, lng }) => (typeof lat === 'number') === (typeof lng === 'number'), {
     path: ['lat'],
     error: 'Give both latitude and longitude, or neither.',

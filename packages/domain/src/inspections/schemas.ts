@@ -2,7 +2,17 @@ import { z } from 'zod';
 import { answerChangesSchema, answersSchema, formFieldsSchema } from '../forms/schemas.ts';
 import { mediaSchema } from '../media/schemas.ts';
 import { createListParameterSchema, pageQuerySchema } from '../records/pagination.ts';
-import { idSchema, instantSchema, recordSchema, versionSchema } from '../records/schemas.ts';
+import {
+  actionSchema,
+  createTextSchema,
+  dateSchema,
+  idSchema,
+  instantSchema,
+  MAX_TITLE_LENGTH,
+  recordSchema,
+  versionSchema,
+} from '../records/schemas.ts';
+import { inspectionTypeSchema } from '../templates/schemas.ts';
 
 const inspectionStatusSchema = z.enum(['scheduled', 'in_progress', 'submitted', 'reviewed', 'missed']);
 export type InspectionStatus = z.infer<typeof inspectionStatusSchema>;
@@ -21,8 +31,15 @@ export const inspectionSchema = recordSchema.extend({
   templateId: idSchema,
   assetId: idSchema.nullable(),
   inspectorId: idSchema.nullable(),
-  /** `name`, `part139` and `fields` are copies of the template version that the inspection is answered on. */
+  scheduleId: idSchema.nullable(),
+  /** The schedule's date that this inspection stands for; null for an unscheduled one. */
+  occurrenceDate: dateSchema.nullable(),
+  /** A copy of the schedule's. With none, any inspector may start it. */
+  assigneeIds: z.array(idSchema),
+  /** `name`, `inspectionType`, `part139` and `fields` are copies from this version of the template. */
+  templateVersion: versionSchema,
   name: z.string(),
+  inspectionType: inspectionTypeSchema,
   part139: z.boolean(),
   fields: formFieldsSchema,
   answers: answersSchema,
@@ -38,18 +55,32 @@ export const inspectionSchema = recordSchema.extend({
 });
 export type Inspection = z.infer<typeof inspectionSchema>;
 
+const answeredVersionSchema = versionSchema
+  .optional()
+  .describe('The template version that was answered offline');
+
 export const newInspectionSchema = z.object({
   id: idSchema.optional(),
   templateId: idSchema,
+  templateVersion: answeredVersionSchema,
   assetId: idSchema.nullish(),
   performedAt: instantSchema.optional(),
 });
 export type NewInspection = z.infer<typeof newInspectionSchema>;
+
+export const startSchema = actionSchema.extend({
+  templateId: idSchema.optional().describe('Keeps offline work if the occurrence has since been removed'),
+  templateVersion: answeredVersionSchema,
+});
+export type StartInput = z.infer<typeof startSchema>;
 
 export const inspectionPatchSchema = z.object({ version: versionSchema, answers: answerChangesSchema });
 export type InspectionPatch = z.infer<typeof inspectionPatchSchema>;
 
 export const inspectionQuerySchema = pageQuerySchema.extend({
   status: createListParameterSchema(inspectionStatusSchema).optional(),
+  search: createTextSchema(MAX_TITLE_LENGTH).optional(),
+  dueDate: dateSchema.optional(),
+  scheduleId: idSchema.optional(),
 });
 export type InspectionQuery = z.infer<typeof inspectionQuerySchema>;

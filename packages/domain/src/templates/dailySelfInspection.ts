@@ -1,5 +1,5 @@
 import type { FormField } from '../forms/schemas.ts';
-import type { NewTemplate } from './schemas.ts';
+import type { TemplateFields } from './schemas.ts';
 
 /** The 13 facilities and 52 conditions of FAA AC 150/5200-18C. */
 const CONDITIONS_BY_FACILITY: Record<string, string[]> = {
@@ -53,8 +53,9 @@ export function buildConditionSection(facility: string, conditions: string[]): F
   ];
 }
 
-export const DAILY_SELF_INSPECTION: NewTemplate = {
+export const DAILY_SELF_INSPECTION: TemplateFields = {
   name: 'Daily self-inspection',
+  inspectionType: 'regular',
   part139: true,
   fields: Object.entries(CONDITIONS_BY_FACILITY).flatMap(([facility, conditions]) =>
     buildConditionSection(facility, conditions),

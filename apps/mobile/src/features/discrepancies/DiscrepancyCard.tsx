@@ -14,14 +14,29 @@ import { MediaStrip } from '../media/MediaStrip.tsx';
 import { RecordThumbnail } from '../media/RecordThumbnail.tsx';
 import { SyncBadge } from '../sync/SyncBadge.tsx';
 import { DiscrepancyStatusBadge, SEVERITY_TONES, SeverityBadge } from './DiscrepancyBadges.tsx';
+import { DiscrepancyMap } from './DiscrepancyMap.tsx';
 import { ResolutionNote, WorkOrderLinkRow } from './DiscrepancyOutcome.tsx';
 import { TriageButtons } from './TriageButtons.tsx';
 
+const MAP_HEIGHT = 132;
+
 /** A discrepancy inside an inspection review, with its decisions at hand. */
-export function DiscrepancyCard({ discrepancy }: { discrepancy: Discrepancy }): ReactElement {
+export function DiscrepancyCard({
+  discrepancy,
+  hasMap,
+}: {
+  discrepancy: Discrepancy;
+  hasMap: boolean;
+}): ReactElement {
   const needsDecision = isUnresolved(discrepancy);
   return (
     <Card>
+      {hasMap && (
+        // The margin hides the map's border under the card's.
+        <Column style={{ margin: -1 }}>
+          <DiscrepancyMap discrepancy={discrepancy} height={MAP_HEIGHT} />
+        </Column>
+      )}
       <Column gap="md" padding="lg">
         <Touchable
           onPress={() => router.push(`/discrepancies/${discrepancy.id}`)}

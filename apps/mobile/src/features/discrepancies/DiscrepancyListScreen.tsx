@@ -3,10 +3,14 @@ import {
   DISCREPANCY_STATUS_LABELS,
   type DiscrepancyStatus,
 } from '@airfield/domain/discrepancies/schemas';
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactElement } from 'react';
+import { usePermission } from '../../sync/airportContext.ts';
 import { useActiveRecords } from '../../sync/useActiveRecords.ts';
 import { EmptyState } from '../../ui/EmptyState.tsx';
+import { IconButton } from '../../ui/IconButton.tsx';
 import { RecordList } from '../../ui/RecordList.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { TabStrip } from '../../ui/TabStrip.tsx';
@@ -23,8 +27,14 @@ const EMPTY_MESSAGES: Record<DiscrepancyStatus, string> = {
   dismissed: 'Findings that needed no action are kept here with their reason.',
 };
 
+const REPORT_ACTION = {
+  label: 'Report a discrepancy',
+  onPress: (): void => router.push('/discrepancies/new'),
+};
+
 export function DiscrepancyListScreen(): ReactElement {
   const [status, setStatus] = useState<DiscrepancyStatus>('new');
+  const canReport = usePermission('inspection:run');
   const discrepancies = useDiscrepancies(status);
   const { data: activeDiscrepancies } = useActiveRecords(discrepancyCollection);
 
@@ -37,7 +47,7 @@ export function DiscrepancyListScreen(): ReactElement {
   }));
 
   return (
-    <Screen title="Discrepancies">
+    <Screen title="Discrepancies" actions={canReport && <IconButton icon={Plus} {...REPORT_ACTION} />}>
       <TabStrip options={tabs} value={status} onChange={setStatus} />
       <RecordList
         key={status}
@@ -48,6 +58,7 @@ export function DiscrepancyListScreen(): ReactElement {
             icon={TriangleAlert}
             title={`No ${DISCREPANCY_STATUS_LABELS[status].toLowerCase()} discrepancies`}
             message={EMPTY_MESSAGES[status]}
+            action={status === 'new' && REPORT_ACTION}
           />
         }
       />

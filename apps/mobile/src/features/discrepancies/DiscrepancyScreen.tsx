@@ -5,6 +5,7 @@ import {
 } from '@airfield/domain/discrepancies/rules';
 import type { Discrepancy } from '@airfield/domain/discrepancies/schemas';
 import { formatDayAndTime } from '@airfield/domain/time/format';
+import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState, type ReactElement } from 'react';
 import { useAirportClock, usePermission } from '../../sync/airportContext.ts';
@@ -18,6 +19,8 @@ import { LocationBadge } from '../../ui/LocationBadge.tsx';
 import { OverflowMenu } from '../../ui/OverflowMenu.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { ScrollContent } from '../../ui/ScrollContent.tsx';
+import { AssetRow } from '../assets/AssetRow.tsx';
+import { useAssetLookup } from '../assets/catalog.ts';
 import { CommentSection } from '../comments/CommentSection.tsx';
 import { InspectionLinkRow } from '../inspections/InspectionLinkRow.tsx';
 import { MediaSection } from '../media/MediaSection.tsx';
@@ -26,6 +29,7 @@ import { RecordHeading } from '../records/RecordHeading.tsx';
 import { RouteRecord } from '../records/RouteRecord.tsx';
 import { useDeleteMenuItem } from '../records/useDeleteMenuItem.tsx';
 import { DiscrepancyStatusBadge, SeverityBadge } from './DiscrepancyBadges.tsx';
+import { DiscrepancyMap } from './DiscrepancyMap.tsx';
 import { ResolutionNote, WorkOrderLinkRow } from './DiscrepancyOutcome.tsx';
 import { CorrectionSheet } from './DiscrepancySheets.tsx';
 import { discrepancyCollection } from './queries.ts';
@@ -63,6 +67,7 @@ function DiscrepancyDetail({
     discrepancy,
     getDiscrepancyRetentionEndDate(discrepancy, clock.timezone),
   );
+  const asset = useAssetLookup()(discrepancy.assetId);
   const title = discrepancyCollection.getTitle(discrepancy);
   const canDecide = canManage && isUnresolved(discrepancy);
 
@@ -80,6 +85,7 @@ function DiscrepancyDetail({
           <DiscrepancyStatusBadge status={discrepancy.status} />
           {discrepancy.part139 && <Badge label="Part 139" />}
         </RecordHeading>
+        <DiscrepancyMap discrepancy={discrepancy} />
         {!isUnresolved(discrepancy) && (
           <Card>
             {isResolved(discrepancy) && <ResolutionNote discrepancy={discrepancy} />}
@@ -93,6 +99,7 @@ function DiscrepancyDetail({
             subtitle={`Reported ${formatDayAndTime(discrepancy.reportedAt, clock)}`}
             leading={<Avatar name={reporterName} />}
           />
+          {asset && <AssetRow asset={asset} onPress={() => router.push(`/assets/${asset.id}`)} />}
           {canManage && discrepancy.inspectionId ? (
             <InspectionLinkRow inspectionId={discrepancy.inspectionId} detail={discrepancy.fieldLabel} />
           ) : null}

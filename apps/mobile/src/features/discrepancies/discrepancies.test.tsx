@@ -1,6 +1,9 @@
+import { createAsset } from '@airfield/testing/factories/assets';
 import { reportDiscrepancy } from '@airfield/testing/factories/discrepancies';
 import { startInspection } from '@airfield/testing/factories/inspections';
+import { screen } from '@testing-library/react-native';
 import { createAirport, renderApp, waitUntilSynced } from '../../../test/renderApp.tsx';
+import { tapMap } from '../../../test/testMap.tsx';
 import { fillField, press } from '../../../test/userActions.ts';
 
 it('triages a discrepancy', async () => {
@@ -43,4 +46,48 @@ it('voids a Part 139 discrepancy with a reason', async () => {
   await waitUntilSynced(phone);
 
   expect(await airport.manager.list('discrepancies')).toEqual([]);
+});
+
+it('reports a discrepancy with its pin and the nearest asset', async () => {
+  const airport = await createAirport();
+  const asset = await createAsset(airport, { geometry: { type: 'Point', coordinates: [-105, 40] } });
+  const phone = await renderApp(airport.supervisor, '/discrepancies/new');
+
+  await fillField('Description', 'Windsock torn');
+  await press('Location: Place on the map');
+  await tapMap([-105, 40.0001]);
+  await press('Use this pin');
+  await press('Report discrepancy');
+  await waitUntilSynced(phone);
+
+  expect(await airport.manager.list('discrepancies')).toMatchObject([
+    { lat: 40.0001, assetId: asset.id, inspectionId: null },
+  ]);
+});
+
+it('adds a report to the open discrepancy beside it', async () => {
+  const airport = await createAirport();
+  const asset = await createAsset(airport, { geometry: { type: 'Point', coordinates: [-105, 40] } });
+  await reportDiscrepancy(airport, { lat: 40.0001, lng: -105 });
+  const phone = await renderApp(airport.supervisor, `/discrepancies/new?assetId=${asset.id}`);
+
+  await fillField('Description', 'Wider than yesterday');
+  await press('Add to that finding');
+  await waitUntilSynced(phone);
+
+  expect(await airport.manager.list('discrepancies')).toMatchObject([
+    { comments: [{ body: 'Wider than yesterday' }] },
+  ]);
+});
+
+it('warns while a high discrepancy is unsent', async () => {
+  const airport = await createAirport();
+  const phone = await renderApp(airport.supervisor, '/discrepancies/new');
+  phone.network.setOnline(false);
+
+  await fillField('Description', 'Hole in the runway');
+  await press('High');
+  await press('Report discrepancy');
+
+  expect(await screen.findByText('Not sent. Nobody has been alerted yet.')).toBeOnTheScreen();
 });

@@ -16,6 +16,7 @@ export const discrepancyCollection: Collection<Discrepancy> = {
   permission: 'inspection:run',
   activeSet: selectByStatus(ACTIVE_DISCREPANCY_STATUSES),
   getTitle: suggestTitle,
+  hasForm: true,
   fields: {
     description: { label: 'Description' },
     severity: { label: 'Severity', format: PRIORITY_LABELS },

@@ -3,6 +3,7 @@ import { useAccount } from '../../sync/accountContext.ts';
 import { refreshQueries } from '../../sync/recordCache.ts';
 import { Column } from '../../ui/layout.tsx';
 import { ScrollContent } from '../../ui/ScrollContent.tsx';
+import { FormsAndInspectionsSection } from '../inspections/home/FormsAndInspectionsSection.tsx';
 import { SyncBanner } from '../sync/SyncBanner.tsx';
 import { AttentionSection } from './AttentionSection.tsx';
 import { CountTiles } from './CountTiles.tsx';
@@ -17,6 +18,7 @@ export function HomeScreen(): ReactElement {
       <ScrollContent onRefresh={() => refreshQueries(queryClient)}>
         <CountTiles />
         <AttentionSection />
+        <FormsAndInspectionsSection />
       </ScrollContent>
     </Column>
   );

@@ -1,36 +1,118 @@
-import { INSPECTION_STATUS_LABELS, type InspectionStatus } from '@airfield/domain/inspections/schemas';
+import {
+  INSPECTION_STATUS_LABELS,
+  type Inspection,
+  type InspectionStatus,
+} from '@airfield/domain/inspections/schemas';
+import { capitalizeText } from '@airfield/domain/text/format';
+import { formatDate, formatDay } from '@airfield/domain/time/format';
+import { router } from 'expo-router';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import Flag from 'lucide-react-native/icons/flag';
+import Plus from 'lucide-react-native/icons/plus';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactElement } from 'react';
-import { EmptyState } from '../../ui/EmptyState.tsx';
+import { useAirportClock } from '../../sync/airportContext.ts';
+import { Card } from '../../ui/Card.tsx';
+import { EmptyState, NoMatches } from '../../ui/EmptyState.tsx';
+import { IconButton } from '../../ui/IconButton.tsx';
+import { OverflowMenu, type MenuItem } from '../../ui/OverflowMenu.tsx';
 import { RecordList } from '../../ui/RecordList.tsx';
 import { Screen } from '../../ui/Screen.tsx';
-import { TabStrip } from '../../ui/TabStrip.tsx';
+import { PermissionGuard } from '../records/PermissionGuard.tsx';
+import { useDebouncedSearch } from '../search/useDebouncedSearch.ts';
+import { Completion } from './Completion.tsx';
+import { InspectionFilterBar } from './InspectionFilterBar.tsx';
 import { InspectionRow } from './InspectionRow.tsx';
-import { useInspections } from './queries.ts';
+import { isCurrentOnly, useInspections, useInspectionsDueToday, type InspectionFilters } from './queries.ts';
 
-const TAB_STATUSES: InspectionStatus[] = ['submitted', 'in_progress', 'reviewed'];
+const NO_FILTERS: InspectionFilters = { search: '', dueDate: null, status: null };
 
-export function InspectionListScreen(): ReactElement {
-  const [status, setStatus] = useState<InspectionStatus>('submitted');
+const SECTION_TITLES: Partial<Record<InspectionStatus, string>> = {
+  in_progress: 'In progress',
+  submitted: 'Awaiting review',
+};
+
+const MENU_ITEMS: MenuItem[] = [
+  { label: 'Schedules', icon: CalendarClock, onPress: () => router.push('/schedules') },
+  { label: 'Templates', icon: ClipboardList, onPress: () => router.push('/templates') },
+  { label: 'Discrepancies', icon: TriangleAlert, onPress: () => router.push('/discrepancies') },
+  { label: 'Report a discrepancy', icon: Flag, onPress: () => router.push('/discrepancies/new') },
+];
+
+function DayCompletion({ inspections }: { inspections: Inspection[] }): ReactElement {
+  const submittedCount = inspections.filter(({ submittedAt }) => submittedAt !== null).length;
   return (
-    <Screen title="Inspections" variant="tab">
-      <TabStrip
-        options={TAB_STATUSES.map((value) => ({ value, label: INSPECTION_STATUS_LABELS[value] }))}
-        value={status}
-        onChange={setStatus}
+    <Card isPadded>
+      <Completion
+        title={`Today: ${submittedCount} of ${inspections.length} submitted`}
+        ratio={submittedCount / inspections.length}
+        tone="success"
       />
+    </Card>
+  );
+}
+
+function InspectionList(): ReactElement {
+  const clock = useAirportClock();
+  const [typedFilters, setFilters] = useState(NO_FILTERS);
+  const filters = { ...typedFilters, search: useDebouncedSearch(typedFilters.search) };
+  const inspections = useInspections(filters);
+  const inspectionsDueToday = useInspectionsDueToday();
+  const filterLabels = [
+    filters.search && `“${filters.search}”`,
+    filters.status && INSPECTION_STATUS_LABELS[filters.status],
+    filters.dueDate && formatDate(filters.dueDate, 'utc'),
+  ];
+  const isFiltered = filterLabels.some(Boolean);
+
+  function getSectionTitle({ status, dueAt }: Inspection): string {
+    return (isCurrentOnly(filters) && SECTION_TITLES[status]) || capitalizeText(formatDay(dueAt, clock));
+  }
+
+  const actions = (
+    <>
+      <OverflowMenu title="Inspections" items={MENU_ITEMS} />
+      <IconButton
+        icon={Plus}
+        label="New inspection"
+        isFilled
+        onPress={() => router.push('/inspections/new')}
+      />
+    </>
+  );
+  const emptyState = isFiltered ? (
+    <NoMatches filterLabels={filterLabels} onClear={() => setFilters(NO_FILTERS)} />
+  ) : (
+    <EmptyState
+      icon={ClipboardCheck}
+      title="No inspections due"
+      message="Schedule an inspection, and watch here as it is answered in the field."
+      action={{ label: 'Add a schedule', onPress: () => router.push('/schedules/new') }}
+    />
+  );
+
+  return (
+    <Screen title="Inspections" variant="tab" actions={actions}>
+      <InspectionFilterBar filters={typedFilters} onChange={setFilters} />
       <RecordList
-        key={status}
-        state={useInspections(status)}
-        renderRow={(inspection) => <InspectionRow inspection={inspection} />}
-        empty={
-          <EmptyState
-            icon={ClipboardCheck}
-            title="No inspections here"
-            message="Inspections from the field appear here as they are started and submitted."
-          />
+        state={inspections}
+        header={
+          !isFiltered && inspectionsDueToday.length > 0 && <DayCompletion inspections={inspectionsDueToday} />
         }
+        renderRow={(inspection) => <InspectionRow inspection={inspection} />}
+        getSectionTitle={getSectionTitle}
+        empty={emptyState}
       />
     </Screen>
+  );
+}
+
+export function InspectionListScreen(): ReactElement {
+  return (
+    <PermissionGuard title="Inspections" permission="inspection:manage">
+      <InspectionList />
+    </PermissionGuard>
   );
 }

@@ -1,3 +1,4 @@
 import type { Collection } from '../../sync/collection.ts';
+import { scheduleCollection } from './queries.ts';
 
-export const SCHEDULE_COLLECTIONS: Collection[] = [];
+export const SCHEDULE_COLLECTIONS: Collection[] = [scheduleCollection];

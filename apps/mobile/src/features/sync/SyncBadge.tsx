@@ -1,9 +1,11 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import GitCompareArrows from 'lucide-react-native/icons/git-compare-arrows';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
 import type { QueuedMutation } from '../../sync/queuedMutation.ts';
 import { Badge, type BadgeProps } from '../../ui/Badge.tsx';
+import { Icon } from '../../ui/Icon.tsx';
 import { useQueuedMutation } from './queries.ts';
 import { useIsDelayed } from './useIsDelayed.ts';
 
@@ -24,4 +26,11 @@ export function SyncBadge({
   const mutation = useQueuedMutation(recordId);
   const isDelayed = useIsDelayed(mutation);
   return mutation && isDelayed ? <Badge {...SYNC_BADGES[mutation.status]} /> : fallback;
+}
+
+/** The trailing element of a ListRow that opens its record. */
+export function SyncBadgeOrChevron({ recordId }: { recordId: string }): ReactNode {
+  return (
+    <SyncBadge recordId={recordId} fallback={<Icon icon={ChevronRight} size={18} color="textSecondary" />} />
+  );
 }

@@ -49,6 +49,7 @@ export function useFieldFormatter(entity: Entity, record: Fields = {}): FieldFor
     if (value === null || value === '') return 'None';
     if (format === 'money' && typeof value === 'number') return formatMoney(value, currency);
     if (typeof value !== 'string') return formatPlainValue(value);
+    if (typeof format === 'function') return format(value, { ...record, ...fields });
     if (format === 'member') return getMemberName(value) ?? 'A colleague';
     if (format === 'date') return formatDate(value, timezone);
     if (format === 'dateTime') return formatDateTime(value, timezone);

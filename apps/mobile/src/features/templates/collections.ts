@@ -1,3 +1,4 @@
 import type { Collection } from '../../sync/collection.ts';
+import { templateCollection } from './queries.ts';
 
-export const TEMPLATE_COLLECTIONS: Collection[] = [];
+export const TEMPLATE_COLLECTIONS: Collection[] = [templateCollection];

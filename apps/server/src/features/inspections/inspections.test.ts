@@ -1,3 +1,4 @@
+import { reportDiscrepancy } from '@airfield/testing/factories/discrepancies';
 import { createSubmittedInspection, startInspection } from '@airfield/testing/factories/inspections';
 import { it } from '@airfield/testing/server/fixtures';
 import { expect } from 'vitest';
@@ -84,4 +85,41 @@ it('records the reviewer', async ({ airport }) => {
     status: 'reviewed',
     reviewedBy: airport.supervisor.userId,
   });
+});
+
+it('filters by name', async ({ airport }) => {
+  await startInspection(airport, { name: 'Night lighting check' });
+  await startInspection(airport, { name: 'Fuel farm inspection' });
+
+  expect(await airport.supervisor.list('inspections?search=FUEL')).toMatchObject([
+    { name: 'Fuel farm inspection' },
+  ]);
+});
+
+it("filters by the airport's date", async ({ server, airport }) => {
+  server.clock.setNow('2027-03-02T06:30:00Z');
+  const { id } = await startInspection(airport);
+  server.clock.setNow('2027-03-02T07:30:00Z');
+  await startInspection(airport);
+
+  expect(await airport.supervisor.list('inspections?dueDate=2027-03-01')).toMatchObject([{ id }]);
+});
+
+it('needs a reason to remove a Part 139 inspection', async ({ airport }) => {
+  const { id } = await createSubmittedInspection(airport, { part139: true });
+
+  await expect(airport.supervisor.delete(`inspections/${id}`)).rejects.toMatchObject({
+    code: 'reason_required',
+  });
+});
+
+it('keeps the discrepancies of a voided inspection', async ({ airport }) => {
+  const { id } = await createSubmittedInspection(airport, { part139: true });
+  await reportDiscrepancy(airport, { inspectionId: id });
+
+  await airport.supervisor.delete(`inspections/${id}?reason=Duplicate`);
+
+  expect(await airport.supervisor.list('discrepancies')).toMatchObject([
+    { inspectionId: null, part139: true },
+  ]);
 });

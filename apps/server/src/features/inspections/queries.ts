@@ -1,11 +1,15 @@
 import type { Inspection, InspectionQuery } from '@airfield/domain/inspections/schemas';
 import type { Page } from '@airfield/domain/records/pagination';
+import { addDays, toInstant } from '@airfield/domain/time/airportTime';
+import type { UpdateObject } from 'kysely';
 import type { AirportContext, WriteContext } from '../../database/context.ts';
 import { isAnyOf, isRecord } from '../../database/expressions.ts';
 import { fetchPage } from '../../database/fetchPage.ts';
 import { lockRow } from '../../database/lockRow.ts';
 import { groupRows, requireRow } from '../../database/rows.ts';
+import type { Tables } from '../../database/tables.ts';
 import { loadMedia } from '../media/queries.ts';
+import { matchesSearch } from '../search/matchesSearch.ts';
 import type { InspectionRow } from './tables.ts';
 
 async function buildInspections(context: AirportContext, rows: InspectionRow[]): Promise<Inspection[]> {
@@ -34,18 +38,29 @@ export async function listInspections(
     .selectAll()
     .where('airportId', '=', context.airportId);
   if (query.status) inspections = inspections.where(isAnyOf('status', query.status));
+  if (query.search) inspections = inspections.where(matchesSearch(query.search, 'name'));
+  if (query.scheduleId) inspections = inspections.where('scheduleId', '=', query.scheduleId);
+  if (query.dueDate) {
+    inspections = inspections
+      .where('dueAt', '>=', toInstant(query.dueDate, '00:00', context.timezone))
+      .where('dueAt', '<', toInstant(addDays(query.dueDate, 1), '00:00', context.timezone));
+  }
 
   const page = await fetchPage(inspections, query, { columns: ['dueAt', 'id'], direction: 'desc' });
   return { ...page, items: await buildInspections(context, page.items) };
 }
 
-export async function getInspection(context: AirportContext, id: string): Promise<Inspection> {
+export async function findInspection(context: AirportContext, id: string): Promise<Inspection | undefined> {
   const rows = await context.database
     .selectFrom('inspections')
     .selectAll()
     .where(isRecord(context, id))
     .execute();
-  return requireRow((await buildInspections(context, rows))[0], 'inspection', id);
+  return (await buildInspections(context, rows))[0];
+}
+
+export async function getInspection(context: AirportContext, id: string): Promise<Inspection> {
+  return requireRow(await findInspection(context, id), 'inspection', id);
 }
 
 export async function lockInspection(context: WriteContext, id: string): Promise<Inspection> {
@@ -56,7 +71,7 @@ export async function lockInspection(context: WriteContext, id: string): Promise
 export async function updateInspection(
   context: WriteContext,
   id: string,
-  changes: Partial<InspectionRow>,
+  changes: UpdateObject<Tables, 'inspections'>,
 ): Promise<Inspection> {
   await context.database.updateTable('inspections').set(changes).where(isRecord(context, id)).execute();
   return getInspection(context, id);

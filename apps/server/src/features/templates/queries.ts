@@ -3,6 +3,7 @@ import type { NewTemplate, Template } from '@airfield/domain/templates/schemas';
 import type { AirportContext } from '../../database/context.ts';
 import { isRecord, toJsonb } from '../../database/expressions.ts';
 import { fetchPage } from '../../database/fetchPage.ts';
+import { lockRow } from '../../database/lockRow.ts';
 import { requireRow } from '../../database/rows.ts';
 
 export function listTemplates(
@@ -23,6 +24,11 @@ export async function getTemplate(context: AirportContext, id: string): Promise<
     'template',
     id,
   );
+}
+
+export async function lockTemplate(context: AirportContext, id: string): Promise<Template> {
+  await lockRow(context, 'templates', id);
+  return getTemplate(context, id);
 }
 
 export function insertTemplate(

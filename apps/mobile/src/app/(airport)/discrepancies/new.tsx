@@ -1,0 +1,1 @@
+export { NewDiscrepancyScreen as default } from '../../../features/discrepancies/NewDiscrepancyScreen.tsx';

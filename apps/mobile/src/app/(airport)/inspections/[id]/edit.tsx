@@ -1,0 +1,1 @@
+export { RunInspectionScreen as default } from '../../../../features/inspections/RunInspectionScreen.tsx';

@@ -1,0 +1,23 @@
+import type { FormField } from '@airfield/domain/forms/schemas';
+import type { ReactElement } from 'react';
+import { Icon } from '../../../ui/Icon.tsx';
+import { ListRow } from '../../../ui/ListRow.tsx';
+import { SectionCards } from '../SectionCards.tsx';
+import { describeField, FIELD_TYPES } from './fieldTypes.ts';
+
+/** A form's questions, to read only. */
+export function FieldOutline({ fields }: { fields: FormField[] }): ReactElement {
+  return (
+    <SectionCards
+      fields={fields}
+      renderRow={(field) => (
+        <ListRow
+          title={field.label}
+          titleVariant="body"
+          subtitle={describeField(field)}
+          leading={<Icon icon={FIELD_TYPES[field.type].icon} color="textSecondary" />}
+        />
+      )}
+    />
+  );
+}
