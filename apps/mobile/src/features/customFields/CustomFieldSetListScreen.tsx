@@ -13,14 +13,13 @@ import type { ReactElement } from 'react';
 import { useActiveRecords } from '../../sync/useActiveRecords.ts';
 import { Card } from '../../ui/Card.tsx';
 import { IconTile } from '../../ui/IconTile.tsx';
-import { Row } from '../../ui/layout.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { LoadFallback } from '../../ui/LoadFallback.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { ScrollContent } from '../../ui/ScrollContent.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { PermissionGuard } from '../records/PermissionGuard.tsx';
-import { SyncBadge } from '../sync/SyncBadge.tsx';
+import { SyncBadgeOrChevron } from '../sync/SyncBadge.tsx';
 import { customFieldSetCollection } from './queries.ts';
 
 const MODULE_ICONS = { wildlife: Bird, hazard: ShieldAlert, fod: Bolt };
@@ -44,13 +43,8 @@ function ModuleRow({
           fieldSet ? `/custom-field-sets/${fieldSet.id}/edit` : `/custom-field-sets/new?module=${module}`,
         )
       }
-    >
-      {fieldSet && (
-        <Row>
-          <SyncBadge recordId={fieldSet.id} />
-        </Row>
-      )}
-    </ListRow>
+      trailing={fieldSet && <SyncBadgeOrChevron recordId={fieldSet.id} />}
+    />
   );
 }
 

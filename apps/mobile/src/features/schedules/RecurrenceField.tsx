@@ -70,12 +70,12 @@ function RecurrenceDetails({
         />
       </Row>
       {frequency === 'WEEKLY' && (
-        <Row wrap style={{ rowGap: SPACING.md }}>
+        <Row wrap gap="xs" style={{ rowGap: SPACING.md }}>
           {WEEKDAYS.map((weekday) => (
             <Chip
               key={weekday}
               role="checkbox"
-              label={WEEKDAY_LABELS[weekday].slice(0, 3)}
+              label={WEEKDAY_LABELS[weekday].slice(0, 2)}
               accessibilityLabel={WEEKDAY_LABELS[weekday]}
               isSelected={weekdays.includes(weekday)}
               onPress={() => toggleWeekday(weekday)}
