@@ -11,6 +11,7 @@ const DEPENDENT_TABLES = [
   { table: 'pmSchedules', singular: 'maintenance schedule', plural: 'maintenance schedules' },
   { table: 'pmOccurrences', singular: 'maintenance record', plural: 'maintenance records' },
   { table: 'meters', singular: 'meter', plural: 'meters' },
+  { table: 'notamAssets', singular: 'NOTAM', plural: 'NOTAMs' },
 ] as const;
 
 /** Refuses while records name the asset. They are counted, because the member may not be allowed to read them. */
