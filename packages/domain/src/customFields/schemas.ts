@@ -1,5 +1,10 @@
 import { z } from 'zod';
-import { answerChangesSchema, answersSchema, formFieldSchema, formFieldsSchema } from '../forms/schemas.ts';
+import {
+  answerChangesSchema,
+  answersSchema,
+  copiedFieldsSchema,
+  formFieldsSchema,
+} from '../forms/schemas.ts';
 import { idSchema, recordSchema, versionSchema } from '../records/schemas.ts';
 
 export const customFieldModuleSchema = z.enum(['wildlife', 'hazard', 'fod']);
@@ -20,7 +25,7 @@ export type CustomFieldSetFields = z.infer<typeof customFieldSetFieldsSchema>;
 export const customFieldSetSchema = recordSchema.extend({
   ...customFieldSetFieldsSchema.shape,
   /** Forms no longer offer these, but answers given offline before the removal are still accepted. */
-  removedFields: z.array(formFieldSchema),
+  removedFields: copiedFieldsSchema,
 });
 export type CustomFieldSet = z.infer<typeof customFieldSetSchema>;
 
@@ -34,7 +39,7 @@ export type CustomFieldSetPatch = z.infer<typeof customFieldSetPatchSchema>;
 export const customRecordShape = {
   custom: answersSchema,
   /** Copies of the definitions of the answered fields. */
-  customFields: z.array(formFieldSchema),
+  customFields: copiedFieldsSchema,
 };
 export type CustomAnswers = z.infer<z.ZodObject<typeof customRecordShape>>;
 

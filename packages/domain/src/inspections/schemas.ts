@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { answerChangesSchema, answersSchema, formFieldsSchema } from '../forms/schemas.ts';
+import { answerChangesSchema, answersSchema, copiedFieldsSchema } from '../forms/schemas.ts';
 import { mediaSchema } from '../media/schemas.ts';
 import { createListParameterSchema, pageQuerySchema } from '../records/pagination.ts';
 import {
@@ -41,7 +41,7 @@ export const inspectionSchema = recordSchema.extend({
   name: z.string(),
   inspectionType: inspectionTypeSchema,
   part139: z.boolean(),
-  fields: formFieldsSchema,
+  fields: copiedFieldsSchema,
   answers: answersSchema,
   status: inspectionStatusSchema,
   dueAt: instantSchema,

@@ -8,8 +8,7 @@ import { Text } from '../../../ui/Text.tsx';
 import { RADIUS, useColors } from '../../../ui/theme.ts';
 import { useImageUri } from '../../media/queries.ts';
 
-export const INLINE_PHOTO_HEIGHT = 220;
-const PLACEHOLDER_ASPECT_RATIO = 4 / 3;
+const CAMERA_ASPECT_RATIO = 4 / 3;
 const STROKE_WIDTH_RATIO = 0.012;
 
 export interface PhotoSize {
@@ -20,8 +19,8 @@ export interface PhotoSize {
 interface AnnotatedPhotoProps {
   annotation: Annotation;
   label: string;
-  /** Without a height, the photo fills its parent and loads at full resolution. */
-  height?: number;
+  /** Shows the thumbnail in a row of a form. Otherwise the photo fills its parent, at full resolution. */
+  isInline?: boolean;
   /** Covers exactly the photo. */
   renderOverlay?: (size: PhotoSize) => ReactElement;
 }
@@ -35,24 +34,20 @@ function FullResolutionImage({ mediaId }: { mediaId: string }): ReactElement | n
 export function AnnotatedPhoto({
   annotation: { mediaId, marks },
   label,
-  height,
+  isInline,
   renderOverlay,
 }: AnnotatedPhotoProps): ReactElement {
   const colors = useColors();
   const { source: uri, hasFailed } = useImageUri(mediaId, 'thumbnail');
   const [frameSize, setFrameSize] = useState<PhotoSize>({ width: 0, height: 0 });
-  const [aspectRatio, setAspectRatio] = useState(PLACEHOLDER_ASPECT_RATIO);
+  const [aspectRatio, setAspectRatio] = useState(CAMERA_ASPECT_RATIO);
   const width = Math.min(frameSize.width, frameSize.height * aspectRatio);
   const size = { width, height: width / aspectRatio };
 
   return (
     <View
       onLayout={({ nativeEvent }) => setFrameSize(nativeEvent.layout)}
-      style={[
-        styles.frame,
-        { backgroundColor: colors.muted },
-        height ? { height, borderRadius: RADIUS.control } : styles.fill,
-      ]}
+      style={[styles.frame, { backgroundColor: colors.muted }, isInline ? styles.inline : styles.fill]}
     >
       {hasFailed ? (
         <Text variant="caption">This photo is not available yet.</Text>
@@ -73,7 +68,7 @@ export function AnnotatedPhoto({
                   style={styles.fill}
                 />
               ) : null}
-              {height === undefined && <FullResolutionImage mediaId={mediaId} />}
+              {!isInline && <FullResolutionImage mediaId={mediaId} />}
             </View>
             <Svg {...size} style={StyleSheet.absoluteFill}>
               {marks.map((mark, index) => (
@@ -98,5 +93,6 @@ export function AnnotatedPhoto({
 
 const styles = StyleSheet.create({
   frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  inline: { width: '100%', aspectRatio: CAMERA_ASPECT_RATIO, borderRadius: RADIUS.control },
   fill: { flex: 1 },
 });

@@ -6,7 +6,7 @@ import { ModalScreen } from '../../../ui/ModalScreen.tsx';
 import { SegmentedControl } from '../../../ui/SegmentedControl.tsx';
 import { Touchable } from '../../../ui/Touchable.tsx';
 import { useAnswerFiles } from '../answerFiles.ts';
-import { AnnotatedPhoto, INLINE_PHOTO_HEIGHT } from './AnnotatedPhoto.tsx';
+import { AnnotatedPhoto } from './AnnotatedPhoto.tsx';
 
 const MARK_OPTIONS = [
   { value: true, label: 'Marked up' },
@@ -29,7 +29,7 @@ export function AnnotationView({
     <>
       <Touchable aria-label={`Enlarge ${label}`} onPress={() => setIsEnlarged(true)}>
         {/* The key reloads a photo that is uploaded after its answer. */}
-        <AnnotatedPhoto key={file?.id} annotation={annotation} label={label} height={INLINE_PHOTO_HEIGHT} />
+        <AnnotatedPhoto key={file?.id} annotation={annotation} label={label} isInline />
       </Touchable>
       {isEnlarged && (
         <ModalScreen title={label} onClose={() => setIsEnlarged(false)}>

@@ -7,10 +7,10 @@ import {
 import { formatCount, joinDetails } from '@airfield/domain/text/format';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Camera from 'lucide-react-native/icons/camera';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Hash from 'lucide-react-native/icons/hash';
 import Heading from 'lucide-react-native/icons/heading';
 import List from 'lucide-react-native/icons/list';
+import ListTodo from 'lucide-react-native/icons/list-todo';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import Search from 'lucide-react-native/icons/search';
@@ -20,7 +20,7 @@ import Type from 'lucide-react-native/icons/type';
 import type { IconComponent } from '../../../ui/Icon.tsx';
 
 export const FIELD_TYPES: Record<FieldType, { icon: IconComponent; description: string }> = {
-  condition: { icon: CircleCheck, description: 'Satisfactory, unsatisfactory or N/A' },
+  condition: { icon: ListTodo, description: 'Satisfactory, unsatisfactory or N/A' },
   yes_no: { icon: ToggleLeft, description: 'One tap, two answers' },
   text: { icon: Type, description: 'Remarks in their own words' },
   number: { icon: Hash, description: 'A count or a reading' },

@@ -6,7 +6,7 @@ import { use, useState, type ReactElement } from 'react';
 import { Button, ButtonRow } from '../../../ui/Button.tsx';
 import { MediaGrid } from '../../media/MediaGrid.tsx';
 import { useMediaPicker } from '../../media/useMediaPicker.tsx';
-import { AnnotatedPhoto, INLINE_PHOTO_HEIGHT } from '../annotation/AnnotatedPhoto.tsx';
+import { AnnotatedPhoto } from '../annotation/AnnotatedPhoto.tsx';
 import { AnnotationEditor } from '../annotation/AnnotationEditor.tsx';
 import { AnswerFilesContext, useAnswerFiles } from '../answerFiles.ts';
 import type { InputProps } from './inputProps.ts';
@@ -45,7 +45,7 @@ export function AnnotationInput({ field, answer, onChange }: InputProps): ReactE
     <>
       {annotation ? (
         <>
-          <AnnotatedPhoto annotation={annotation} label={field.label} height={INLINE_PHOTO_HEIGHT} />
+          <AnnotatedPhoto annotation={annotation} label={field.label} isInline />
           <ButtonRow>
             <Button
               label="Replace"

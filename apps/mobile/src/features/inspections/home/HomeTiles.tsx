@@ -41,12 +41,11 @@ function InspectionTile({ inspection }: { inspection: Inspection }): ReactElemen
           fallback={tone === 'danger' && <InspectionBadges inspection={inspection} />}
         />
       </Row>
-      {completionRatio === null ? (
-        <Text variant="rowTitle" numberOfLines={3}>
-          {inspection.name}
-        </Text>
-      ) : (
-        <Completion title={inspection.name} ratio={completionRatio} />
+      <Text variant="rowTitle" numberOfLines={3}>
+        {inspection.name}
+      </Text>
+      {completionRatio !== null && (
+        <Completion title="Answered" titleVariant="caption" ratio={completionRatio} />
       )}
       <Text variant="caption" numberOfLines={3}>
         {caption}

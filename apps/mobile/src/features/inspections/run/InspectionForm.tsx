@@ -71,6 +71,7 @@ export function InspectionForm({ inspection, isReplacement }: InspectionFormProp
     } else if (submitInspection(inspection)) goBack();
   }
 
+  const isCorrected = refusalCount > 0 && Object.keys(missingMessages).length === 0;
   const tabs = sections.map(({ title, questions }, index) => ({
     value: String(index),
     label: `${title ?? 'General'} ${countAnswers(questions, answers)}/${questions.length}`,
@@ -127,7 +128,7 @@ export function InspectionForm({ inspection, isReplacement }: InspectionFormProp
         {sectionIndex > 0 && (
           <Button label="Previous" variant="muted" onPress={() => showSection(sectionIndex - 1)} />
         )}
-        {sectionIndex < sections.length - 1 ? (
+        {sectionIndex < sections.length - 1 && !isCorrected ? (
           <Button label="Next section" onPress={() => showSection(sectionIndex + 1)} />
         ) : (
           <Button label="Submit inspection" onPress={submitAnswers} />
