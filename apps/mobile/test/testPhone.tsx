@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { ApiClient } from '@airfield/testing/apiClient';
 import type { ReactElement } from 'react';
 import { TextInput } from 'react-native';
+import { createFakeSpeciesIdentifier } from '../../../dev/fakeSpeciesIdentifier.ts';
 import { getAccountKey, type Session } from '../src/api/sessionManager.ts';
 import type { DateTimePickerProps } from '../src/platform/coreServices.ts';
 import type { Services } from '../src/platform/services.ts';
@@ -47,6 +48,7 @@ export function createTestPhone(): TestPhone {
     durableStorage: createMemoryStorage(),
     secureStorage: createMemoryStorage(),
     playSuccessHaptic: () => undefined,
+    createSpeciesIdentifier: createFakeSpeciesIdentifier,
     DateTimePicker: TestDateTimePicker,
   };
   return { services, network, map, media };

@@ -1,5 +1,7 @@
+import { createServerSpeciesIdentifier } from '@airfield/mobile/src/api/serverSpeciesIdentifier.ts';
 import type { Services } from '@airfield/mobile/src/platform/services.ts';
 import { createPrefixedStorage, type KeyValueStorage } from '@airfield/mobile/src/platform/storage.ts';
+import { createFakeSpeciesIdentifier } from '../../fakeSpeciesIdentifier.ts';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker.tsx';
 import { createMapServices } from './createMapServices.ts';
 import { createMediaServices } from './createMediaServices.ts';
@@ -28,6 +30,10 @@ export function createBrowserServices(): Services {
     },
     playSuccessHaptic: () => undefined,
     DateTimePicker: BrowserDateTimePicker,
+    createSpeciesIdentifier:
+      process.env.EXPO_PUBLIC_HAS_SPECIES_MODELS === 'true'
+        ? createServerSpeciesIdentifier
+        : createFakeSpeciesIdentifier,
     ...createMapServices(),
     ...createMediaServices(),
   };

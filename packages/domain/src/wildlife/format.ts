@@ -1,4 +1,4 @@
-import { formatCount, formatMoney, formatNumber } from '../text/format.ts';
+import { capitalizeText, formatCount, formatMoney, formatNumber } from '../text/format.ts';
 import { getAirportDate } from '../time/airportTime.ts';
 import { formatDate, formatDateTime } from '../time/format.ts';
 import {
@@ -70,7 +70,7 @@ function formatOptional(value: number | null, formatValue: (value: number) => st
 function describeSighting(sighting: WildlifeEvent): Facts {
   return {
     Count: formatAnimalCount(sighting),
-    Activity: sighting.activity,
+    Activity: sighting.activity && capitalizeText(sighting.activity),
     'Control action': sighting.controlAction && CONTROL_ACTION_LABELS[sighting.controlAction],
     Result: sighting.controlResult && CONTROL_RESULT_LABELS[sighting.controlResult],
   };

@@ -28,7 +28,7 @@ export const eventTypeSchema = createEnumSchema(EVENT_TYPE_LABELS);
 export type WildlifeEventType = z.infer<typeof eventTypeSchema>;
 
 /** What the form offers. The API accepts any text. */
-export const COMMON_ACTIVITIES = ['Feeding', 'Flying', 'Loafing', 'Perching', 'Crossing', 'Nesting'];
+export const COMMON_ACTIVITIES = ['feeding', 'flying', 'loafing', 'perching', 'crossing', 'nesting'];
 
 export const CONTROL_ACTION_LABELS = {
   vehicle: 'Vehicle or horn',

@@ -24,8 +24,9 @@ export function createStrike(
 export function createHandoverNote(
   airport: TestAirport,
   fields: Partial<NewHandoverNote> = {},
+  author = airport.field,
 ): Promise<HandoverNote> {
-  return airport.field.post('handover-notes', {
+  return author.post('handover-notes', {
     body: 'Geese keep returning to the pond.',
     shiftEnd: new Date().toISOString(),
     ...fields,

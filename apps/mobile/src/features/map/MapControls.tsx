@@ -14,7 +14,7 @@ import { SPACING, TOUCH_TARGET_SIZE } from '../../ui/theme.ts';
 import { MapButton } from './MapButton.tsx';
 import type { MapFrame } from './viewport.ts';
 
-const FAILURE_TITLES: Record<LocationFailure, string> = {
+export const LOCATION_FAILURE_TITLES: Record<LocationFailure, string> = {
   denied: 'Location access is off',
   unavailable: 'Your location was not found',
 };
@@ -61,7 +61,7 @@ export function MapControls({
           <Banner
             icon={LocateOff}
             tone="warning"
-            title={FAILURE_TITLES[status]}
+            title={LOCATION_FAILURE_TITLES[status]}
             message={fallbackHint}
             action={<TextButton label="OK" onPress={() => setStatus('idle')} />}
           />

@@ -26,6 +26,7 @@ interface StyleProperties {
   /** Pixels at MAX_MAP_ZOOM. */
   width?: number;
   radius?: number;
+  weight?: number;
 }
 
 function getShapeName(geometry: Geometry): string {
@@ -89,8 +90,8 @@ export function serializeHighlight(asset: AssetSummary, tone: Tone): string {
   });
 }
 
-export function serializeHeatPosition(coordinates: Position): string {
-  return serializeFeature({ type: 'Point', coordinates }, { kind: 'heat' });
+export function serializeHeatPosition(coordinates: Position, weight = 1): string {
+  return serializeFeature({ type: 'Point', coordinates }, { kind: 'heat', weight });
 }
 
 export function serializeGrid(camera: MapCamera): string {

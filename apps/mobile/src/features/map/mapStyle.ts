@@ -172,6 +172,7 @@ const HEAT_LAYER: LayerSpecification = {
   source: 'heat',
   type: 'heatmap',
   paint: {
+    'heatmap-weight': ['get', 'weight'],
     'heatmap-radius': scaleWithZoom(18, 32, 64),
     'heatmap-opacity': 0.8,
     // prettier-ignore

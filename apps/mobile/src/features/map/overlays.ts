@@ -33,6 +33,8 @@ export interface MapOverlays {
   markers?: MapMarker[];
   shapes?: MapShape[];
   heatPositions?: Position[];
+  /** The weight of each of `heatPositions`; 1 unless given. */
+  heatWeights?: number[];
   highlights?: SurfaceHighlight[];
   /** The asset layers to draw over the pavement and buildings, which are always drawn. */
   layerNames?: string[];

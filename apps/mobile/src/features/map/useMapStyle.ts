@@ -34,7 +34,7 @@ function useSource(
 
 /** Returns everything that the map's renderer draws. A source keeps its identity while its features do. */
 export function useMapStyle(
-  { shapes = [], heatPositions, highlights = [], layerNames = [] }: MapOverlays,
+  { shapes = [], heatPositions, heatWeights, highlights = [], layerNames = [] }: MapOverlays,
   camera: MapCamera,
 ): MapStyle {
   const colors = useIsDarkTheme() ? DARK_MAP_COLORS : LIGHT_MAP_COLORS;
@@ -48,7 +48,11 @@ export function useMapStyle(
 
   const baseLayers = layers.filter(({ name }) => isBaseLayer(name));
   const assetLayers = layers.filter(({ name }) => !isBaseLayer(name) && layerNames.includes(name));
-  const heatFeatures = useMemo(() => heatPositions?.map(serializeHeatPosition) ?? [], [heatPositions]);
+  const heatFeatures = useMemo(
+    () =>
+      heatPositions?.map((position, index) => serializeHeatPosition(position, heatWeights?.[index])) ?? [],
+    [heatPositions, heatWeights],
+  );
   const highlightFeatures = highlights.flatMap(({ assetId, tone }) => {
     const asset = getAsset(assetId);
     return asset ? serializeHighlight(asset, tone) : [];

@@ -5,6 +5,7 @@ import { useLiveUpdates } from '../../sync/useLiveUpdates.ts';
 import { useAlerts } from '../alerts/queries.ts';
 import { useAlertToast } from '../alerts/useAlertToast.ts';
 import { useThumbnailPrefetch } from '../media/useThumbnailPrefetch.ts';
+import { useSpeciesPrefetch } from '../species/referencePhotos.ts';
 import { useFlags } from '../system/queries.ts';
 import { COLLECTIONS } from './collections.ts';
 
@@ -18,6 +19,7 @@ export function BackgroundSync(): ReactElement[] {
   useLiveUpdates(useAlertToast());
   useFlags();
   useAlerts();
+  useSpeciesPrefetch();
   return COLLECTIONS.map((collection) => (
     <CollectionObserver key={collection.entity} collection={collection} />
   ));

@@ -1,3 +1,4 @@
 import type { Collection } from '../../sync/collection.ts';
+import { speciesCollection } from './queries.ts';
 
-export const SPECIES_COLLECTIONS: Collection[] = [];
+export const SPECIES_COLLECTIONS: Collection[] = [speciesCollection];

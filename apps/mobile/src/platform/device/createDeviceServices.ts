@@ -4,6 +4,7 @@ import { addNetworkStateListener } from 'expo-network';
 import * as SecureStore from 'expo-secure-store';
 import SqliteStorage from 'expo-sqlite/kv-store';
 import { createMMKV } from 'react-native-mmkv';
+import { createServerSpeciesIdentifier } from '../../api/serverSpeciesIdentifier.ts';
 import type { Services } from '../services.ts';
 import { createMapServices } from './createMapServices.ts';
 import { createMediaServices } from './createMediaServices.ts';
@@ -41,6 +42,7 @@ export function createDeviceServices(): Services {
     },
     playSuccessHaptic: () => void notificationAsync(NotificationFeedbackType.Success),
     DateTimePicker: DeviceDateTimePicker,
+    createSpeciesIdentifier: createServerSpeciesIdentifier,
     ...createMapServices(),
     ...createMediaServices(),
   };

@@ -1,5 +1,6 @@
 import { hasPermission } from '@airfield/domain/members/permissions';
 import type { Page, PageQuery } from '@airfield/domain/records/pagination';
+import { indexSpecies } from '@airfield/domain/species/rules';
 import type { AirportSpecies, SpeciesFields, SpeciesUsage } from '@airfield/domain/species/schemas';
 import { sql, type NotNull } from 'kysely';
 import type { AirportContext, MemberContext } from '../../database/context.ts';
@@ -7,7 +8,7 @@ import { isRecord } from '../../database/expressions.ts';
 import { fetchPage } from '../../database/fetchPage.ts';
 import { requireRow } from '../../database/rows.ts';
 import { loadMedia } from '../media/queries.ts';
-import { findCatalogSpecies, indexSpecies } from './catalog.ts';
+import { findCatalogSpecies } from './catalog.ts';
 
 export type SpeciesLookup = (nameOrCode: string) => SpeciesFields | undefined;
 

@@ -1,0 +1,1 @@
+export { EditHandoverScreen as default } from '../../../../features/wildlife/handover/EditHandoverScreen.tsx';

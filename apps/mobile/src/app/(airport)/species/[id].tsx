@@ -1,0 +1,1 @@
+export { AirportSpeciesScreen as default } from '../../../features/wildlife/history/AirportSpeciesScreen.tsx';

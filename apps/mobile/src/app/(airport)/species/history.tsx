@@ -1,0 +1,1 @@
+export { SpeciesHistoryScreen as default } from '../../../features/wildlife/history/SpeciesHistoryScreen.tsx';

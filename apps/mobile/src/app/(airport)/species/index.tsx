@@ -1,0 +1,1 @@
+export { SpeciesListScreen as default } from '../../../features/wildlife/history/SpeciesListScreen.tsx';

@@ -1,0 +1,1 @@
+export { WildlifeScreen as default } from '../../../features/wildlife/WildlifeScreen.tsx';

@@ -1,0 +1,106 @@
+import {
+  getEventLocationName,
+  getEventTitle,
+  getPdfFileName,
+  getSpeciesLabel,
+} from '@airfield/domain/wildlife/format';
+import { EVENT_TYPE_LABELS, type WildlifeEvent } from '@airfield/domain/wildlife/schemas';
+import { router } from 'expo-router';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Share from 'lucide-react-native/icons/share';
+import { useState, type ReactElement } from 'react';
+import { useAirport } from '../../sync/airportContext.ts';
+import { Badge } from '../../ui/Badge.tsx';
+import { BottomBar } from '../../ui/BottomBar.tsx';
+import { Button } from '../../ui/Button.tsx';
+import { LocationBadge } from '../../ui/LocationBadge.tsx';
+import { OverflowMenu } from '../../ui/OverflowMenu.tsx';
+import { Screen } from '../../ui/Screen.tsx';
+import { ScrollContent } from '../../ui/ScrollContent.tsx';
+import { TabStrip } from '../../ui/TabStrip.tsx';
+import { showToast } from '../../ui/toast.ts';
+import { CommentSection } from '../comments/CommentSection.tsx';
+import { useShareServerFile } from '../media/useShareServerFile.ts';
+import { RecordHeading } from '../records/RecordHeading.tsx';
+import { RouteRecord } from '../records/RouteRecord.tsx';
+import { useDeleteMenuItem } from '../records/useDeleteMenuItem.tsx';
+import { useQueuedMutation } from '../sync/queries.ts';
+import { EVENT_APPEARANCES } from './eventAppearance.ts';
+import { EventDetails } from './EventDetails.tsx';
+import { wildlifeEventCollection } from './queries.ts';
+
+function SharePdfButton({ event }: { event: WildlifeEvent }): ReactElement {
+  const { timezone } = useAirport();
+  const { shareServerFile, isDownloading } = useShareServerFile();
+  const hasUnsentChange = useQueuedMutation(event.id) !== undefined;
+
+  function sharePdf(): void {
+    if (hasUnsentChange)
+      return showToast({
+        tone: 'warning',
+        title: 'Not sent yet',
+        body: 'Share the PDF once your changes have synced.',
+      });
+    shareServerFile({
+      path: `/wildlife-events/${event.id}/pdf`,
+      fileName: getPdfFileName(event, timezone),
+      mime: 'application/pdf',
+    });
+  }
+
+  return <Button label="Share PDF" icon={Share} isBusy={isDownloading} onPress={sharePdf} />;
+}
+
+function EventView({
+  event,
+  onRefresh,
+}: {
+  event: WildlifeEvent;
+  onRefresh: () => Promise<unknown>;
+}): ReactElement {
+  const [tab, setTab] = useState<'details' | 'comments'>('details');
+  const deleteItem = useDeleteMenuItem(wildlifeEventCollection, event);
+  const { id, type, comments } = event;
+  const title = getEventTitle(event);
+
+  return (
+    <Screen title={`Wildlife ${type}`} actions={<OverflowMenu title={title} items={[deleteItem]} />}>
+      <TabStrip
+        options={[
+          { value: 'details', label: 'Details' },
+          { value: 'comments', label: 'Comments', count: comments.length || undefined },
+        ]}
+        value={tab}
+        onChange={setTab}
+      />
+      <ScrollContent onRefresh={onRefresh}>
+        <RecordHeading recordId={id} title={getSpeciesLabel(event.species)}>
+          <LocationBadge locationName={getEventLocationName(event)} />
+          <Badge label={EVENT_TYPE_LABELS[type]} {...EVENT_APPEARANCES[type]} />
+        </RecordHeading>
+        {tab === 'details' ? (
+          <EventDetails event={event} />
+        ) : (
+          <CommentSection entity="wildlife_event" recordId={id} recordTitle={title} comments={comments} />
+        )}
+      </ScrollContent>
+      <BottomBar>
+        <Button
+          label="Edit"
+          icon={Pencil}
+          variant="muted"
+          onPress={() => router.push(`/wildlife-events/${id}/edit`)}
+        />
+        {type === 'strike' && <SharePdfButton event={event} />}
+      </BottomBar>
+    </Screen>
+  );
+}
+
+export function EventScreen(): ReactElement {
+  return (
+    <RouteRecord collection={wildlifeEventCollection}>
+      {(event, refetch) => <EventView event={event} onRefresh={refetch} />}
+    </RouteRecord>
+  );
+}
