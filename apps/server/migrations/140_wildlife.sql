@@ -68,6 +68,8 @@ create table wildlife_events (
 create index on wildlife_events (airport_id, occurred_at, id) include (type, species, is_time_known, damage, lat, lng);
 create index on wildlife_events (airport_id, type, occurred_at, id);
 create index on wildlife_events (airport_id, species, occurred_at, id);
+-- Its duplicate keys are stored once, so counting every event by species reads few pages.
+create index on wildlife_events (airport_id, species);
 create index on wildlife_events (airport_id, created_by, occurred_at, id);
 create index on wildlife_events (airport_id, occurred_at, id) where meets_assessment_trigger;
 call track_record_table('wildlife_events', 'wildlife_event', owner_column => 'created_by');
