@@ -21,7 +21,7 @@ import {
   strikeFieldsSchema,
 } from './strikeSchemas.ts';
 
-export const MAX_ANIMAL_COUNT = 1_000_000;
+const MAX_ANIMAL_COUNT = 1_000_000;
 
 export const EVENT_TYPE_LABELS = { sighting: 'Sighting', strike: 'Strike' };
 export const eventTypeSchema = createEnumSchema(EVENT_TYPE_LABELS);

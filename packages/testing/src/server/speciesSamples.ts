@@ -11,7 +11,7 @@ const { SAMPLE_DATA_DIRECTORY } = process.env;
 /** A species data directory whose photos are at `photos/<species name>/*.jpg`. Undefined without sample data. */
 export const SAMPLE_SPECIES_DIRECTORY = SAMPLE_DATA_DIRECTORY && path.join(SAMPLE_DATA_DIRECTORY, 'species');
 
-export interface SamplePhoto {
+interface SamplePhoto {
   filePath: string;
   species?: string;
 }

@@ -38,7 +38,7 @@ export function useSpeciesUsage(): SpeciesUsage[] {
 }
 
 /** What is known about a species name, which may be in neither the catalog nor the airport's list. */
-export interface SpeciesDetails extends Omit<SpeciesFields, 'name'> {
+interface SpeciesDetails extends Omit<SpeciesFields, 'name'> {
   catalogSpecies?: CatalogSpecies;
   airportSpecies?: AirportSpecies;
   usage?: SpeciesUsage;

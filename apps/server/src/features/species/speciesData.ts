@@ -8,7 +8,7 @@ import { readReferencePhotos, type ReferencePhoto } from './referencePhotos.ts';
 /** An idle worker thread exits after this, which frees the models' memory. */
 const WORKER_IDLE_TIMEOUT_MS = 60 * 60_000;
 
-export interface SpeciesClassifier {
+interface SpeciesClassifier {
   /** `imagePath` is an upright JPEG. Returns suggestions in descending order of confidence. */
   classifyImage: (imagePath: string) => Promise<Suggestion[]>;
   stop: () => Promise<void>;

@@ -10,7 +10,7 @@ import { mapLoadState, type LoadState } from '../../../ui/loadState.ts';
 /** About 220 m, the area that blends into one spot when the map shows the whole airfield. */
 const NEIGHBORHOOD_DEGREES = 0.002;
 /** The total weight that gives a neighborhood the hottest color. */
-const PEAK_WEIGHT = 2;
+const PEAK_WEIGHT = 3;
 
 interface HeatOverlay {
   heatPositions: Position[];
