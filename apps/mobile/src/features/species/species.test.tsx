@@ -41,6 +41,9 @@ it('logs a species that was added offline', async () => {
 
   await fillField('Search by name or FAA code', 'Elk');
   await press('Add a species');
+  await press('Choose a group');
+  await fillField('Search', 'hoofed');
+  await press('Hoofed mammals');
   await fillField('FAA code', '1g21');
   await press('Add species');
   await press('Elk');

@@ -75,7 +75,7 @@ it('lists the years back to the first event', async ({ server, airport }) => {
 });
 
 it('counts nearby events in one cell of the heat map', async ({ airport }) => {
-  await createSighting(airport, { geometry: PIN });
+  await createSighting(airport, { geometry: { type: 'Point', coordinates: [-104.67, 39.85] } });
   await createSighting(airport, { geometry: { type: 'Point', coordinates: [-104.6701, 39.8501] } });
   await createSighting(airport, { geometry: null });
 
