@@ -23,6 +23,7 @@ import { registerNotamRoutes } from './notams/routes.ts';
 import { registerReadinessRoutes } from './readiness/routes.ts';
 import { registerRecordsExportRoutes } from './recordsExport/routes.ts';
 import { registerReviewPolicyRoutes } from './reviewPolicies/routes.ts';
+import { registerRunwayStatusRoutes } from './runwayStatus/routes.ts';
 import { registerScheduleRoutes } from './schedules/routes.ts';
 import { registerSpeciesRoutes } from './species/routes.ts';
 import { registerSystemRoutes } from './system/routes.ts';
@@ -48,6 +49,7 @@ const AIRPORT_ROUTES = [
   registerReadinessRoutes,
   registerLightingRoutes,
   registerNotamRoutes,
+  registerRunwayStatusRoutes,
   registerImportRoutes,
   registerDirectoryRoutes,
   registerFodRoutes,

@@ -39,6 +39,12 @@ interface Placement {
   along: number;
 }
 
+/** `rightMeters` is the light's offset to the right of the runway's axis. */
+export function getRunwaySide(layer: string, rightMeters: number): RunwaySide {
+  if (LIGHT_PATTERNS[getLayerTag(layer)]?.edgeRatio === 0) return 'center';
+  return rightMeters < 0 ? 'left' : 'right';
+}
+
 /** Where runways cross, a light belongs to the one on which it is closest to its expected offset. */
 function findPlacement(light: AssetFields, runways: RunwayAxis[]): Placement | undefined {
   const pattern = LIGHT_PATTERNS[getLayerTag(light.layer)];
@@ -57,8 +63,7 @@ function findPlacement(light: AssetFields, runways: RunwayAxis[]): Placement | u
   const closest = minBy(candidates, (candidate) => candidate.deviation);
   if (!closest) return undefined;
 
-  const side = closest.right < 0 ? 'left' : 'right';
-  return { runway: closest.runway, along: closest.along, side: pattern.edgeRatio === 0 ? 'center' : side };
+  return { runway: closest.runway, along: closest.along, side: getRunwaySide(light.layer, closest.right) };
 }
 
 /** Groups runway lights by runway, layer and side. Other assets, and lights far from every runway, are left out. */

@@ -38,6 +38,7 @@ export const ENTITIES = {
   readiness_item: { path: 'readiness-items', label: 'readiness item', readPermission: 'records:manage' },
   records_export: { path: 'records-exports', label: 'records export', readPermission: null },
   review_policy: { path: 'review-policies', label: 'set of review steps', readPermission: 'airport:read' },
+  runway_debris: { path: 'runway-debris', label: 'runway debris', readPermission: 'airport:read' },
   schedule: { path: 'schedules', label: 'schedule', readPermission: 'inspection:run' },
   species: { path: 'species', label: 'species', readPermission: 'safety:report' },
   task: { path: 'tasks', label: 'task', readPermission: 'task:write' },

@@ -34,6 +34,7 @@ const APPEARANCES: Record<string, AlertAppearance> = {
   lease: { icon: FileText, tone: 'primary' },
   lighting_system: { icon: Lightbulb, tone: 'warning' },
   notam: { icon: Megaphone, tone: 'warning' },
+  readiness_item: { icon: ShieldAlert, tone: 'warning' },
   task: { icon: ListChecks, tone: 'primary' },
   work_order: { icon: Wrench, tone: 'warning' },
 };

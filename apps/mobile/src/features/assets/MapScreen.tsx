@@ -13,6 +13,7 @@ import { SearchField } from '../../ui/SearchField.tsx';
 import { RADIUS, SPACING, useColors } from '../../ui/theme.ts';
 import { AirfieldMap, type AirfieldMapHandle } from '../map/AirfieldMap.tsx';
 import { FLOATING_STYLE, MapButton } from '../map/MapButton.tsx';
+import { useClosureHighlights } from '../notams/queries.ts';
 import { buildAssetMarker } from './assetAppearance.ts';
 import { AssetList } from './AssetList.tsx';
 import { AssetRow } from './AssetRow.tsx';
@@ -30,6 +31,7 @@ export function MapScreen(): ReactElement {
   const insets = useSafeAreaInsets();
   const mapRef = useRef<AirfieldMapHandle>(null);
   const openItems = useOpenItems();
+  const closureHighlights = useClosureHighlights();
   const visibility = useLayerVisibility();
   const findTappedAsset = useTappedAssetFinder(visibility.shownLayerNames);
   const [search, setSearch] = useState('');
@@ -74,7 +76,10 @@ export function MapScreen(): ReactElement {
             isSelected: marker.id === selectedId,
             onPress: () => setSelectedId(marker.id),
           }))}
-          highlights={selectedAsset && [{ assetId: selectedAsset.id, tone: 'primary' }]}
+          highlights={compact([
+            selectedAsset && { assetId: selectedAsset.id, tone: 'primary' as const },
+            ...closureHighlights,
+          ])}
           onPress={(position, zoom) => {
             Keyboard.dismiss();
             setSelectedId(findTappedAsset(position, zoom)?.id ?? null);

@@ -12,6 +12,7 @@ import { useAirport, useAirportClock } from '../../sync/airportContext.ts';
 import { Text } from '../../ui/Text.tsx';
 import { DARK_COLORS, SPACING, TOUCH_TARGET_SIZE, useColors } from '../../ui/theme.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
+import { RunwayStatusStrip } from '../runwayStatus/RunwayStatusStrip.tsx';
 import { HeaderButton } from './HeaderButton.tsx';
 import { useSummary } from './queries.ts';
 
@@ -51,6 +52,7 @@ export function HomeHeader(): ReactElement {
       <Text variant="caption" style={styles.clock}>
         {joinDetails(airport.icao, formatClock(clock))}
       </Text>
+      <RunwayStatusStrip />
     </View>
   );
 }

@@ -1,3 +1,4 @@
 import type { Collection } from '../../sync/collection.ts';
+import { lightingSystemCollection } from './queries.ts';
 
-export const LIGHTING_COLLECTIONS: Collection[] = [];
+export const LIGHTING_COLLECTIONS: Collection[] = [lightingSystemCollection];

@@ -1,3 +1,4 @@
 import type { Collection } from '../../sync/collection.ts';
+import { notamCollection } from './queries.ts';
 
-export const NOTAM_COLLECTIONS: Collection[] = [];
+export const NOTAM_COLLECTIONS: Collection[] = [notamCollection];

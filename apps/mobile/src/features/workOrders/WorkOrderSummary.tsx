@@ -19,6 +19,8 @@ import { useRecordFiles } from '../media/queries.ts';
 import { MediaViewer } from '../media/viewer/MediaViewer.tsx';
 import { Byline } from '../members/Byline.tsx';
 import { useMemberNames } from '../members/queries.ts';
+import { NotamRow } from '../notams/NotamRow.tsx';
+import { useDiscrepancyNotams } from '../notams/queries.ts';
 
 const PHOTO_SIZE = 76;
 
@@ -81,6 +83,7 @@ function CompletionNote({ workOrder }: { workOrder: WorkOrder }): ReactElement {
 /** What was asked for, what was done, and where it came from. */
 export function WorkOrderSummary({ workOrder }: { workOrder: WorkOrder }): ReactElement | null {
   const { description, completionNote, discrepancyId } = workOrder;
+  const { data: notams = [] } = useDiscrepancyNotams(discrepancyId);
   // A finding's page links to its own inspection.
   const inspectionId = usePermission('inspection:run') && !discrepancyId ? workOrder.inspectionId : null;
   if (!description && !completionNote && !discrepancyId && !inspectionId) return null;
@@ -96,6 +99,9 @@ export function WorkOrderSummary({ workOrder }: { workOrder: WorkOrder }): React
       {discrepancyId ? (
         <SourceDiscrepancy discrepancyId={discrepancyId} media={workOrder.discrepancyMedia} />
       ) : null}
+      {notams.map((notam) => (
+        <NotamRow key={notam.id} notam={notam} />
+      ))}
       {inspectionId ? <InspectionLinkRow inspectionId={inspectionId} /> : null}
     </Card>
   );

@@ -1,6 +1,7 @@
 import type { Asset, NewAsset } from '@airfield/domain/assets/schemas';
 import { getBounds } from '@airfield/domain/geometry/bounds';
 import type { WriteContext } from '../../database/context.ts';
+import { refreshLighting } from '../lighting/regroupLights.ts';
 import { formatBox } from './formatBox.ts';
 import { getAsset } from './queries.ts';
 
@@ -19,5 +20,6 @@ export async function createAsset(
     })
     .returning('id')
     .executeTakeFirstOrThrow();
+  await refreshLighting(context, input.layer);
   return getAsset(context, id);
 }

@@ -1,6 +1,7 @@
 import { formatCount } from '@airfield/domain/text/format';
 import type { WriteContext } from '../../database/context.ts';
 import { countRows, isRecord } from '../../database/expressions.ts';
+import { refreshLighting } from '../lighting/regroupLights.ts';
 import { assertNoDependents, deleteRecord } from '../records/deleteRecord.ts';
 import { getAsset } from './queries.ts';
 
@@ -30,4 +31,5 @@ export async function deleteAsset(context: WriteContext, id: string): Promise<vo
   assertNoDependents(id, dependentNames);
 
   await deleteRecord(context, 'assets', asset);
+  await refreshLighting(context, asset.layer);
 }

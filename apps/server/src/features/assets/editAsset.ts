@@ -3,6 +3,8 @@ import { getBounds } from '@airfield/domain/geometry/bounds';
 import { assertVersion } from '@airfield/domain/records/rules';
 import type { AirportContext } from '../../database/context.ts';
 import { isRecord } from '../../database/expressions.ts';
+import { alertLightingLimits } from '../lighting/alertLightingLimits.ts';
+import { refreshLighting } from '../lighting/regroupLights.ts';
 import { formatBox } from './formatBox.ts';
 import { getAsset, lockAsset } from './queries.ts';
 
@@ -20,6 +22,10 @@ export async function editAsset(context: AirportContext, id: string, patch: Asse
     })
     .where(isRecord(context, id))
     .execute();
+
+  const isRedefined = [patch.layer, patch.name, patch.geometry, patch.attributes].some(Boolean);
+  if (isRedefined) await refreshLighting(context, asset.layer, patch.layer ?? asset.layer);
+  else if (status !== asset.status) await alertLightingLimits(context);
   return getAsset(context, id);
 }
 

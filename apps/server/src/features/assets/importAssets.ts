@@ -6,6 +6,7 @@ import { sql } from 'kysely';
 import type { AirportContext } from '../../database/context.ts';
 import { toJsonb } from '../../database/expressions.ts';
 import { beginBulkWrite } from '../../database/runTransaction.ts';
+import { regroupLights } from '../lighting/regroupLights.ts';
 import type { ImportedAsset } from './convertFeatures.ts';
 import { formatBox } from './formatBox.ts';
 import { listBaseAssets } from './layerQueries.ts';
@@ -44,4 +45,7 @@ export async function importAssets(context: AirportContext, assets: ImportedAsse
       attribution = coalesce(excluded.attribution, assets.attribution)
     where assets.import_hash <> excluded.import_hash
   `.execute(context.database);
+
+  await beginBulkWrite(context, 'lighting_system');
+  await regroupLights(context);
 }

@@ -1,0 +1,1 @@
+export { EditLightingSystemScreen as default } from '../../../../features/lighting/EditLightingSystemScreen.tsx';

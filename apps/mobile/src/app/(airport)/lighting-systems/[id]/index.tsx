@@ -1,0 +1,1 @@
+export { LightingSystemScreen as default } from '../../../../features/lighting/LightingSystemScreen.tsx';

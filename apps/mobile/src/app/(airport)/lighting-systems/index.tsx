@@ -1,0 +1,1 @@
+export { LightingListScreen as default } from '../../../features/lighting/LightingListScreen.tsx';

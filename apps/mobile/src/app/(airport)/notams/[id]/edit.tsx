@@ -1,0 +1,1 @@
+export { EditNotamScreen as default } from '../../../../features/notams/EditNotamScreen.tsx';

@@ -1,0 +1,1 @@
+export { NotamScreen as default } from '../../../../features/notams/NotamScreen.tsx';

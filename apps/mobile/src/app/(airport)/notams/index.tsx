@@ -1,0 +1,1 @@
+export { NotamListScreen as default } from '../../../features/notams/NotamListScreen.tsx';

@@ -1,0 +1,1 @@
+export { NewNotamScreen as default } from '../../../features/notams/NewNotamScreen.tsx';

@@ -1,0 +1,1 @@
+export { RunwayStatusScreen as default } from '../../features/runwayStatus/RunwayStatusScreen.tsx';

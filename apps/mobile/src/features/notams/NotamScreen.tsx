@@ -1,0 +1,147 @@
+import { formatNotamTitle, getNotamRetentionEndDate, isNotamCurrent } from '@airfield/domain/notams/rules';
+import type { Notam } from '@airfield/domain/notams/schemas';
+import { isClosureInEffect } from '@airfield/domain/runwayStatus/rules';
+import { joinDetails } from '@airfield/domain/text/format';
+import { toAirportTime } from '@airfield/domain/time/airportTime';
+import { formatDateTime } from '@airfield/domain/time/format';
+import { router } from 'expo-router';
+import Pencil from 'lucide-react-native/icons/pencil';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useState, type ReactElement } from 'react';
+import { useAirportClock, useMembership, usePermission } from '../../sync/airportContext.ts';
+import { useRecord } from '../../sync/useRecord.ts';
+import { useRecordMutations } from '../../sync/useRecordMutations.ts';
+import { Banner } from '../../ui/Banner.tsx';
+import { BottomBar } from '../../ui/BottomBar.tsx';
+import { Button } from '../../ui/Button.tsx';
+import { Card } from '../../ui/Card.tsx';
+import { ConfirmSheet } from '../../ui/ConfirmSheet.tsx';
+import { DetailRow } from '../../ui/DetailRow.tsx';
+import { OverflowMenu } from '../../ui/OverflowMenu.tsx';
+import { Screen } from '../../ui/Screen.tsx';
+import { ScrollContent } from '../../ui/ScrollContent.tsx';
+import { Section } from '../../ui/Section.tsx';
+import { SurfaceMap } from '../assets/SurfaceMap.tsx';
+import { WorkOrderLinkRow } from '../discrepancies/DiscrepancyOutcome.tsx';
+import { DiscrepancyRow } from '../discrepancies/DiscrepancyRow.tsx';
+import { discrepancyCollection } from '../discrepancies/queries.ts';
+import { useMemberNames } from '../members/queries.ts';
+import { RecordHeading } from '../records/RecordHeading.tsx';
+import { RouteRecord } from '../records/RouteRecord.tsx';
+import { useDeleteMenuItem } from '../records/useDeleteMenuItem.tsx';
+import { getNotamTone, NotamBadges } from './NotamRow.tsx';
+import { notamCollection } from './queries.ts';
+
+function formatLocalAndZulu(instant: string, timezone: string): string {
+  return joinDetails(formatDateTime(instant, timezone), toAirportTime(instant, 'utc').toFormat("HHmm'Z'"));
+}
+
+function CancellationBar({ notam }: { notam: Notam }): ReactElement {
+  const { userId } = useMembership();
+  const { performAction } = useRecordMutations(notamCollection);
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  function cancelNotam(): void {
+    performAction(notam, 'cancel', {
+      label: 'Cancel NOTAM',
+      confirmation: 'Cancellation recorded',
+      optimisticFields: { cancelledAt: new Date().toISOString(), cancelledBy: userId },
+    });
+  }
+
+  return (
+    <>
+      <BottomBar>
+        <Button label="Record cancellation" onPress={() => setIsConfirming(true)} />
+      </BottomBar>
+      {isConfirming && (
+        <ConfirmSheet
+          title={`Is ${formatNotamTitle(notam)} cancelled?`}
+          message="This ends it in your log only. Cancel it with the FAA first."
+          confirmLabel="Mark cancelled"
+          onConfirm={cancelNotam}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}
+
+function NotamDetail({
+  notam,
+  onRefresh,
+}: {
+  notam: Notam;
+  onRefresh: () => Promise<unknown>;
+}): ReactElement {
+  const { now, timezone } = useAirportClock();
+  const canWrite = usePermission('notam:write');
+  const getMemberName = useMemberNames();
+  const { data: discrepancy } = useRecord(discrepancyCollection, notam.discrepancyId);
+  const deleteItem = useDeleteMenuItem(
+    notamCollection,
+    notam,
+    getNotamRetentionEndDate(notam, { now, timezone }),
+  );
+  const editItem = {
+    label: 'Edit NOTAM',
+    icon: Pencil,
+    onPress: () => router.push(`/notams/${notam.id}/edit`),
+  };
+  const title = formatNotamTitle(notam);
+  const isCurrent = isNotamCurrent(notam, now);
+  const highlights = notam.assetIds.map((assetId) => ({
+    assetId,
+    tone: getNotamTone(notam, now),
+    isClosed: isClosureInEffect(notam, now),
+  }));
+
+  return (
+    <Screen title={title} actions={canWrite && <OverflowMenu title={title} items={[editItem, deleteItem]} />}>
+      <ScrollContent onRefresh={onRefresh}>
+        <RecordHeading recordId={notam.id} title={notam.text}>
+          <NotamBadges notam={notam} />
+        </RecordHeading>
+        {isCurrent && discrepancy?.status === 'corrected' && (
+          <Banner
+            icon={TriangleAlert}
+            tone="warning"
+            message="The finding is corrected, but this NOTAM has not been cancelled."
+          />
+        )}
+        <SurfaceMap title={title} assetIds={notam.assetIds} highlights={highlights} />
+        <Card>
+          <DetailRow label="Starts" value={formatLocalAndZulu(notam.startsAt, timezone)} />
+          <DetailRow
+            label="Ends"
+            value={notam.endsAt ? formatLocalAndZulu(notam.endsAt, timezone) : 'When cancelled'}
+          />
+          <DetailRow label="Recorded by" value={getMemberName(notam.createdBy) ?? 'A colleague'} />
+          {notam.cancelledAt ? (
+            <DetailRow label="Cancelled" value={formatLocalAndZulu(notam.cancelledAt, timezone)} />
+          ) : null}
+          {notam.cancelledBy ? (
+            <DetailRow label="Cancelled by" value={getMemberName(notam.cancelledBy) ?? 'A colleague'} />
+          ) : null}
+        </Card>
+        {discrepancy && (
+          <Section title="Finding">
+            <Card>
+              <DiscrepancyRow discrepancy={discrepancy} />
+              {discrepancy.workOrderId ? <WorkOrderLinkRow workOrderId={discrepancy.workOrderId} /> : null}
+            </Card>
+          </Section>
+        )}
+      </ScrollContent>
+      {canWrite && isCurrent && <CancellationBar notam={notam} />}
+    </Screen>
+  );
+}
+
+export function NotamScreen(): ReactElement {
+  return (
+    <RouteRecord collection={notamCollection}>
+      {(notam, refetch) => <NotamDetail notam={notam} onRefresh={refetch} />}
+    </RouteRecord>
+  );
+}

@@ -1,0 +1,74 @@
+import { reportFod } from '@airfield/testing/factories/fod';
+import {
+  createLightedRunway,
+  createRunwayLight,
+  markOutOfService,
+} from '@airfield/testing/factories/lighting';
+import { createPart } from '@airfield/testing/factories/warehouse';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { createAirport, renderApp, waitUntilSynced } from '../../../test/renderApp.tsx';
+import { fillField, openRoute, press } from '../../../test/userActions.ts';
+
+it('shows a maintenance lead new runway debris that has no pin', async () => {
+  const airport = await createAirport();
+  await createLightedRunway(airport);
+  await renderApp(airport.maintenance);
+  await screen.findByLabelText('Runway 9-27: No reports');
+
+  await reportFod(airport, { surface: 'runway' });
+
+  expect(await screen.findByLabelText('Runway 9-27: Debris?')).toBeOnTheScreen();
+});
+
+it('shows a closure that was recorded offline, with the age of the status', async () => {
+  const airport = await createAirport();
+  await createLightedRunway(airport);
+  const phone = await renderApp(airport.supervisor);
+  await screen.findByLabelText('Runway 9-27: No reports');
+  phone.network.setOnline(false);
+
+  await openRoute('/notams/new');
+  await fillField('Text', 'RWY 9/27 CLSD');
+  await press('Runway 9-27');
+  await fireEvent(screen.getByLabelText('Closes these surfaces'), 'valueChange', true);
+  await press('Save NOTAM');
+
+  expect(await screen.findByLabelText('Runway 9-27: Closed')).toBeOnTheScreen();
+  expect(await screen.findByText(/^Runway status as of/)).toBeOnTheScreen();
+});
+
+describe('lighting', () => {
+  it('creates the work order with the failed lights and their lamps in one tap', async () => {
+    const airport = await createAirport();
+    const { lights, system } = await createLightedRunway(airport);
+    const part = await createPart(airport, { lots: [{ quantity: 6 }] });
+    await airport.manager.patch(`lighting-systems/${system.id}`, {
+      version: system.version,
+      sparePartId: part.id,
+    });
+    await markOutOfService(airport, lights[0]);
+    const phone = await renderApp(airport.supervisor);
+    await press('6 spare lamps in stock');
+
+    await press('Work order for 1 light');
+    await waitUntilSynced(phone);
+
+    expect(await airport.manager.list('work-orders')).toMatchObject([
+      { assetIds: [lights[0].id], neededParts: [{ partId: part.id, quantityNeeded: 1 }], part139: true },
+    ]);
+  });
+
+  it('lets a manager add an ungrouped light to a system', async () => {
+    const airport = await createAirport();
+    await createLightedRunway(airport);
+    const light = await createRunwayLight(airport, { along: 550, right: 200 });
+    const phone = await renderApp(airport.manager, '/lighting-systems');
+
+    await press('1 light is in no system');
+    await press(light.name);
+    await press('Edge lights');
+    await waitUntilSynced(phone);
+
+    expect(await airport.manager.list('lighting-systems')).toMatchObject([{ addedLightIds: [light.id] }]);
+  });
+});
