@@ -57,6 +57,14 @@ async function seedNotams(demo: DemoContext): Promise<void> {
     startsAt: demo.getInstant(8, '08:00'),
     endsAt: demo.getInstant(8, '16:00'),
   });
+
+  demo.setMinutesAgo(10);
+  await recordNotam(demo, 'Taxiway B2', {
+    number: 'A0415',
+    text: 'TWY B2 HLDG PSN SIGN FOR RWY 10R/28L NOT STD',
+    endsAt: demo.getInstant(3, '18:00'),
+    discrepancyId: (await findDemoDiscrepancy(demo, 'fadedSign')).id,
+  });
 }
 
 /** With the CAT II limit, the fourth outage brings 10L-28R's edge lights to their limit. */
@@ -94,9 +102,8 @@ async function seedAcknowledgement(demo: DemoContext): Promise<void> {
 }
 
 export async function seedPart139Records(demo: DemoContext): Promise<void> {
-  await seedNotams(demo);
-  await demo.runAsSystem(demo.main, alertUrgentReadinessItems);
   await seedLighting(demo);
   await seedAcknowledgement(demo);
+  await seedNotams(demo);
   await demo.runAsSystem(demo.main, alertUrgentReadinessItems);
 }

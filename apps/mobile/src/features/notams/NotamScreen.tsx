@@ -33,7 +33,7 @@ import { getNotamTone, NotamBadges } from './NotamRow.tsx';
 import { notamCollection } from './queries.ts';
 
 function formatLocalAndZulu(instant: string, timezone: string): string {
-  return joinDetails(formatDateTime(instant, timezone), toAirportTime(instant, 'utc').toFormat("HHmm'Z'"));
+  return joinDetails(formatDateTime(instant, timezone), toAirportTime(instant, 'utc').toFormat("ddHHmm'Z'"));
 }
 
 function CancellationBar({ notam }: { notam: Notam }): ReactElement {

@@ -13,8 +13,7 @@ import { PermissionGuard } from '../records/PermissionGuard.tsx';
 import { useReadinessItems } from './queries.ts';
 import { ReadinessRow } from './ReadinessRow.tsx';
 
-const SCOPE_MESSAGE =
-  'From the last 12 months of inspections, NOTAMs, repairs, lighting and wildlife strikes.';
+const SCOPE_MESSAGE = 'Checked against 12 months of records.';
 
 function getSectionTitle({ code, acknowledgement }: ReadinessItem): string {
   if (acknowledgement) return 'Acknowledged';

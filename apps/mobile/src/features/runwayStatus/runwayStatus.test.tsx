@@ -66,7 +66,7 @@ describe('lighting', () => {
 
     await press('1 light is in no system');
     await press(light.name);
-    await press('Edge lights');
+    await fireEvent.press(await screen.findByRole('radio', { name: 'Edge lights' }));
     await waitUntilSynced(phone);
 
     expect(await airport.manager.list('lighting-systems')).toMatchObject([{ addedLightIds: [light.id] }]);
