@@ -1,3 +1,4 @@
+import { reportDiscrepancy } from '@airfield/testing/factories/discrepancies';
 import {
   createLightedRunway,
   createRunwayLight,
@@ -27,6 +28,16 @@ test('NOTAM log', async ({ app }) => {
   await app.press('More actions');
   await app.press('Edit NOTAM');
   await app.captureScreen('notam-edit', 'Save NOTAM');
+});
+
+test('a reportable finding', async ({ app, airport }) => {
+  const { id } = await reportDiscrepancy(airport);
+  await app.openPath(`/discrepancies/${id}`, airport.supervisor);
+  await app.press('Triage');
+  await app.captureScreen('discrepancy-triage', 'Must air carriers be told?');
+
+  await app.press('Yes, it needs a NOTAM');
+  await app.captureScreen('discrepancy-notam-missing', 'Air carriers must be told');
 });
 
 test('the first NOTAM', async ({ app, airport }) => {

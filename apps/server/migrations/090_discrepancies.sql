@@ -12,6 +12,7 @@ create table discrepancies (
   asset_id uuid,
   part139 boolean not null default false,
   notam_required boolean not null default false,
+  marks_out_of_service boolean not null default false,
   reported_at timestamptz(3) not null,
   work_order_id uuid,
   dismissal_reason text,

@@ -7,6 +7,7 @@ export interface DemoDiscrepancy {
   /** The item of the daily self-inspection that it is found under. */
   fieldKey: string;
   point: Point;
+  asset?: { layer: string; title: string };
 }
 
 /** `dayOffset` is the day of the inspection that found it. */
@@ -66,6 +67,7 @@ export const DEMO_DISCREPANCIES = {
     severity: 'high',
     fieldKey: 'navigational_aids_wind_indicators',
     point: [889, -877],
+    asset: { layer: 'Windsocks', title: 'Windsock 3' },
   },
   edgeLights: {
     dayOffset: -1,
@@ -73,6 +75,7 @@ export const DEMO_DISCREPANCIES = {
     severity: 'high',
     fieldKey: 'lighting_runway',
     point: [-880, 577],
+    asset: { layer: 'Runway edge lights', title: 'Edge light R-014 (10L-28R)' },
   },
   fadedSign: {
     dayOffset: 0,
@@ -80,6 +83,7 @@ export const DEMO_DISCREPANCIES = {
     severity: 'medium',
     fieldKey: 'signs_undamaged_and_reflective',
     point: [-510, -524],
+    asset: { layer: 'Signs', title: 'Hold sign 10R-28L at B2' },
   },
   hole: {
     dayOffset: 0,

@@ -13,7 +13,6 @@ const STATUS_CHANGES: { layer: string; title: string; status: AssetStatus }[] = 
   { layer: 'Runway edge lights', title: 'Edge light R-009 (10L-28R)', status: 'out_of_service' },
   { layer: 'Runway edge lights', title: 'Edge light R-014 (10L-28R)', status: 'out_of_service' },
   { layer: 'Runway edge lights', title: 'Edge light R-020 (10L-28R)', status: 'out_of_service' },
-  { layer: 'Runway edge lights', title: 'Edge light L-031 (10L-28R)', status: 'out_of_service' },
   { layer: 'Signs', title: 'Hold sign 10R-28L at B2', status: 'degraded' },
   { layer: 'Windsocks', title: 'Windsock 3', status: 'degraded' },
 ];

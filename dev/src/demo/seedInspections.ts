@@ -7,6 +7,7 @@ import { ASSET_CHECK, NIGHT_LIGHTING_CHECK } from '@airfield/domain/templates/st
 import { toAirportTime } from '@airfield/domain/time/airportTime';
 import { createOccurrences, markMissedInspections } from '@airfield/server/features/schedules/timeBasedRules';
 import type { ApiClient } from '@airfield/testing/apiClient';
+import { findDemoAsset } from './airfield/findDemoAsset.ts';
 import { toLatLng } from './airfield/geometry.ts';
 import type { DemoContext } from './demoContext.ts';
 import { DEMO_DISCREPANCIES } from './discrepancies.ts';
@@ -82,10 +83,13 @@ async function runDailyInspection(
 
   demo.advanceMinutes(42 - 8 * findings.length);
   for (const finding of findings) {
+    const asset =
+      'asset' in finding ? await findDemoAsset(demo.main, finding.asset.layer, finding.asset.title) : null;
     await client.post('discrepancies', {
       ...finding,
       ...toLatLng(finding.point),
       inspectionId: inspection.id,
+      assetId: asset?.id,
     });
     demo.advanceMinutes(8);
   }

@@ -44,6 +44,7 @@ export const discrepancySchema = recordSchema.extend({
   assetId: idSchema.nullable(),
   part139: z.boolean(),
   notamRequired: z.boolean(),
+  marksOutOfService: z.boolean().describe('The asset is out of service until the discrepancy is resolved'),
   reportedAt: instantSchema,
   workOrderId: idSchema.nullable(),
   dismissalReason: z.string().nullable(),
@@ -68,15 +69,21 @@ export const discrepancyFieldsSchema = z.object({
   fieldKey: fieldKeySchema.nullable(),
   assetId: idSchema.nullable(),
   notamRequired: z.boolean(),
+  marksOutOfService: z.boolean(),
 });
 export type DiscrepancyFields = z.infer<typeof discrepancyFieldsSchema>;
 
 export const newDiscrepancySchema = discrepancyFieldsSchema
-  .partial({ lat: true, lng: true, inspectionId: true, fieldKey: true, assetId: true, notamRequired: true })
+  .partial()
+  .required({ description: true, severity: true })
   .extend({ id: idSchema.optional(), performedAt: instantSchema.optional() })
   .refine(({ lat, lng }) => (typeof lat === 'number') === (typeof lng === 'number'), {
     path: ['lat'],
     error: 'Give both latitude and longitude, or neither.',
+  })
+  .refine(({ marksOutOfService, assetId }) => !marksOutOfService || Boolean(assetId), {
+    path: ['assetId'],
+    error: 'Choose the asset that is out of service.',
   });
 export type NewDiscrepancy = z.infer<typeof newDiscrepancySchema>;
 
@@ -90,7 +97,7 @@ export type CorrectionInput = z.infer<typeof correctionSchema>;
 
 export const conversionSchema = newWorkOrderSchema
   .omit({ id: true })
-  .extend({ ...actionSchema.shape, workOrderId: idSchema.optional() });
+  .extend({ ...triageSchema.shape, workOrderId: idSchema.optional() });
 export type ConversionInput = z.infer<typeof conversionSchema>;
 
 export const discrepancyQuerySchema = pageQuerySchema.extend({

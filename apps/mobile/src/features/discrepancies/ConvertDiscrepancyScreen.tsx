@@ -1,5 +1,5 @@
 import { suggestCategory, suggestTitle } from '@airfield/domain/discrepancies/conversion';
-import type { Discrepancy } from '@airfield/domain/discrepancies/schemas';
+import { discrepancyFieldsSchema, type Discrepancy } from '@airfield/domain/discrepancies/schemas';
 import { SCOPE_LABELS } from '@airfield/domain/members/schemas';
 import { PRIORITY_LABELS } from '@airfield/domain/records/priority';
 import { workOrderFieldsSchema } from '@airfield/domain/workOrders/schemas';
@@ -11,6 +11,7 @@ import { InstantField } from '../../ui/form/DateFields.tsx';
 import { FormScreen } from '../../ui/form/FormScreen.tsx';
 import { SegmentedField } from '../../ui/form/SegmentedField.tsx';
 import { SelectField } from '../../ui/form/SelectField.tsx';
+import { SwitchField } from '../../ui/form/SwitchField.tsx';
 import { TextField } from '../../ui/form/TextField.tsx';
 import { Row } from '../../ui/layout.tsx';
 import { LocationBadge } from '../../ui/LocationBadge.tsx';
@@ -22,14 +23,16 @@ import { RouteRecord } from '../records/RouteRecord.tsx';
 import { useDiscrepancyMutations } from './mutations.ts';
 import { discrepancyCollection } from './queries.ts';
 
-const conversionFormSchema = workOrderFieldsSchema.pick({
-  scope: true,
-  title: true,
-  category: true,
-  priority: true,
-  dueAt: true,
-  description: true,
-});
+const conversionFormSchema = workOrderFieldsSchema
+  .pick({
+    scope: true,
+    title: true,
+    category: true,
+    priority: true,
+    dueAt: true,
+    description: true,
+  })
+  .extend({ notamRequired: discrepancyFieldsSchema.shape.notamRequired });
 
 function ConversionForm({ discrepancy }: { discrepancy: Discrepancy }): ReactElement {
   const clock = useAirportClock();
@@ -46,6 +49,7 @@ function ConversionForm({ discrepancy }: { discrepancy: Discrepancy }): ReactEle
       priority: discrepancy.severity,
       dueAt: null,
       description: '',
+      notamRequired: discrepancy.notamRequired,
     },
   });
 
@@ -80,6 +84,12 @@ function ConversionForm({ discrepancy }: { discrepancy: Discrepancy }): ReactEle
         name="priority"
         label="Priority"
         options={toOptions(PRIORITY_LABELS)}
+      />
+      <SwitchField
+        control={control}
+        name="notamRequired"
+        label="Needs a NOTAM"
+        hint="Air carriers must be told of this condition."
       />
       <InstantField control={control} name="dueAt" label="Due" isOptional clock={clock} />
       <TextField control={control} name="description" label="Description" isOptional multiline />

@@ -1,3 +1,4 @@
+import { getLayerKind } from '@airfield/domain/assets/layers';
 import type { AssetSummary } from '@airfield/domain/assets/schemas';
 import { suggestTitle } from '@airfield/domain/discrepancies/conversion';
 import { getPin } from '@airfield/domain/discrepancies/rules';
@@ -27,6 +28,7 @@ import { TextField } from '../../ui/form/TextField.tsx';
 import { goBack } from '../../ui/navigation.ts';
 import { showToast } from '../../ui/toast.ts';
 import { AssetField } from '../assets/AssetFields.tsx';
+import { useAssetLookup } from '../assets/catalog.ts';
 import { useAddComment } from '../comments/mutations.ts';
 import { inspectionCollection } from '../inspections/queries.ts';
 import { PinInput } from '../map/ShapeInput.tsx';
@@ -62,6 +64,7 @@ export function DiscrepancyForm({ asset, ...source }: DiscrepancyFormProps): Rea
       severity: 'medium',
       assetId: asset?.id ?? null,
       notamRequired: false,
+      marksOutOfService: false,
       files: [],
     },
   });
@@ -72,6 +75,7 @@ export function DiscrepancyForm({ asset, ...source }: DiscrepancyFormProps): Rea
   const inspectionId = useReplacementId(getValues('inspectionId')) ?? getValues('inspectionId');
   const { data: inspection } = useRecord(inspectionCollection, inspectionId);
   const pin = getPin({ lat, lng });
+  const isLight = getLayerKind(useAssetLookup()(assetId)?.layer ?? '') === 'light';
 
   function suggestAssetId(position: LatLng | null): string | null {
     return (position && findNearestAsset(toPoint(position).coordinates)?.id) ?? null;
@@ -85,7 +89,8 @@ export function DiscrepancyForm({ asset, ...source }: DiscrepancyFormProps): Rea
   }
 
   function saveDiscrepancy({ files, ...fields }: FormValues): boolean {
-    const isSaved = reportDiscrepancy(recordId, { ...fields, inspectionId }, inspection);
+    const marksOutOfService = isLight && fields.marksOutOfService;
+    const isSaved = reportDiscrepancy(recordId, { ...fields, inspectionId, marksOutOfService }, inspection);
     return (
       isSaved && enqueueUploads({ entity: 'discrepancy', recordId, recordTitle: suggestTitle(fields) }, files)
     );
@@ -139,6 +144,14 @@ export function DiscrepancyForm({ asset, ...source }: DiscrepancyFormProps): Rea
         isOptional
         hint={pin || assetId ? undefined : 'The pin fills in the nearest asset.'}
       />
+      {isLight && (
+        <SwitchField
+          control={control}
+          name="marksOutOfService"
+          label="This light is out"
+          hint="It counts as out of service until the finding is corrected."
+        />
+      )}
       <NearbyDiscrepancies
         report={{ id: recordId, lat, lng, assetId, severity }}
         onSelect={(discrepancy) => submitWith((values) => addToDiscrepancy(discrepancy, values), goBack)()}

@@ -25,6 +25,7 @@ import { CommentSection } from '../comments/CommentSection.tsx';
 import { InspectionLinkRow } from '../inspections/InspectionLinkRow.tsx';
 import { MediaSection } from '../media/MediaSection.tsx';
 import { useMemberNames } from '../members/queries.ts';
+import { DiscrepancyNotams } from '../notams/DiscrepancyNotams.tsx';
 import { RecordHeading } from '../records/RecordHeading.tsx';
 import { RouteRecord } from '../records/RouteRecord.tsx';
 import { useDeleteMenuItem } from '../records/useDeleteMenuItem.tsx';
@@ -85,6 +86,7 @@ function DiscrepancyDetail({
           <DiscrepancyStatusBadge status={discrepancy.status} />
           {discrepancy.part139 && <Badge label="Part 139" />}
         </RecordHeading>
+        <DiscrepancyNotams discrepancy={discrepancy} />
         <DiscrepancyMap discrepancy={discrepancy} />
         {!isUnresolved(discrepancy) && (
           <Card>

@@ -1,12 +1,40 @@
 import { correctionSchema, type Discrepancy } from '@airfield/domain/discrepancies/schemas';
 import { reasonSchema } from '@airfield/domain/records/schemas';
 import type { ReactElement } from 'react';
+import { OptionSheet } from '../../ui/OptionSheet.tsx';
 import { TextPromptSheet } from '../records/TextPromptSheet.tsx';
 import { useDiscrepancyMutations } from './mutations.ts';
+
+const NOTAM_OPTIONS = [
+  {
+    value: true,
+    label: 'Yes, it needs a NOTAM',
+    description:
+      'Works, surface defects, snow or water, objects, failed lights or signs, wildlife, or anything else unsafe',
+  },
+  {
+    value: false,
+    label: 'No NOTAM needed',
+    description: 'It does not affect the safety of their operations',
+  },
+];
 
 interface DiscrepancySheetProps {
   discrepancy: Discrepancy;
   onClose: () => void;
+}
+
+export function TriageSheet({ discrepancy, onClose }: DiscrepancySheetProps): ReactElement {
+  const { triageDiscrepancy } = useDiscrepancyMutations(discrepancy);
+  return (
+    <OptionSheet
+      title="Must air carriers be told?"
+      options={NOTAM_OPTIONS}
+      value={discrepancy.notamRequired || null}
+      onSelect={triageDiscrepancy}
+      onClose={onClose}
+    />
+  );
 }
 
 export function DismissalSheet({ discrepancy, onClose }: DiscrepancySheetProps): ReactElement {

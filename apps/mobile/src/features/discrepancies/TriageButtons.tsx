@@ -3,8 +3,7 @@ import { router } from 'expo-router';
 import Wrench from 'lucide-react-native/icons/wrench';
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../ui/Button.tsx';
-import { DismissalSheet } from './DiscrepancySheets.tsx';
-import { useDiscrepancyMutations } from './mutations.ts';
+import { DismissalSheet, TriageSheet } from './DiscrepancySheets.tsx';
 
 interface TriageButtonsProps {
   discrepancy: Discrepancy;
@@ -13,12 +12,14 @@ interface TriageButtonsProps {
 
 /** The decisions on an unresolved discrepancy, for a ButtonRow or a BottomBar. */
 export function TriageButtons({ discrepancy, convertVariant }: TriageButtonsProps): ReactElement {
-  const { triageDiscrepancy } = useDiscrepancyMutations(discrepancy);
+  const [isTriaging, setIsTriaging] = useState(false);
   const [isDismissing, setIsDismissing] = useState(false);
   return (
     <>
       <Button label="Dismiss" variant="muted" onPress={() => setIsDismissing(true)} />
-      {discrepancy.status === 'new' && <Button label="Triage" variant="muted" onPress={triageDiscrepancy} />}
+      {discrepancy.status === 'new' && (
+        <Button label="Triage" variant="muted" onPress={() => setIsTriaging(true)} />
+      )}
       <Button
         label="Work order"
         accessibilityLabel="Convert to work order"
@@ -26,6 +27,7 @@ export function TriageButtons({ discrepancy, convertVariant }: TriageButtonsProp
         variant={convertVariant}
         onPress={() => router.push(`/discrepancies/${discrepancy.id}/convert`)}
       />
+      {isTriaging && <TriageSheet discrepancy={discrepancy} onClose={() => setIsTriaging(false)} />}
       {isDismissing && <DismissalSheet discrepancy={discrepancy} onClose={() => setIsDismissing(false)} />}
     </>
   );

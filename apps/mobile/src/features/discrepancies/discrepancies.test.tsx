@@ -1,20 +1,36 @@
 import { createAsset } from '@airfield/testing/factories/assets';
 import { reportDiscrepancy } from '@airfield/testing/factories/discrepancies';
 import { startInspection } from '@airfield/testing/factories/inspections';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { createAirport, renderApp, waitUntilSynced } from '../../../test/renderApp.tsx';
 import { tapMap } from '../../../test/testMap.tsx';
 import { fillField, press } from '../../../test/userActions.ts';
 
-it('triages a discrepancy', async () => {
+it('asks in triage whether air carriers must be told', async () => {
   const airport = await createAirport();
   const { id } = await reportDiscrepancy(airport);
   const phone = await renderApp(airport.supervisor, `/discrepancies/${id}`);
 
   await press('Triage');
+  await press('Yes, it needs a NOTAM');
   await waitUntilSynced(phone);
 
-  expect(await airport.manager.list('discrepancies')).toMatchObject([{ status: 'triaged' }]);
+  expect(await airport.manager.list('discrepancies')).toMatchObject([
+    { status: 'triaged', notamRequired: true },
+  ]);
+});
+
+it('takes a light out of service from its finding', async () => {
+  const airport = await createAirport();
+  const light = await createAsset(airport, { layer: 'Runway edge lights' });
+  const phone = await renderApp(airport.supervisor, `/discrepancies/new?assetId=${light.id}`);
+
+  await fillField('Description', 'Lamp dark');
+  await fireEvent(screen.getByLabelText('This light is out'), 'valueChange', true);
+  await press('Report discrepancy');
+  await waitUntilSynced(phone);
+
+  expect(await airport.manager.get(`assets/${light.id}`)).toMatchObject({ status: 'out_of_service' });
 });
 
 it.each([

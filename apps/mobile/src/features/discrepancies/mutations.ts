@@ -6,7 +6,7 @@ import { buildUnsentWorkOrder } from '../workOrders/buildUnsentWorkOrder.ts';
 import { discrepancyCollection } from './queries.ts';
 
 interface DiscrepancyMutations {
-  triageDiscrepancy: () => boolean;
+  triageDiscrepancy: (notamRequired: boolean) => boolean;
   dismissDiscrepancy: (reason: string) => boolean;
   correctDiscrepancy: (correctiveAction: string) => boolean;
   convertDiscrepancy: (workOrderId: string, input: ConversionInput) => boolean;
@@ -17,11 +17,12 @@ export function useDiscrepancyMutations(discrepancy: Discrepancy): DiscrepancyMu
   const { performAction } = useRecordMutations(discrepancyCollection);
 
   return {
-    triageDiscrepancy: () =>
+    triageDiscrepancy: (notamRequired) =>
       performAction(discrepancy, 'triage', {
         label: 'Triage discrepancy',
         confirmation: 'Discrepancy triaged',
-        optimisticFields: { status: 'triaged' },
+        body: { notamRequired },
+        optimisticFields: { status: 'triaged', notamRequired },
       }),
     dismissDiscrepancy: (reason) =>
       performAction(discrepancy, 'dismiss', {
@@ -59,7 +60,11 @@ export function useDiscrepancyMutations(discrepancy: Discrepancy): DiscrepancyMu
         confirmation: 'Work order submitted for approval',
         isUrgent: workOrder.priority === 'urgent',
         body: { ...input, workOrderId },
-        optimisticFields: { status: 'converted', workOrderId },
+        optimisticFields: {
+          status: 'converted',
+          workOrderId,
+          notamRequired: input.notamRequired ?? discrepancy.notamRequired,
+        },
         sideEffects: [{ type: 'create', entity: 'work_order', recordId: workOrderId, fields: workOrder }],
       });
     },

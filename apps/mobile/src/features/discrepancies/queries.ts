@@ -21,6 +21,8 @@ export const discrepancyCollection: Collection<Discrepancy> = {
     description: { label: 'Description' },
     severity: { label: 'Severity', format: PRIORITY_LABELS },
     status: { label: 'Status', format: DISCREPANCY_STATUS_LABELS },
+    notamRequired: { label: 'Needs a NOTAM' },
+    marksOutOfService: { label: 'This light is out' },
     reason: { label: 'Reason' },
     correctiveAction: { label: 'What was done' },
     title: { label: 'Work order title' },

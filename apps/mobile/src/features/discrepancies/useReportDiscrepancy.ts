@@ -20,6 +20,7 @@ export function useReportDiscrepancy(): (
   return (id, fields, inspection) => {
     const pin = getPin(fields);
     const performedAt = new Date().toISOString();
+    const outageFields = { status: 'out_of_service', statusChangedAt: performedAt };
     return createRecord(
       { id, ...fields, performedAt },
       {
@@ -42,6 +43,10 @@ export function useReportDiscrepancy(): (
         confirmation: 'Discrepancy reported',
         isUrgent: fields.severity === 'high',
         dependencyIds: compact([fields.inspectionId, fields.assetId]),
+        sideEffects:
+          fields.marksOutOfService && fields.assetId
+            ? [{ type: 'update', entity: 'asset', recordId: fields.assetId, fields: outageFields }]
+            : [],
       },
     );
   };

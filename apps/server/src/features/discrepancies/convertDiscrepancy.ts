@@ -10,7 +10,7 @@ export async function convertDiscrepancy(
   id: string,
   input: ConversionInput,
 ): Promise<Discrepancy> {
-  const { version, performedAt, workOrderId, ...fields } = input;
+  const { version, performedAt, workOrderId, notamRequired, ...fields } = input;
   const discrepancy = await lockUnresolvedDiscrepancy(context, id, version);
 
   const workOrder = await createWorkOrder(context, {
@@ -19,5 +19,5 @@ export async function convertDiscrepancy(
     id: workOrderId,
     createdAt: getPerformedAt(context, { performedAt }),
   });
-  return updateDiscrepancy(context, id, { status: 'converted', workOrderId: workOrder.id });
+  return updateDiscrepancy(context, id, { status: 'converted', workOrderId: workOrder.id, notamRequired });
 }

@@ -1,6 +1,7 @@
 import type { Discrepancy, NewDiscrepancy } from '@airfield/domain/discrepancies/schemas';
 import { getFieldPath } from '@airfield/domain/forms/fieldPath';
 import { getPerformedAt, type WriteContext } from '../../database/context.ts';
+import { setAssetStatus } from '../assets/editAsset.ts';
 import { findLocationName } from '../assets/findLocationName.ts';
 import { getInspection } from '../inspections/queries.ts';
 import { getDiscrepancy } from './queries.ts';
@@ -25,5 +26,7 @@ export async function reportDiscrepancy(
     })
     .returning('id')
     .executeTakeFirstOrThrow();
+  if (fields.marksOutOfService && fields.assetId)
+    await setAssetStatus(context, fields.assetId, 'out_of_service');
   return getDiscrepancy(context, id);
 }

@@ -4,5 +4,5 @@ import type { RecordTable } from '../../database/columns.ts';
 export type DiscrepancyRow = Omit<Discrepancy, 'comments' | 'media'>;
 
 export interface DiscrepancyTables {
-  discrepancies: RecordTable<DiscrepancyRow, 'status' | 'part139' | 'notamRequired'>;
+  discrepancies: RecordTable<DiscrepancyRow, 'status' | 'part139' | 'notamRequired' | 'marksOutOfService'>;
 }

@@ -102,6 +102,12 @@ describe('a reportable finding', () => {
     expect(await listItems(airport, 'missing_notam')).toHaveLength(1);
   });
 
+  it('is listed when its conversion marks it reportable', async ({ airport }) => {
+    await convertDiscrepancy(airport, await reportDiscrepancy(airport), { notamRequired: true });
+
+    expect(await listItems(airport, 'missing_notam')).toHaveLength(1);
+  });
+
   it('raises one alert', async ({ airport }) => {
     await reportDiscrepancy(airport, { notamRequired: true });
 
