@@ -1,3 +1,4 @@
+import fastifyStatic from '@fastify/static';
 import fastifyWebsocket from '@fastify/websocket';
 import fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
@@ -27,6 +28,7 @@ export async function buildServer(
   });
 
   await server.register(fastifyWebsocket, { options: { maxPayload: MAX_WEBSOCKET_MESSAGE_BYTES } });
+  await server.register(fastifyStatic, { serve: false, cacheControl: false, contentType: false });
   registerErrorHandlers(server);
   registerAccessControl(server);
   registerFileCleanup(server);

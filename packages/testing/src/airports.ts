@@ -23,6 +23,7 @@ export interface TestAirport extends Airport, Record<Role, ApiClient> {
   addMember: (member: MemberFixture) => Promise<ApiClient>;
   /** Does for this airport what the job runner does each minute. */
   applyTimeBasedRules: () => Promise<void>;
+  runQueuedExports: () => Promise<void>;
 }
 
 /** Creates an empty airport in Denver's time zone, with one signed-in member of each role. */
@@ -54,5 +55,6 @@ export async function createTestAirport(
     field,
     addMember,
     applyTimeBasedRules: () => postJson(`${serverUrl}/fixtures/time-based-rules`, airport),
+    runQueuedExports: () => postJson(`${serverUrl}/fixtures/queued-exports`, {}),
   };
 }

@@ -6,6 +6,9 @@ export const PDF_COLORS = {
   border: '#DFE4EC',
   muted: '#F3F5F9',
   primary: '#1553D6',
+  success: '#127245',
+  successTint: '#E0F4E9',
+  danger: '#BE2424',
 };
 
 export const PAGE_MARGIN = 48;
@@ -16,6 +19,8 @@ export const PDF_STYLES: StyleDictionary = {
   title: { fontSize: 20, bold: true, marginBottom: 2 },
   subtitle: { fontSize: 10.5, bold: true, color: PDF_COLORS.primary, marginBottom: 10 },
   heading: { fontSize: 12, bold: true, marginTop: 16, marginBottom: 5 },
+  inspectionTitle: { fontSize: 13, bold: true, color: PDF_COLORS.primary, marginTop: 22, marginBottom: 5 },
+  recordTitle: { fontSize: 10, bold: true, marginTop: 14, marginBottom: 4 },
   caption: { fontSize: 8, color: PDF_COLORS.textSecondary },
   tableHeader: { fontSize: 8, bold: true, color: PDF_COLORS.textSecondary, fillColor: PDF_COLORS.muted },
 };

@@ -6,6 +6,7 @@ import { hashPassword } from '@airfield/server/features/accounts/passwords';
 import { createSession } from '@airfield/server/features/accounts/sessions';
 import { createAirport } from '@airfield/server/features/airports/createAirport';
 import { addMember } from '@airfield/server/features/members/addMember';
+import { runQueuedExports } from '@airfield/server/features/recordsExport/runQueuedExports';
 import type { Server } from '@airfield/server/http/fastifyTypes';
 import { applyAirportRules } from '@airfield/server/jobs/timeBasedRules';
 import type { Services } from '@airfield/server/services';
@@ -45,6 +46,11 @@ export async function registerFixtureRoutes(server: Server): Promise<void> {
       ...(body as MemberFixture & { airportId: string }),
     });
     return createLongLivedSession(services, userId);
+  });
+
+  server.post('/fixtures/queued-exports', options, async () => {
+    await runQueuedExports(services, server.log);
+    return {};
   });
 
   server.post('/fixtures/time-based-rules', options, async ({ body }) => {

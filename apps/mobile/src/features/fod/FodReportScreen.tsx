@@ -15,6 +15,7 @@ import { DetailRow } from '../../ui/DetailRow.tsx';
 import { OverflowMenu } from '../../ui/OverflowMenu.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { ScrollContent } from '../../ui/ScrollContent.tsx';
+import { TimelineSection } from '../audit/TimelineSection.tsx';
 import { CustomAnswersSection } from '../customFields/CustomAnswersSection.tsx';
 import { RecordMap } from '../map/RecordMap.tsx';
 import { MediaSection } from '../media/MediaSection.tsx';
@@ -37,7 +38,8 @@ function FodReportDetail({
   const { updateRecord } = useRecordMutations(fodCollection);
   const { getLabel, formatValue } = useFieldFormatter('fod_report');
   const reporterName = useMemberNames()(report.createdBy);
-  const deleteItem = useDeleteMenuItem(fodCollection, report, getFodRetentionEndDate(report, timezone));
+  const retentionEndDate = getFodRetentionEndDate(report, timezone);
+  const deleteItem = useDeleteMenuItem(fodCollection, report, retentionEndDate);
   const editItem = {
     label: 'Edit report',
     icon: Pencil,
@@ -77,6 +79,7 @@ function FodReportDetail({
           {reporterName ? <DetailRow label="Reported by" value={reporterName} /> : null}
         </Card>
         <CustomAnswersSection module="fod" record={report} />
+        <TimelineSection entity="fod_report" recordId={report.id} retentionEndDate={retentionEndDate} />
       </ScrollContent>
       {!report.removed && (
         <BottomBar>

@@ -18,6 +18,7 @@ import { Screen } from '../../ui/Screen.tsx';
 import { ScrollContent } from '../../ui/ScrollContent.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { showToast } from '../../ui/toast.ts';
+import { TimelineSection } from '../audit/TimelineSection.tsx';
 import { CommentSection } from '../comments/CommentSection.tsx';
 import { CustomAnswersSection } from '../customFields/CustomAnswersSection.tsx';
 import { RecordMap } from '../map/RecordMap.tsx';
@@ -92,6 +93,7 @@ function RiskCard({ hazard }: { hazard: Hazard }): ReactElement {
 }
 
 export function HazardScreen(): ReactElement {
+  const { timezone } = useAirport();
   const canWrite = usePermission('safety:write');
   return (
     <RouteRecord collection={hazardCollection}>
@@ -129,6 +131,11 @@ export function HazardScreen(): ReactElement {
               recordId={hazard.id}
               recordTitle={hazard.title}
               comments={hazard.comments}
+            />
+            <TimelineSection
+              entity="hazard"
+              recordId={hazard.id}
+              retentionEndDate={getHazardRetentionEndDate(hazard, timezone)}
             />
           </ScrollContent>
           {canWrite && <HazardActions hazard={hazard} />}

@@ -1,3 +1,4 @@
 import type { Collection } from '../../sync/collection.ts';
+import { recordsExportCollection } from './queries.ts';
 
-export const RECORDS_EXPORT_COLLECTIONS: Collection[] = [];
+export const RECORDS_EXPORT_COLLECTIONS: Collection[] = [recordsExportCollection];

@@ -1,5 +1,6 @@
 import {
   formatWorkOrderNumber,
+  getWorkOrderRetentionEndDate,
   isWorkOrderOverdue,
   isWorkOrderUnfinished,
 } from '@airfield/domain/workOrders/rules';
@@ -12,6 +13,7 @@ import { Banner } from '../../ui/Banner.tsx';
 import { LocationBadge } from '../../ui/LocationBadge.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { ScrollContent } from '../../ui/ScrollContent.tsx';
+import { TimelineSection } from '../audit/TimelineSection.tsx';
 import { CommentSection } from '../comments/CommentSection.tsx';
 import { MediaSection } from '../media/MediaSection.tsx';
 import { PriorityBadge } from '../records/PriorityBadge.tsx';
@@ -27,10 +29,9 @@ import { WorkOrderLocation } from './WorkOrderLocation.tsx';
 import { WorkOrderMenu } from './WorkOrderMenu.tsx';
 import { WorkOrderProgress } from './WorkOrderProgress.tsx';
 import { WorkOrderSummary } from './WorkOrderSummary.tsx';
-import { WorkOrderTimeline } from './WorkOrderTimeline.tsx';
 
 export function WorkOrderScreen(): ReactElement {
-  const { now } = useAirportClock();
+  const { now, timezone } = useAirportClock();
   return (
     <RouteRecord collection={workOrderCollection}>
       {(workOrder, refetch) => (
@@ -70,7 +71,11 @@ export function WorkOrderScreen(): ReactElement {
               recordTitle={workOrder.title}
               comments={workOrder.comments}
             />
-            {workOrder.number !== null && <WorkOrderTimeline workOrderId={workOrder.id} />}
+            <TimelineSection
+              entity="work_order"
+              recordId={workOrder.id}
+              retentionEndDate={getWorkOrderRetentionEndDate(workOrder, timezone)}
+            />
           </ScrollContent>
           <WorkOrderActions workOrder={workOrder} />
         </Screen>

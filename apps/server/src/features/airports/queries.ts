@@ -13,6 +13,10 @@ export function listMemberAirports(database: Database, userId: string): Promise<
     .execute();
 }
 
+export function getAirport(database: Database, id: string): Promise<Airport> {
+  return database.selectFrom('airports').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
+}
+
 export function findAirportByIcao(database: Database, icao: string): Promise<Airport | undefined> {
   return database.selectFrom('airports').selectAll().where('icao', '=', icao).executeTakeFirst();
 }

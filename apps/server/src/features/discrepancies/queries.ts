@@ -10,7 +10,10 @@ import { loadComments } from '../comments/queries.ts';
 import { loadMedia } from '../media/queries.ts';
 import type { DiscrepancyRow } from './tables.ts';
 
-async function buildDiscrepancies(context: AirportContext, rows: DiscrepancyRow[]): Promise<Discrepancy[]> {
+export async function buildDiscrepancies(
+  context: AirportContext,
+  rows: DiscrepancyRow[],
+): Promise<Discrepancy[]> {
   const ids = rows.map((row) => row.id);
   const getComments = await loadComments(context, ids);
   const getMedia = await loadMedia(context, ids);

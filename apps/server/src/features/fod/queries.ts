@@ -14,7 +14,7 @@ import type { FodReportRow } from './tables.ts';
 const MAX_POSITION_COUNT = 2000;
 const MAX_HOT_SPOT_COUNT = 5;
 
-async function buildFodReports(context: AirportContext, rows: FodReportRow[]): Promise<FodReport[]> {
+export async function buildFodReports(context: AirportContext, rows: FodReportRow[]): Promise<FodReport[]> {
   const ids = rows.map((row) => row.id);
   const getMedia = await loadMedia(context, ids);
   return rows.map((row) => ({ ...row, media: getMedia(row.id) }));

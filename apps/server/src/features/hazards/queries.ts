@@ -15,7 +15,7 @@ import { loadMedia } from '../media/queries.ts';
 import { assertAudienceAccess } from '../records/recordAccess.ts';
 import type { HazardRow } from './tables.ts';
 
-async function buildHazards(context: AirportContext, rows: HazardRow[]): Promise<Hazard[]> {
+export async function buildHazards(context: AirportContext, rows: HazardRow[]): Promise<Hazard[]> {
   const { database, airportId } = context;
   const ids = rows.map((row) => row.id);
   const assessments = await database

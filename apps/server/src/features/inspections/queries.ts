@@ -12,7 +12,10 @@ import { loadMedia } from '../media/queries.ts';
 import { matchesSearch } from '../search/matchesSearch.ts';
 import type { InspectionRow } from './tables.ts';
 
-async function buildInspections(context: AirportContext, rows: InspectionRow[]): Promise<Inspection[]> {
+export async function buildInspections(
+  context: AirportContext,
+  rows: InspectionRow[],
+): Promise<Inspection[]> {
   const ids = rows.map((row) => row.id);
   const discrepancies = await context.database
     .selectFrom('discrepancies')

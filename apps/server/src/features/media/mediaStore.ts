@@ -8,6 +8,7 @@ export interface MediaPaths {
 }
 
 export interface MediaStore {
+  directory: string;
   getPaths: (key: string) => MediaPaths;
   /** Gives `work` paths on the store's volume, and deletes whatever remains at them afterwards. */
   withTemporaryPaths: <Result>(work: (paths: MediaPaths) => Promise<Result>) => Promise<Result>;
@@ -31,6 +32,7 @@ export async function openMediaStore(directory: string): Promise<MediaStore> {
   const getPaths = (key: string): MediaPaths => getPathsAt(path.resolve(directory, key));
 
   return {
+    directory,
     getPaths,
     async withTemporaryPaths(work) {
       const uploadDirectory = await mkdtemp(path.join(temporaryDirectory, 'upload-'));

@@ -1,6 +1,5 @@
 import { mediaSchema, uploadQuerySchema } from '@airfield/domain/media/schemas';
 import { idSchema } from '@airfield/domain/records/schemas';
-import fastifyStatic from '@fastify/static';
 import { z } from 'zod';
 import type { Server } from '../../http/fastifyTypes.ts';
 import { airportParamsSchema } from '../../http/routeOptions.ts';
@@ -21,7 +20,6 @@ export function registerMediaRoutes(server: Server): void {
   // Each handler also checks access to the owning record.
   const config = { permission: 'airport:read' } as const;
 
-  server.register(fastifyStatic, { serve: false, cacheControl: false, contentType: false });
   // Handlers stream `request.raw` themselves, whatever its type.
   server.removeAllContentTypeParsers();
   server.addContentTypeParser('*', (_request, _body, done) => done(null));

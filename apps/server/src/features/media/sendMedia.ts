@@ -7,7 +7,7 @@ import type { FastifyReply } from 'fastify';
 /** Any other document is served as opaque bytes, so that no browser renders HTML or SVG from this origin. */
 const PASSIVE_DOCUMENT_TYPES = ['application/pdf', 'text/plain', 'text/csv'];
 
-function sendStoredFile(reply: FastifyReply, filePath: string, mime: string): FastifyReply {
+export function sendStoredFile(reply: FastifyReply, filePath: string, mime: string): FastifyReply {
   return reply
     .headers({
       'content-type': mime,

@@ -29,7 +29,10 @@ export function selectWildlifeEvents(
   return events;
 }
 
-async function buildEvents(context: AirportContext, rows: WildlifeEventRow[]): Promise<WildlifeEvent[]> {
+export async function buildEvents(
+  context: AirportContext,
+  rows: WildlifeEventRow[],
+): Promise<WildlifeEvent[]> {
   const ids = rows.map((row) => row.id);
   const getComments = await loadComments(context, ids);
   const getMedia = await loadMedia(context, ids);

@@ -13,8 +13,9 @@ import type { AirportContext } from '../../database/context.ts';
 import { buildFacts, buildSection, buildTitle } from '../../pdf/blocks.ts';
 import { buildPhotoSection } from '../../pdf/buildPhotoSection.ts';
 import { renderPdf } from '../../pdf/renderPdf.ts';
+import { getAirport } from '../airports/queries.ts';
 import type { MediaStore } from '../media/mediaStore.ts';
-import { loadMemberNames } from '../workOrders/timeline.ts';
+import { loadMemberNames } from '../members/loadMemberNames.ts';
 
 export async function renderEventPdf(
   context: AirportContext,
@@ -22,11 +23,7 @@ export async function renderEventPdf(
   event: WildlifeEvent,
 ): Promise<Buffer> {
   const { database, airportId, timezone, now } = context;
-  const airport = await database
-    .selectFrom('airports')
-    .selectAll()
-    .where('id', '=', airportId)
-    .executeTakeFirstOrThrow();
+  const airport = await getAirport(database, airportId);
   const getMemberName = await loadMemberNames(context);
 
   const content = [

@@ -100,7 +100,7 @@ it('tells who did what on the timeline', async ({ airport }) => {
     ['Sam Reyes', 'Raised', null],
     ['Morgan Hale', 'Approved', null],
     ['Sam Reyes', 'Issued parts', '2 × Lamp'],
-    ['Alex Chen', 'Changed priority', 'Now urgent priority'],
+    ['Alex Chen', 'Changed priority', 'Medium → Urgent'],
     ['Morgan Hale', 'Assigned to Dana Ortiz', null],
     ['Dana Ortiz', 'Submitted for review', null],
     ['Alex Chen', 'Signed', null],

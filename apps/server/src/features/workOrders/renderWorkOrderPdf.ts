@@ -1,4 +1,5 @@
 import { formatAssetTitle } from '@airfield/domain/assets/assetTitle';
+import type { TimelineEvent } from '@airfield/domain/audit/schemas';
 import { ROLE_LABELS, SCOPE_LABELS } from '@airfield/domain/members/schemas';
 import { PRIORITY_LABELS } from '@airfield/domain/records/priority';
 import { formatMoney, joinDetails } from '@airfield/domain/text/format';
@@ -7,7 +8,6 @@ import { listSerials } from '@airfield/domain/warehouse/lots';
 import { formatIssuedQuantity, getTotalCostCents } from '@airfield/domain/workOrders/costs';
 import { formatWorkOrderNumber } from '@airfield/domain/workOrders/rules';
 import { WORK_ORDER_STATUS_LABELS, type WorkOrder } from '@airfield/domain/workOrders/schemas';
-import type { TimelineEvent } from '@airfield/domain/workOrders/timeline';
 import type { Content } from 'pdfmake';
 import type { AirportContext } from '../../database/context.ts';
 import { isAnyOf } from '../../database/expressions.ts';
@@ -21,9 +21,10 @@ import {
 } from '../../pdf/blocks.ts';
 import { buildPhotoSection } from '../../pdf/buildPhotoSection.ts';
 import { renderPdf } from '../../pdf/renderPdf.ts';
+import { getAirport } from '../airports/queries.ts';
 import type { MediaStore } from '../media/mediaStore.ts';
-import type { NameLookup } from './describeAuditEvent.ts';
-import { listTimelineEvents, loadMemberNames } from './timeline.ts';
+import { loadMemberNames, type NameLookup } from '../members/loadMemberNames.ts';
+import { listTimelineEvents } from './timeline.ts';
 
 function buildCostSection(workOrder: WorkOrder, currency: string): Content {
   const partRows = workOrder.parts.map((part) => [
@@ -101,11 +102,7 @@ export async function renderWorkOrderPdf(
   workOrder: WorkOrder,
 ): Promise<Buffer> {
   const { database, airportId, timezone, now } = context;
-  const airport = await database
-    .selectFrom('airports')
-    .selectAll()
-    .where('id', '=', airportId)
-    .executeTakeFirstOrThrow();
+  const airport = await getAirport(database, airportId);
   const getName = await loadMemberNames(context);
   const number = formatWorkOrderNumber(workOrder);
   const formatInstant = (instant: string | null): string | null =>

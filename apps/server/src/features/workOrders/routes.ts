@@ -1,3 +1,4 @@
+import { timelineSchema } from '@airfield/domain/audit/schemas';
 import { idSchema, reasonActionSchema, versionedActionSchema } from '@airfield/domain/records/schemas';
 import { newInvoiceSchema } from '@airfield/domain/workOrders/costSchemas';
 import {
@@ -14,7 +15,6 @@ import {
   workOrderPatchSchema,
   workOrderSchema,
 } from '@airfield/domain/workOrders/schemas';
-import { timelineSchema } from '@airfield/domain/workOrders/timeline';
 import { z } from 'zod';
 import type { Server } from '../../http/fastifyTypes.ts';
 import {

@@ -1,8 +1,11 @@
+import type { Timeline, TimelineEvent } from '@airfield/domain/audit/schemas';
+import type { Entity } from '@airfield/domain/records/entities';
 import { joinDetails } from '@airfield/domain/text/format';
-import { formatDayAndTime } from '@airfield/domain/time/format';
-import type { Timeline, TimelineEvent } from '@airfield/domain/workOrders/timeline';
+import { formatDate, formatDayAndTime } from '@airfield/domain/time/format';
+import Archive from 'lucide-react-native/icons/archive';
 import Check from 'lucide-react-native/icons/check';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import MessageSquare from 'lucide-react-native/icons/message-square';
 import Package from 'lucide-react-native/icons/package';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -15,7 +18,10 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { useAirportClock } from '../../sync/airportContext.ts';
+import { getRecordPath } from '../../sync/collection.ts';
 import { useAirportView } from '../../sync/useAirportView.ts';
+import { useOptimisticChanges } from '../../sync/useOptimisticChanges.ts';
+import { Banner } from '../../ui/Banner.tsx';
 import { Card } from '../../ui/Card.tsx';
 import type { IconComponent } from '../../ui/Icon.tsx';
 import { IconTile } from '../../ui/IconTile.tsx';
@@ -30,7 +36,7 @@ const COLLAPSED_EVENT_COUNT = 5;
 const MARKER_SIZE = 32;
 
 const EVENT_APPEARANCES: Record<TimelineEvent['kind'], { icon: IconComponent; tone: Tone }> = {
-  raised: { icon: Plus, tone: 'primary' },
+  created: { icon: Plus, tone: 'primary' },
   edited: { icon: Pencil, tone: 'neutral' },
   approved: { icon: Check, tone: 'success' },
   rejected: { icon: X, tone: 'danger' },
@@ -42,6 +48,7 @@ const EVENT_APPEARANCES: Record<TimelineEvent['kind'], { icon: IconComponent; to
   part: { icon: Package, tone: 'neutral' },
   invoice: { icon: Receipt, tone: 'neutral' },
   file: { icon: Paperclip, tone: 'neutral' },
+  comment: { icon: MessageSquare, tone: 'neutral' },
 };
 
 function EventRow({ event, isLast }: { event: TimelineEvent; isLast: boolean }): ReactElement {
@@ -64,16 +71,32 @@ function EventRow({ event, isLast }: { event: TimelineEvent; isLast: boolean }):
   );
 }
 
-/** Who did what, newest first. */
-export function WorkOrderTimeline({ workOrderId }: { workOrderId: string }): ReactElement {
+interface TimelineSectionProps {
+  entity: Entity;
+  recordId: string;
+  /** Null for a record that need not be retained. */
+  retentionEndDate: string | null;
+}
+
+/** Who did what, newest first. It is hidden until the server has received the record. */
+export function TimelineSection({
+  entity,
+  recordId,
+  retentionEndDate,
+}: TimelineSectionProps): ReactElement | null {
+  const isUnsent = useOptimisticChanges(entity).some(
+    (change) => change.type === 'create' && change.recordId === recordId,
+  );
   const timeline = useAirportView<Timeline>({
-    path: `/work-orders/${workOrderId}/timeline`,
-    entities: ['work_order'],
+    path: `${getRecordPath(entity, recordId)}/timeline`,
+    entities: [entity],
+    isEnabled: !isUnsent,
   });
   const [isExpanded, setIsExpanded] = useState(false);
+  if (isUnsent) return null;
+
   const events = timeline.data?.items ?? [];
   const shownEvents = events.slice(isExpanded ? 0 : -COLLAPSED_EVENT_COUNT).reverse();
-
   const expandButton = <TextButton label={`Show all ${events.length}`} onPress={() => setIsExpanded(true)} />;
   return (
     <Section title="Timeline" action={shownEvents.length < events.length && expandButton}>
@@ -88,6 +111,13 @@ export function WorkOrderTimeline({ workOrderId }: { workOrderId: string }): Rea
       ) : (
         <LoadFallback state={timeline} />
       )}
+      {retentionEndDate ? (
+        <Banner
+          icon={Archive}
+          tone="primary"
+          message={`Must be kept until ${formatDate(retentionEndDate, 'utc')}`}
+        />
+      ) : null}
     </Section>
   );
 }

@@ -4,7 +4,7 @@ import { instantSchema } from '../records/schemas.ts';
 const timelineEventSchema = z.object({
   id: z.string(),
   kind: z.enum([
-    'raised',
+    'created',
     'edited',
     'approved',
     'rejected',
@@ -16,6 +16,7 @@ const timelineEventSchema = z.object({
     'part',
     'invoice',
     'file',
+    'comment',
   ]),
   title: z.string(),
   detail: z.string().nullable(),

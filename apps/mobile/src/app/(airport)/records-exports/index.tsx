@@ -1,0 +1,1 @@
+export { RecordsExportListScreen as default } from '../../../features/recordsExport/RecordsExportListScreen.tsx';

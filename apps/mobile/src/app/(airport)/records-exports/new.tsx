@@ -1,0 +1,1 @@
+export { NewRecordsExportScreen as default } from '../../../features/recordsExport/NewRecordsExportScreen.tsx';

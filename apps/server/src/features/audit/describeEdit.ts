@@ -1,0 +1,34 @@
+import { formatDateTime } from '@airfield/domain/time/format';
+import { uniq } from 'es-toolkit/array';
+import type { AuditEvent, DescriptionContext, EventDescription } from './auditEvent.ts';
+
+/** A record maps enum values to labels. */
+type ValueFormat = 'text' | 'dateTime' | 'yesNo' | Record<string, string>;
+
+/** By column name. The values of a column without a `format` are not shown. */
+export type EditableColumns = Record<string, { label: string; format?: ValueFormat }>;
+
+function formatValue(value: unknown, format: ValueFormat, timezone: string): string {
+  if (format === 'yesNo') return value ? 'Yes' : 'No';
+  if (typeof value !== 'string' || value === '') return 'None';
+  if (format === 'dateTime') return formatDateTime(value, timezone);
+  return format === 'text' ? value : (format[value] ?? value);
+}
+
+/** Names the `columns` that an update changed, with their old and new values. */
+export function describeEdit(
+  { oldValues, newValues }: AuditEvent,
+  { timezone }: DescriptionContext,
+  columns: EditableColumns,
+): EventDescription | null {
+  const changedColumns = Object.entries(columns).filter(([name]) => name in (newValues ?? {}));
+  if (changedColumns.length === 0) return null;
+
+  const labels = uniq(changedColumns.map(([, { label }]) => label));
+  const lines = changedColumns.flatMap(([name, { format }]) =>
+    format
+      ? `${formatValue(oldValues?.[name], format, timezone)} → ${formatValue(newValues?.[name], format, timezone)}`
+      : [],
+  );
+  return { kind: 'edited', title: `Changed ${labels.join(', ')}`, detail: lines.join('\n') || null };
+}
