@@ -140,7 +140,8 @@ begin
       new.airport_id, new.id, array[new.assignee_id], 'work_order_sent_back',
       'Work order sent back', format_work_order(new) || ': ' || new.send_back_reason
     );
-  elsif new.assignee_id is distinct from old.assignee_id then
+  -- A work order from a maintenance schedule names its assignee before the work is assigned.
+  elsif new.status = 'in_progress' and (is_status_change or new.assignee_id <> old.assignee_id) then
     perform create_alerts(
       new.airport_id, new.id, array[new.assignee_id], 'work_order_assigned',
       'Work order assigned to you', format_work_order(new), is_urgent => new.priority = 'urgent'

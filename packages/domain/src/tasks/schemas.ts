@@ -54,5 +54,6 @@ export type TaskPatch = z.infer<typeof taskPatchSchema>;
 export const taskQuerySchema = pageQuerySchema.extend({
   status: createListParameterSchema(taskStatusSchema).optional(),
   assigneeId: idSchema.optional(),
+  search: titleSchema.optional(),
 });
 export type TaskQuery = z.infer<typeof taskQuerySchema>;

@@ -1,17 +1,13 @@
 import { LEASE_STATUS_LABELS, type LeaseStatus } from '@airfield/domain/directory/schemas';
-import { matchesSearch } from '@airfield/domain/text/format';
-import { sortBy } from 'es-toolkit/array';
 import { useState, type ReactElement } from 'react';
-import { useActiveRecords } from '../../sync/useActiveRecords.ts';
 import { Chip, ChipBar } from '../../ui/Chip.tsx';
-import { mapLoadState } from '../../ui/loadState.ts';
 import { toOptions } from '../../ui/OptionSheet.tsx';
 import { RecordList } from '../../ui/RecordList.tsx';
 import { useDebouncedSearch } from '../search/useDebouncedSearch.ts';
 import { ContactRow } from './ContactRow.tsx';
 import { LeaseRow } from './LeaseRow.tsx';
 import { PropertyRow } from './PropertyRow.tsx';
-import { contactCollection, useLeases, useProperties } from './queries.ts';
+import { useContacts, useLeases, useProperties } from './queries.ts';
 
 interface DirectoryListProps {
   search: string;
@@ -19,14 +15,7 @@ interface DirectoryListProps {
 }
 
 export function ContactList({ search, empty }: DirectoryListProps): ReactElement {
-  const contacts = mapLoadState(useActiveRecords(contactCollection), (allContacts) =>
-    sortBy(
-      allContacts.filter(({ name, org, role, phone, email }) =>
-        matchesSearch(search, name, org, role, phone, email),
-      ),
-      [({ org }) => org === '', ({ org }) => org.toLowerCase(), 'org', 'name'],
-    ),
-  );
+  const contacts = useContacts(search);
   return (
     <RecordList
       state={contacts}

@@ -7,11 +7,13 @@ import {
   type Property,
 } from '@airfield/domain/directory/schemas';
 import { matchesSearch } from '@airfield/domain/text/format';
+import { sortBy } from 'es-toolkit/array';
 import { ALL_RECORDS, type Collection } from '../../sync/collection.ts';
+import { useActiveRecords } from '../../sync/useActiveRecords.ts';
 import { useAirportDate } from '../../sync/useAirportDate.ts';
 import { useRecord } from '../../sync/useRecord.ts';
 import { useRecordHistory } from '../../sync/useRecordHistory.ts';
-import type { LoadState } from '../../ui/loadState.ts';
+import { mapLoadState, type LoadState } from '../../ui/loadState.ts';
 
 export const contactCollection: Collection<Contact> = {
   entity: 'contact',
@@ -74,4 +76,16 @@ export function useTenantName(tenantContactId: string | null): string {
   const { data: contact } = useRecord(contactCollection, tenantContactId);
   if (tenantContactId === null) return 'No tenant recorded';
   return contact ? getTenantName(contact) : 'Tenant';
+}
+
+/** By organization, then by name. */
+export function useContacts(search: string): LoadState<Contact[]> {
+  return mapLoadState(useActiveRecords(contactCollection), (allContacts) =>
+    sortBy(
+      allContacts.filter(({ name, org, role, phone, email }) =>
+        matchesSearch(search, name, org, role, phone, email),
+      ),
+      [({ org }) => org === '', ({ org }) => org.toLowerCase(), 'org', 'name'],
+    ),
+  );
 }

@@ -108,7 +108,7 @@ export function PmScheduleForm({ schedule }: { schedule?: PmSchedule }): ReactEl
       <TriggerFields control={control} />
       <SectionHeader title="The work order" />
       <TextField control={control} name="instructions" label="Instructions" isOptional multiline />
-      <NeededPartsField control={control as never} />
+      <NeededPartsField control={control} />
       <SelectField
         control={control}
         name="assigneeId"

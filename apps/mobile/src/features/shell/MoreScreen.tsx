@@ -2,11 +2,13 @@ import { hasPermission } from '@airfield/domain/members/permissions';
 import { ROLE_LABELS } from '@airfield/domain/members/schemas';
 import { joinDetails } from '@airfield/domain/text/format';
 import { router } from 'expo-router';
+import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
 import { useAccount } from '../../sync/accountContext.ts';
 import { useAirport } from '../../sync/airportContext.ts';
 import { Avatar } from '../../ui/Avatar.tsx';
 import { Card } from '../../ui/Card.tsx';
+import { IconButton } from '../../ui/IconButton.tsx';
 import { IconTile } from '../../ui/IconTile.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { Screen } from '../../ui/Screen.tsx';
@@ -24,7 +26,11 @@ export function MoreScreen(): ReactElement {
   })).filter(({ links }) => links.length > 0);
 
   return (
-    <Screen title="More" variant="tab">
+    <Screen
+      title="More"
+      variant="tab"
+      actions={<IconButton icon={Search} label="Search" onPress={() => router.push('/search')} />}
+    >
       <ScrollContent>
         <Card>
           <ListRow

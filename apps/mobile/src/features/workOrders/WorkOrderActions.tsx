@@ -13,11 +13,11 @@ import { WorkOrderActionSheet, type ActionWithInput } from './WorkOrderActionShe
 
 type ActionButton = Omit<ButtonProps, 'onPress'> & { action: WorkOrderAction };
 
-function listActionButtons({ assigneeId, reviewSteps }: WorkOrder): ActionButton[] {
+function listActionButtons({ status, reviewSteps }: WorkOrder): ActionButton[] {
   return [
     { action: 'reject', label: 'Reject', variant: 'muted' },
     { action: 'approve', label: 'Approve', icon: Check },
-    assigneeId
+    status === 'in_progress'
       ? { action: 'assign', label: 'Reassign', variant: 'muted' }
       : { action: 'assign', label: 'Assign', icon: UserPlus },
     { action: 'submit', label: 'Submit for review' },

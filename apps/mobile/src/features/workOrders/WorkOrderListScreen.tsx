@@ -16,7 +16,7 @@ import { IconButton } from '../../ui/IconButton.tsx';
 import { RecordList } from '../../ui/RecordList.tsx';
 import { Screen, Toolbar } from '../../ui/Screen.tsx';
 import { SearchField } from '../../ui/SearchField.tsx';
-import { useDebouncedValue } from '../../ui/useDebouncedValue.ts';
+import { useDebouncedSearch } from '../search/useDebouncedSearch.ts';
 import { useFilterLabels, type ListFilters } from './list/listFilters.ts';
 import { WorkOrderFilterBar } from './list/WorkOrderFilterBar.tsx';
 import { WorkOrderTabs } from './list/WorkOrderTabs.tsx';
@@ -50,7 +50,7 @@ export function WorkOrderListScreen(): ReactElement {
 
   const isActiveTab = ACTIVE_WORK_ORDER_STATUSES.includes(status);
   const appliedSort = sort ?? (isActiveTab ? 'priority' : 'newest');
-  const filters = { ...chipFilters, search: useDebouncedValue(search?.trim() || undefined) };
+  const filters = { ...chipFilters, search: useDebouncedSearch(search ?? '') || undefined };
   const filterLabels = useFilterLabels(filters);
   const workOrders = useWorkOrders({ ...filters, status: [status] }, appliedSort);
 

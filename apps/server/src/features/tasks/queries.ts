@@ -11,6 +11,7 @@ import type { Tables } from '../../database/tables.ts';
 import { loadComments } from '../comments/queries.ts';
 import { loadMedia } from '../media/queries.ts';
 import { assertAudienceAccess } from '../records/recordAccess.ts';
+import { matchesSearch } from '../search/matchesSearch.ts';
 import type { TaskRow } from './tables.ts';
 
 function selectVisibleTasks({
@@ -32,6 +33,7 @@ async function buildTasks(context: AirportContext, rows: TaskRow[]): Promise<Tas
 export async function listTasks(context: MemberContext, query: TaskQuery): Promise<Page<Task>> {
   let tasks = selectVisibleTasks(context).selectAll();
   if (query.status) tasks = tasks.where(isAnyOf('status', query.status));
+  if (query.search) tasks = tasks.where(matchesSearch(query.search, 'title', 'description'));
   if (query.assigneeId) tasks = tasks.where('assigneeId', '=', query.assigneeId);
 
   const page = await fetchPage(tasks, query, { columns: ['createdAt', 'id'], direction: 'desc' });

@@ -1,7 +1,8 @@
 import { DomainError } from '@airfield/domain/errors/DomainError';
+import { formatCount } from '@airfield/domain/text/format';
 import { sql } from 'kysely';
 import type { WriteContext } from '../../database/context.ts';
-import { deleteRecord } from '../records/deleteRecord.ts';
+import { assertNoDependents, deleteRecord } from '../records/deleteRecord.ts';
 import { assertNoWorkOrders } from '../workOrders/assertNoWorkOrders.ts';
 import { lockPart } from './queries.ts';
 
@@ -19,6 +20,14 @@ export async function deletePart(context: WriteContext, id: string): Promise<voi
     .where('airportId', '=', context.airportId)
     .where('partId', '=', id);
   await assertNoWorkOrders(context, id, sql`id in ${workOrderIds}`);
+
+  const schedules = await context.database
+    .selectFrom('pmScheduleParts')
+    .select('scheduleId')
+    .where('airportId', '=', context.airportId)
+    .where('partId', '=', id)
+    .execute();
+  if (schedules.length > 0) assertNoDependents(id, [formatCount(schedules.length, 'maintenance schedule')]);
 
   await deleteRecord(context, 'parts', part);
 }

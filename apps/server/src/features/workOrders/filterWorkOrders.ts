@@ -4,13 +4,14 @@ import { UNFINISHED_WORK_ORDER_STATUSES } from '@airfield/domain/workOrders/sche
 import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { isAnyOf } from '../../database/expressions.ts';
 import type { Tables } from '../../database/tables.ts';
+import { toContainsPattern } from '../search/matchesSearch.ts';
 
 export type WorkOrderSelection = SelectQueryBuilder<Tables, 'workOrders', object>;
 
 const isUnfinished = isAnyOf('status', UNFINISHED_WORK_ORDER_STATUSES);
 
 function containsWord(word: string): RawBuilder<SqlBool> {
-  const pattern = `%${word.replace(/[\\%_]/g, '\\$&')}%`;
+  const pattern = toContainsPattern(word);
   return sql`get_work_order_search_text(number, title, location_name) like lower(${pattern})`;
 }
 

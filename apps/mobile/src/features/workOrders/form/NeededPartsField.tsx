@@ -1,14 +1,15 @@
+import type { Scope } from '@airfield/domain/members/schemas';
 import { isPartInScope } from '@airfield/domain/warehouse/rules';
 import { MAX_QUANTITY, type Part } from '@airfield/domain/warehouse/schemas';
 import { MAX_PART_NOTE_LENGTH, type NeededPart } from '@airfield/domain/workOrders/costSchemas';
 import { without } from 'es-toolkit/array';
 import { useState, type ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useWatch, type FieldPath } from 'react-hook-form';
 import { useActiveRecords } from '../../../sync/useActiveRecords.ts';
 import { AddRow } from '../../../ui/AddRow.tsx';
 import { Card } from '../../../ui/Card.tsx';
 import { FieldFrame } from '../../../ui/form/FieldFrame.tsx';
-import { useField } from '../../../ui/form/useField.ts';
+import { useField, type FieldProps } from '../../../ui/form/useField.ts';
 import { Column, Row } from '../../../ui/layout.tsx';
 import { ListRow } from '../../../ui/ListRow.tsx';
 import { Stepper } from '../../../ui/Stepper.tsx';
@@ -16,7 +17,6 @@ import { TextButton } from '../../../ui/TextButton.tsx';
 import { TextInput } from '../../../ui/TextInput.tsx';
 import { PartPickerSheet } from '../../warehouse/PartPickerSheet.tsx';
 import { partCollection, useStockCaptions } from '../../warehouse/queries.ts';
-import type { WorkOrderFieldProps, WorkOrderFormValues } from './workOrderFormSchema.ts';
 
 interface NeededPartRowProps {
   neededPart: NeededPart;
@@ -65,18 +65,23 @@ function NeededPartRow({ neededPart, part, onChange, onRemove }: NeededPartRowPr
   );
 }
 
-export function NeededPartsField({ control }: WorkOrderFieldProps): ReactElement {
+type NeededPartsValues = { scope: Scope; neededParts: NeededPart[] };
+
+/** Offers the parts of the form's `scope`. */
+export function NeededPartsField<Values extends NeededPartsValues>({
+  control,
+}: Pick<FieldProps<Values>, 'control'>): ReactElement {
   const {
     value: neededParts,
     setValue,
     frameProps,
-  } = useField<WorkOrderFormValues, NeededPart[]>({
+  } = useField<Values, NeededPart[]>({
     control,
-    name: 'neededParts',
+    name: 'neededParts' as FieldPath<Values>,
     label: 'Parts needed',
     isOptional: true,
   });
-  const scope = useWatch({ control, name: 'scope' });
+  const scope = useWatch({ control, compute: (values: Values) => values.scope });
   const { data: parts = [] } = useActiveRecords(partCollection);
   const [isPicking, setIsPicking] = useState(false);
   return (
