@@ -7,7 +7,7 @@ export default defineConfig({
       {
         test: {
           name: 'server',
-          include: ['apps/server/src/**/*.test.ts', 'dev/src/**/*.test.ts'],
+          include: ['apps/server/src/**/*.test.ts', 'dev/src/**/*.test.ts', 'benchmarks/faults/*.test.ts'],
           globalSetup: 'packages/testing/src/server/globalSetup.ts',
           // Each test file starts its own server and database, so files can share loaded modules.
           isolate: false,

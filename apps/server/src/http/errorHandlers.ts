@@ -14,6 +14,8 @@ const ERROR_CODES_BY_SQL_STATE: Record<string, ErrorCode> = {
   '23505': 'already_exists',
 };
 
+const UNWRITABLE_VOLUME_CODES = ['ENOSPC', 'EDQUOT', 'EROFS', 'EACCES'];
+
 function convertDatabaseError(error: pg.DatabaseError): DomainError | undefined {
   const sqlState = error.code ?? '';
   const code = ERROR_CODES_BY_SQL_STATE[sqlState] ?? ERROR_CODES_BY_SQL_STATE[sqlState.slice(0, 2)];
@@ -39,6 +41,9 @@ function convertFastifyError({
 
 function toDomainError(error: Error): DomainError {
   if (error instanceof DomainError) return error;
+  const { code = '' } = error as NodeJS.ErrnoException;
+  if (UNWRITABLE_VOLUME_CODES.includes(code))
+    return new DomainError('storage_unavailable', `writing to MEDIA_DIRECTORY failed with ${code}`);
   const clientError =
     error instanceof pg.DatabaseError
       ? convertDatabaseError(error)

@@ -1,3 +1,4 @@
+import { clearTimeout, setTimeout } from 'node:timers';
 import type { FastifyBaseLogger } from 'fastify';
 import pg from 'pg';
 import { CHANGE_CHANNEL, type ChangeNotification } from '../database/changeNotifications.ts';

@@ -1,3 +1,4 @@
+import { clearInterval, setInterval } from 'node:timers';
 import { ACCESS_TOKEN_LIFETIME_MINUTES } from '@airfield/domain/accounts/rules';
 import { DomainError } from '@airfield/domain/errors/DomainError';
 import { CLOSE_CODES, HEARTBEAT_INTERVAL_MS } from '@airfield/domain/realtime/events';

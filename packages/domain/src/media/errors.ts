@@ -9,4 +9,9 @@ export const MEDIA_ERRORS = {
   },
   file_too_large: { status: 413, message: 'A file can be up to 100 MB.' },
   range_not_satisfiable: { status: 416, message: 'This part of the file does not exist.' },
+  storage_unavailable: {
+    status: 507,
+    message:
+      'The server has no room to store files right now. This one stays on your phone. Tell whoever runs the server.',
+  },
 } as const satisfies ErrorDefinitions;

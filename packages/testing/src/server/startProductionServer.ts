@@ -13,13 +13,13 @@ export interface ProductionServer {
 
 /** Runs the entry of `npm start` in a child process, by default on a free loopback port. */
 export async function startProductionServer(
-  environment: { DATABASE_URL: string; MEDIA_DIRECTORY: string } & Record<string, string>,
+  environment: Record<'DATABASE_URL' | 'JWT_SECRET' | 'MEDIA_DIRECTORY' | 'SMTP_URL', string> &
+    Record<string, string>,
 ): Promise<ProductionServer> {
   const serverProcess = spawn(process.execPath, [SERVER_ENTRY_PATH], {
     env: {
       PORT: '0',
-      JWT_SECRET: 'a secret that only tests and benchmarks use',
-      SMTP_URL: 'smtp://localhost?jsonTransport=true',
+
       MAIL_FROM: 'airfield@example.com',
       ...environment,
     },

@@ -1,5 +1,6 @@
 import { open } from 'node:fs/promises';
 import type { IncomingMessage } from 'node:http';
+import { clearTimeout, setTimeout } from 'node:timers';
 import { DomainError } from '@airfield/domain/errors/DomainError';
 import { getFileSizeError, MAX_FILE_BYTES } from '@airfield/domain/media/rules';
 
