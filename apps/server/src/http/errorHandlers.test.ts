@@ -55,3 +55,10 @@ it('answers 413 for a body over 1 MiB', async ({ server, airport }) => {
 
   expect(response.json()).toMatchObject({ status: 413, code: 'payload_too_large' });
 });
+
+it('answers 400 for an instant whose year has five digits in UTC', async ({ airport }) => {
+  await expect(createTask(airport, { dueAt: '9999-12-31T23:59:59-12:00' })).rejects.toMatchObject({
+    status: 400,
+    errors: { dueAt: 'Use a year from 1900 to 2999.' },
+  });
+});

@@ -4,6 +4,7 @@ import { geometrySchema } from '../geometry/schemas.ts';
 import { mediaSchema } from '../media/schemas.ts';
 import { pageQuerySchema } from '../records/pagination.ts';
 import {
+  createDateSchema,
   createTextSchema,
   dateSchema,
   idSchema,
@@ -52,8 +53,8 @@ export const LEASE_STATUS_LABELS: Record<LeaseStatus, string> = {
 export const leaseFieldsSchema = z.object({
   propertyId: z.uuid('Choose a property.').toLowerCase(),
   tenantContactId: idSchema.nullable(),
-  startDate: z.iso.date('Choose the first day.'),
-  endDate: z.iso.date('Choose the last day.'),
+  startDate: createDateSchema('Choose the first day.'),
+  endDate: createDateSchema('Choose the last day.'),
   rentCents: z
     .int()
     .min(0, 'Rent cannot be negative.')

@@ -6,6 +6,7 @@ import { mediaSchema } from '../media/schemas.ts';
 import { createListParameterSchema, pageQuerySchema } from '../records/pagination.ts';
 import {
   actionSchema,
+  createInstantSchema,
   createRequiredTextSchema,
   idSchema,
   instantSchema,
@@ -56,7 +57,7 @@ export type RiskAssessment = z.infer<typeof riskAssessmentSchema>;
 export const actionFieldsSchema = z.object({
   description: createRequiredTextSchema(MAX_TEXT_LENGTH, 'Say what must be done.'),
   ownerId: z.uuid('Choose an owner.').toLowerCase(),
-  dueAt: z.iso.datetime({ offset: true, error: 'Choose a due date.' }),
+  dueAt: createInstantSchema('Choose a due date.'),
 });
 export type ActionFields = z.infer<typeof actionFieldsSchema>;
 

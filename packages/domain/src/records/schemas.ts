@@ -1,9 +1,33 @@
 import { z } from 'zod';
 
 export const idSchema = z.uuid().toLowerCase();
-export const instantSchema = z.iso.datetime({ offset: true });
-export const dateSchema = z.iso.date();
 export const versionSchema = z.int32().positive();
+
+/**
+ * Limits the year in requests and forms, because a time zone or an added period can give the year 9999 a fifth
+ * digit, which no response can hold. A codec, unlike a refinement, leaves derived values in responses unchecked.
+ */
+function limitYear(schema: z.ZodISODate | z.ZodISODateTime, format: string): z.ZodType<string, string> {
+  return z.codec(schema, z.string().meta({ format }), {
+    decode(value, { issues }) {
+      if (value < '1900' || value >= '3000')
+        issues.push({ code: 'custom', input: value, message: 'Use a year from 1900 to 2999.' });
+      return value;
+    },
+    encode: (value) => value,
+  });
+}
+
+export function createInstantSchema(missingMessage?: string): z.ZodType<string, string> {
+  return limitYear(z.iso.datetime({ offset: true, error: missingMessage, abort: true }), 'date-time');
+}
+
+export function createDateSchema(missingMessage?: string): z.ZodType<string, string> {
+  return limitYear(z.iso.date({ error: missingMessage, abort: true }), 'date');
+}
+
+export const instantSchema = createInstantSchema();
+export const dateSchema = createDateSchema();
 
 export const MAX_TITLE_LENGTH = 200;
 export const MAX_TEXT_LENGTH = 5000;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema, recordSchema } from '../records/schemas.ts';
+import { createDateSchema, idSchema, recordSchema } from '../records/schemas.ts';
 import { countDaysBetween } from '../time/airportTime.ts';
 
 /** Covers the 12 retained calendar months and the current one. */
@@ -27,8 +27,8 @@ export type ExportFormat = z.infer<typeof exportFormatSchema>;
 
 export const exportPeriodSchema = z
   .object({
-    startDate: z.iso.date({ error: 'Choose the first day.', abort: true }),
-    endDate: z.iso.date({ error: 'Choose the last day.', abort: true }),
+    startDate: createDateSchema('Choose the first day.'),
+    endDate: createDateSchema('Choose the last day.'),
   })
   .refine(({ startDate, endDate }) => startDate <= endDate, {
     path: ['endDate'],
