@@ -3,7 +3,6 @@ import type { Inspection } from '@airfield/domain/inspections/schemas';
 import { toAirportTime } from '@airfield/domain/time/airportTime';
 import { stringify } from 'csv-stringify/sync';
 import { uniq } from 'es-toolkit/array';
-import { mapValues } from 'es-toolkit/object';
 import { strToU8, zipSync } from 'fflate';
 import { COVERAGE_LABELS, listCoverageDays } from './coverage.ts';
 import { formatExportedAnswer, type FactContext, type Facts } from './facts/common.ts';
@@ -41,7 +40,7 @@ function listAnswerRows(
   );
 }
 
-/** Returns a ZIP archive with one CSV file for each kind of record. ID columns join the files. */
+/** Returns a ZIP archive with one CSV file for each kind of record in the period. ID columns join the files. */
 export function buildCsvArchive(records: ExportRecords): Uint8Array {
   const context: FactContext = {
     ...records,
@@ -86,5 +85,6 @@ export function buildCsvArchive(records: ExportRecords): Uint8Array {
     })),
     'voided-answers.csv': voidedInspections.flatMap((inspection) => listAnswerRows(inspection, context)),
   };
-  return zipSync(mapValues(rowsByFileName, toCsv));
+  const files = Object.entries(rowsByFileName).filter(([, rows]) => rows.length > 0);
+  return zipSync(Object.fromEntries(files.map(([fileName, rows]) => [fileName, toCsv(rows)])));
 }

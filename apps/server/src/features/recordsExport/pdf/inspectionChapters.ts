@@ -58,8 +58,12 @@ async function buildInspection(inspection: Inspection, context: PdfContext): Pro
   ];
 }
 
+/** An inspection with answers starts a page, so that one day's record can be printed alone. */
 export function buildInspections(context: PdfContext): Promise<Content[]> {
-  return Array.fromAsync(context.inspections, (inspection) => buildInspection(inspection, context));
+  return Array.fromAsync(context.inspections, async (inspection, index): Promise<Content> => ({
+    stack: await buildInspection(inspection, context),
+    pageBreak: index > 0 && inspection.inspectorId ? 'before' : undefined,
+  }));
 }
 
 /** The findings and Part 139 work orders that belong to none of the period's inspections. */
