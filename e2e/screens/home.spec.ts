@@ -24,3 +24,8 @@ test('a live alert', async ({ app, airport }) => {
   await reportDiscrepancy(airport, { severity: 'high' });
   await app.captureScreen('inbox-live-alert', 'Mark all read');
 });
+
+test("a new airport's Home", async ({ app, airport }) => {
+  await app.openPath('/', airport.manager);
+  await app.captureScreen('home-setup', 'Set up this airport');
+});

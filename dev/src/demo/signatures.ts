@@ -4,7 +4,7 @@ const POINT_COUNT = 90;
 
 /** Returns a looping scrawl that is the same for the same name. */
 export function drawSignature(name: string): Signature {
-  const loopCount = 4 + (name.length % 3);
+  const loopCount = 3 + (name.charCodeAt(0) % 5);
   const stroke = Array.from({ length: POINT_COUNT }, (_, index): [number, number] => {
     const progress = index / POINT_COUNT;
     const angle = progress * loopCount * 2 * Math.PI;

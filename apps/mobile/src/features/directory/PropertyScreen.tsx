@@ -37,11 +37,7 @@ function PropertyDetail({
           <OccupancyBadge property={property} />
           {property.geometry && <Badge label={formatArea(measureArea(property.geometry), units)} />}
         </RecordHeading>
-        {property.geometry && (
-          <Card>
-            <RecordMap geometry={property.geometry} title={property.name} />
-          </Card>
-        )}
+        {property.geometry && <RecordMap geometry={property.geometry} title={property.name} />}
         <TenantSection contactId={currentLease?.tenantContactId ?? null} />
         <Section title="Lease history">
           <Card>

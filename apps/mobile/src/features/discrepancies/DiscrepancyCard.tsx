@@ -31,12 +31,7 @@ export function DiscrepancyCard({
   const needsDecision = isUnresolved(discrepancy);
   return (
     <Card>
-      {hasMap && (
-        // The margin hides the map's border under the card's.
-        <Column style={{ margin: -1 }}>
-          <DiscrepancyMap discrepancy={discrepancy} height={MAP_HEIGHT} />
-        </Column>
-      )}
+      {hasMap && <DiscrepancyMap discrepancy={discrepancy} height={MAP_HEIGHT} isInCard />}
       <Column gap="md" padding="lg">
         <Touchable
           onPress={() => router.push(`/discrepancies/${discrepancy.id}`)}

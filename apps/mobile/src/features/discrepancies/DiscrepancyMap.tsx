@@ -10,10 +10,11 @@ import { discrepancyCollection } from './queries.ts';
 /** Renders nothing for a discrepancy without a pin. */
 export function DiscrepancyMap({
   discrepancy,
-  height,
+  ...mapProps
 }: {
   discrepancy: Discrepancy;
   height?: number;
+  isInCard?: boolean;
 }): ReactElement | null {
   const { lat, lng, severity } = discrepancy;
   const point = useMemo(() => {
@@ -27,7 +28,7 @@ export function DiscrepancyMap({
         title={discrepancyCollection.getTitle(discrepancy)}
         icon={TriangleAlert}
         tone={SEVERITY_TONES[severity]}
-        height={height}
+        {...mapProps}
       />
     )
   );

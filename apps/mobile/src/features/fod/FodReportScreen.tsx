@@ -62,14 +62,12 @@ function FodReportDetail({
           <FodBadges report={report} />
         </RecordHeading>
         {report.location && (
-          <Card>
-            <RecordMap
-              geometry={report.location}
-              title={report.item}
-              icon={Bolt}
-              tone={getFodStatus(report).tone}
-            />
-          </Card>
+          <RecordMap
+            geometry={report.location}
+            title={report.item}
+            icon={Bolt}
+            tone={getFodStatus(report).tone}
+          />
         )}
         <MediaSection entity="fod_report" record={report} recordTitle={report.item} title="Photos" />
         <Card>

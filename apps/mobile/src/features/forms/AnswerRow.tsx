@@ -1,4 +1,5 @@
 import { isAnswered, listAnswerMediaIds, toAnnotation } from '@airfield/domain/forms/answers';
+import { formatAnswer } from '@airfield/domain/forms/formatAnswer';
 import {
   CONDITION_LABELS,
   type Answer,
@@ -7,7 +8,6 @@ import {
 } from '@airfield/domain/forms/schemas';
 import type { Shape } from '@airfield/domain/geometry/sketch';
 import { formatCount } from '@airfield/domain/text/format';
-import { formatDate } from '@airfield/domain/time/format';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { Badge } from '../../ui/Badge.tsx';
 import { DetailRow } from '../../ui/DetailRow.tsx';
@@ -70,10 +70,6 @@ export const AnswerRow = memo(function AnswerRow({
           }
         />
       );
-    case 'yes_no':
-      return <DetailRow label={label} value={answer ? 'Yes' : 'No'} />;
-    case 'date':
-      return <DetailRow label={label} value={formatDate(answer as string, 'utc')} />;
     case 'text':
       return (
         <AnswerBlock label={label}>
@@ -101,6 +97,6 @@ export const AnswerRow = memo(function AnswerRow({
         </AnswerBlock>
       );
     default:
-      return <DetailRow label={label} value={String(answer)} />;
+      return <DetailRow label={label} value={formatAnswer(field, answer)} />;
   }
 });

@@ -110,6 +110,7 @@ export function HazardScreen(): ReactElement {
               <Card>
                 {hazard.location && (
                   <RecordMap
+                    isInCard
                     geometry={hazard.location}
                     title={hazard.title}
                     icon={ShieldAlert}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useAccount } from '../../sync/accountContext.ts';
+import { usePermission } from '../../sync/airportContext.ts';
 import { refreshQueries } from '../../sync/recordCache.ts';
 import { Column } from '../../ui/layout.tsx';
 import { ScrollContent } from '../../ui/ScrollContent.tsx';
@@ -8,9 +9,11 @@ import { SyncBanner } from '../sync/SyncBanner.tsx';
 import { AttentionSection } from './AttentionSection.tsx';
 import { CountTiles } from './CountTiles.tsx';
 import { HomeHeader } from './HomeHeader.tsx';
+import { SetupSection } from './SetupSection.tsx';
 
 export function HomeScreen(): ReactElement {
   const { queryClient } = useAccount();
+  const canSetUp = usePermission('settings:write');
   return (
     <Column fill>
       <HomeHeader />
@@ -18,6 +21,7 @@ export function HomeScreen(): ReactElement {
       <ScrollContent onRefresh={() => refreshQueries(queryClient)}>
         <CountTiles />
         <AttentionSection />
+        {canSetUp && <SetupSection />}
         <FormsAndInspectionsSection />
       </ScrollContent>
     </Column>

@@ -1,6 +1,8 @@
+import { createAsset } from '@airfield/testing/factories/assets';
 import { reportDiscrepancy } from '@airfield/testing/factories/discrepancies';
+import { createSchedule } from '@airfield/testing/factories/schedules';
 import { createWorkOrder } from '@airfield/testing/factories/workOrders';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createAirport, renderApp, waitUntilSynced } from '../../../test/renderApp.tsx';
 import { press } from '../../../test/userActions.ts';
 
@@ -38,4 +40,25 @@ it('converts a new finding in 3 taps', async () => {
   expect(await airport.manager.list('work-orders')).toMatchObject([
     { title: 'Hole in pavement', category: 'Pavement', priority: 'high' },
   ]);
+});
+
+describe('the set-up steps', () => {
+  it('leave Home once the airport has a map and a schedule', async () => {
+    const airport = await createAirport();
+    await createAsset(airport);
+    await renderApp(airport.manager);
+    await screen.findByText('Set up this airport');
+
+    await createSchedule(airport);
+
+    await waitFor(() => expect(screen.queryByText('Set up this airport')).toBeNull());
+  });
+
+  it('are hidden from a supervisor', async () => {
+    const airport = await createAirport();
+
+    await renderApp(airport.supervisor);
+
+    expect(screen.queryByText('Set up this airport')).toBeNull();
+  });
 });

@@ -1,5 +1,5 @@
 import { getCompletionRatio } from '@airfield/domain/forms/answers';
-import { isRunning } from '@airfield/domain/inspections/rules';
+import { getInspectionRetentionEndDate, isRunning } from '@airfield/domain/inspections/rules';
 import type { Inspection } from '@airfield/domain/inspections/schemas';
 import { joinDetails } from '@airfield/domain/text/format';
 import { formatDay, formatDayAndTime } from '@airfield/domain/time/format';
@@ -16,6 +16,7 @@ import { Card } from '../../ui/Card.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { ScrollContent } from '../../ui/ScrollContent.tsx';
 import { Text } from '../../ui/Text.tsx';
+import { TimelineSection } from '../audit/TimelineSection.tsx';
 import { FieldOutline } from '../forms/editor/FieldOutline.tsx';
 import { useMemberNames } from '../members/queries.ts';
 import { RecordHeading } from '../records/RecordHeading.tsx';
@@ -112,6 +113,11 @@ export function InspectionDetail({
             <FieldOutline fields={fields} />
           </>
         )}
+        <TimelineSection
+          entity="inspection"
+          recordId={id}
+          retentionEndDate={getInspectionRetentionEndDate(inspection, clock.timezone)}
+        />
       </ScrollContent>
       {mainAction && (
         <BottomBar>

@@ -12,6 +12,8 @@ interface MapThumbnailProps extends Omit<AirfieldMapProps, 'onPress'> {
   actionLabel: string;
   actionIcon: IconComponent;
   onPress: () => void;
+  /** Leaves the border and corners to the Card around it. */
+  isInCard?: boolean;
 }
 
 /** A map that takes no gestures and is one button, so the screen around it scrolls normally. */
@@ -19,12 +21,13 @@ export function MapThumbnail({
   actionLabel,
   actionIcon,
   onPress,
+  isInCard,
   height = DEFAULT_HEIGHT,
   ...mapProps
 }: MapThumbnailProps): ReactElement {
   const colors = useColors();
   return (
-    <View style={[styles.frame, { borderColor: colors.border }]}>
+    <View style={!isInCard && [styles.frame, { borderColor: colors.border }]}>
       <View aria-hidden style={styles.map}>
         <AirfieldMap {...mapProps} height={height} hasControls={false} />
       </View>

@@ -18,6 +18,7 @@ interface RecordMapProps extends MapOverlays {
   icon?: IconComponent;
   tone?: Tone;
   height?: number;
+  isInCard?: boolean;
 }
 
 /** The small map at the head of a located record. A tap enlarges it. */
@@ -27,6 +28,7 @@ export function RecordMap({
   icon,
   tone,
   height,
+  isInCard,
   markers = [],
   shapes = [],
   ...overlays
@@ -45,6 +47,7 @@ export function RecordMap({
       <MapThumbnail
         {...mapProps}
         height={height}
+        isInCard={isInCard}
         actionLabel="Enlarge map"
         actionIcon={Maximize2}
         onPress={() => setIsEnlarged(true)}
