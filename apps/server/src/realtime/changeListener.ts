@@ -1,4 +1,3 @@
-import { clearTimeout, setTimeout } from 'node:timers';
 import type { FastifyBaseLogger } from 'fastify';
 import pg from 'pg';
 import { CHANGE_CHANNEL, type ChangeNotification } from '../database/changeNotifications.ts';
@@ -28,7 +27,7 @@ export async function startChangeListener({
   let client: pg.Client;
   let isConnected = false;
   let isStopped = false;
-  let reconnectTimer: NodeJS.Timeout | undefined;
+  let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
 
   function handleEnd(): void {
     isConnected = false;

@@ -1,4 +1,3 @@
-import { clearInterval, setInterval } from 'node:timers';
 import { ACCESS_TOKEN_LIFETIME_MINUTES } from '@airfield/domain/accounts/rules';
 import { DomainError } from '@airfield/domain/errors/DomainError';
 import { CLOSE_CODES, HEARTBEAT_INTERVAL_MS } from '@airfield/domain/realtime/events';
@@ -35,7 +34,7 @@ function getCloseCode(error: unknown): number {
 }
 
 /** The ping detects a dead client. The event lets clients, which cannot see pings, detect a dead server. */
-function startHeartbeat(socket: WebSocket): NodeJS.Timeout {
+function startHeartbeat(socket: WebSocket): ReturnType<typeof setTimeout> {
   let isAwaitingPong = false;
   socket.on('pong', () => (isAwaitingPong = false));
   return setInterval(() => {

@@ -1,8 +1,8 @@
 import { open } from 'node:fs/promises';
 import type { IncomingMessage } from 'node:http';
-import { clearTimeout, setTimeout } from 'node:timers';
 import { DomainError } from '@airfield/domain/errors/DomainError';
 import { getFileSizeError, MAX_FILE_BYTES } from '@airfield/domain/media/rules';
+import { debounce } from 'es-toolkit/function';
 
 const STALL_TIMEOUT_MS = 120_000;
 
@@ -23,14 +23,15 @@ export async function receiveFile(body: IncomingMessage, filePath: string): Prom
   if (declaredLength !== undefined) assertFileSize(Number(declaredLength));
 
   const file = await open(filePath, 'w');
-  const stallTimer = setTimeout(() => body.destroy(), STALL_TIMEOUT_MS);
+  const restartStallTimeout = debounce(() => body.destroy(), STALL_TIMEOUT_MS);
+  restartStallTimeout();
   let sizeBytes = 0;
   try {
     // Destroying the request would close the socket before the client has the error response.
     for await (const chunk of body.iterator({ destroyOnReturn: false }) as AsyncIterable<
       Buffer<ArrayBuffer>
     >) {
-      stallTimer.refresh();
+      restartStallTimeout();
       sizeBytes += chunk.length;
       assertFileSize(sizeBytes);
       await file.appendFile(chunk);
@@ -43,7 +44,7 @@ export async function receiveFile(body: IncomingMessage, filePath: string): Prom
     body.resume();
     throw error;
   } finally {
-    clearTimeout(stallTimer);
+    restartStallTimeout.cancel();
     await file.close();
   }
   assertFileSize(sizeBytes);
