@@ -1,7 +1,8 @@
+import { writeFile } from 'node:fs/promises';
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
-const OUTPUT_DIRECTORY = 'screenshots';
+export const SCREENSHOT_DIRECTORY = 'screenshots';
 /** Long enough for a sheet's slide and a theme change to finish. */
 const SETTLE_DELAY_MS = 250;
 const ACCESSIBILITY_RULES = [
@@ -41,8 +42,9 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
     await page.setViewportSize({ width, height });
     await page.waitForTimeout(SETTLE_DELAY_MS);
     await expect(page.locator('.maplibregl-map[aria-busy=true]:visible')).toHaveCount(0, { timeout: 30_000 });
-    await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}.${colorScheme}.${width}.png` });
+    await page.screenshot({ path: `${SCREENSHOT_DIRECTORY}/${name}.${colorScheme}.${width}.png` });
     if (width === 390)
       expect.soft(await findAccessibilityViolations(page), `${name}, ${colorScheme} theme`).toEqual([]);
   }
+  await writeFile(`${SCREENSHOT_DIRECTORY}/${name}.url`, page.url());
 }
