@@ -21,7 +21,8 @@ export function importGeoJson(
   icao: string,
   collection: object,
 ): Promise<string> {
-  return withTemporaryFile(async (filePath) => {
+  return withTemporaryFile(async (basePath) => {
+    const filePath = `${basePath}.geojson`;
     await writeFile(filePath, JSON.stringify({ type: 'FeatureCollection', ...collection }));
     return runAdminCommand(server, ['import', 'assets', '--icao', icao, filePath]);
   });

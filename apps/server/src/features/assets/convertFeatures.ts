@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
 import { classifyFeature } from '@airfield/domain/assets/classifyFeature';
 import { assetFieldsSchema, type AssetFields } from '@airfield/domain/assets/schemas';
-import { countBy, uniqBy } from 'es-toolkit/array';
+import { countBy } from 'es-toolkit/array';
 import type { z } from 'zod';
 
 const ID_ATTRIBUTE_NAMES = ['GLOBAL_ID', 'GlobalID', '@id'];
@@ -17,14 +17,26 @@ export interface ImportedAsset extends AssetFields {
   attribution?: string;
 }
 
-export interface FeatureRefusal {
+interface FeatureReference {
   /** Counts from 1. */
   featureNumber: number;
   name: string;
+}
+
+interface FeatureRefusal extends FeatureReference {
   reason: string;
 }
 
+interface KeyedAssets {
+  assets: ImportedAsset[];
+  /** By `importKey`. */
+  featureNumbers: Map<string, number>;
+  /** The features that repeat an earlier one. */
+  copies: FeatureReference[];
+}
+
 interface IdentifiedAsset {
+  featureNumber: number;
   fields: AssetFields;
   /** The feature's id, or else the name that the file gives it. */
   identity: string | null;
@@ -42,9 +54,10 @@ function getAttributes({ properties }: SourceFeature): AssetFields['attributes']
 
 function describeIssue({ code, path, message, input }: z.core.$ZodIssue): string {
   const isOutOfRange = (code === 'too_big' || code === 'too_small') && typeof input === 'number';
-  return isOutOfRange
-    ? `has the coordinate ${input}, which is not a longitude or latitude; export the file in WGS 84 (EPSG:4326)`
-    : `has an invalid ${path.join('.')}: ${message}`;
+  if (isOutOfRange)
+    return `has the coordinate ${input}, which is not a longitude or latitude; export the file in WGS 84 (EPSG:4326)`;
+  if (path[0] === 'geometry') return 'has an invalid geometry; use a point, a line or a closed outline';
+  return `has an invalid ${path.join('.')}: ${message.replace(/\.$/, '')}`;
 }
 
 function getIdentity(feature: SourceFeature, { layer, name, attributes }: AssetFields): string | null {
@@ -54,24 +67,31 @@ function getIdentity(feature: SourceFeature, { layer, name, attributes }: AssetF
 }
 
 /** A feature without an identity of its own is keyed by its content, so exact copies become one asset. */
-function assignImportKeys(identifiedAssets: IdentifiedAsset[]): ImportedAsset[] {
+function assignImportKeys(identifiedAssets: IdentifiedAsset[]): KeyedAssets {
   const identityCounts = countBy(identifiedAssets, ({ identity }) => String(identity));
-  const assets = identifiedAssets.map(({ fields, identity }) => {
+  const assets: ImportedAsset[] = [];
+  const featureNumbers = new Map<string, number>();
+  const copies: FeatureReference[] = [];
+  for (const { featureNumber, fields, identity } of identifiedAssets) {
     const isUnique = identity !== null && identityCounts[identity] === 1;
     const key = isUnique ? identity : JSON.stringify([fields.layer, fields.name, fields.geometry]);
-    return { ...fields, importKey: hash('sha256', key, 'base64url') };
-  });
-  return uniqBy(assets, (asset) => asset.importKey);
+    const importKey = hash('sha256', key, 'base64url');
+    if (featureNumbers.has(importKey)) {
+      copies.push({ featureNumber, name: fields.name });
+    } else {
+      featureNumbers.set(importKey, featureNumber);
+      assets.push({ ...fields, importKey });
+    }
+  }
+  return { assets, featureNumbers, copies };
 }
 
 /** Converts the features of a file of any format to assets. It writes nothing. */
-export function convertFeatures(features: SourceFeature[]): {
-  assets: ImportedAsset[];
-  refusals: FeatureRefusal[];
-} {
+export function convertFeatures(features: SourceFeature[]): KeyedAssets & { refusals: FeatureRefusal[] } {
   const identifiedAssets: IdentifiedAsset[] = [];
   const refusals: FeatureRefusal[] = [];
   for (const [index, feature] of features.entries()) {
+    const featureNumber = index + 1;
     const attributes = getAttributes(feature);
     const { layer, name } = classifyFeature(attributes);
     const result = assetFieldsSchema.safeParse(
@@ -79,13 +99,17 @@ export function convertFeatures(features: SourceFeature[]): {
       { reportInput: true },
     );
     if (result.success)
-      identifiedAssets.push({ fields: result.data, identity: getIdentity(feature, result.data) });
+      identifiedAssets.push({
+        featureNumber,
+        fields: result.data,
+        identity: getIdentity(feature, result.data),
+      });
     else
       refusals.push({
-        featureNumber: index + 1,
+        featureNumber,
         name,
         reason: describeIssue(result.error.issues[0] as z.core.$ZodIssue),
       });
   }
-  return { assets: assignImportKeys(identifiedAssets), refusals };
+  return { ...assignImportKeys(identifiedAssets), refusals };
 }

@@ -1,7 +1,7 @@
 import { DomainError } from '@airfield/domain/errors/DomainError';
 import { createTextSchema } from '@airfield/domain/records/schemas';
 import { z } from 'zod';
-import { convertFeatures, type ImportedAsset } from './convertFeatures.ts';
+import { convertFeatures, type ImportedAsset, type SourceFeature } from './convertFeatures.ts';
 
 const attributionSchema = createTextSchema(500).nullish();
 
@@ -19,17 +19,17 @@ const featureCollectionSchema = z.object({
   ),
 });
 
-function parseFeatureCollection(text: string): z.infer<typeof featureCollectionSchema> {
-  try {
-    return featureCollectionSchema.parse(JSON.parse(text));
-  } catch {
-    throw new DomainError('invalid_input', 'the file is not a GeoJSON FeatureCollection');
-  }
+export function parseFeatureCollection(text: string): { features: SourceFeature[]; attribution?: string } {
+  const result = featureCollectionSchema.safeParse(JSON.parse(text));
+  if (!result.success) throw new TypeError('expected a FeatureCollection', { cause: result.error });
+
+  const { features, attribution, copyright } = result.data;
+  return { features, attribution: attribution ?? copyright ?? undefined };
 }
 
 /** Refuses the whole file if any feature is invalid, naming the first one. */
 export function parseGeoJsonAssets(text: string): ImportedAsset[] {
-  const { features, attribution, copyright } = parseFeatureCollection(text);
+  const { features, attribution } = parseFeatureCollection(text);
   const {
     assets,
     refusals: [refusal],
@@ -39,5 +39,5 @@ export function parseGeoJsonAssets(text: string): ImportedAsset[] {
       'invalid_input',
       `feature ${refusal.featureNumber} (${refusal.name}) ${refusal.reason}`,
     );
-  return assets.map((asset) => ({ ...asset, attribution: attribution ?? copyright ?? undefined }));
+  return assets.map((asset) => ({ ...asset, attribution }));
 }

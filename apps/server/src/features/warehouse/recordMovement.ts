@@ -48,7 +48,7 @@ async function saveSerialUnits(
   }
 }
 
-/** The only writer of stock: applies `change` to a locked part, appends it to the ledger and returns the part. */
+/** Applies `change` to a locked part, appends it to the ledger and returns the part. */
 export async function recordMovement(
   context: AirportContext,
   part: Part,

@@ -1,20 +1,14 @@
 import { listAssessmentTriggers } from '@airfield/domain/wildlife/rules';
 import { DEFAULT_EVENT_FIELDS, type NewWildlifeEvent } from '@airfield/domain/wildlife/schemas';
 import { chunk } from 'es-toolkit/array';
-import { mapKeys, omitBy } from 'es-toolkit/object';
+import { omitBy } from 'es-toolkit/object';
 import { isUndefined } from 'es-toolkit/predicate';
-import { snakeCase } from 'es-toolkit/string';
-import { sql, type Insertable } from 'kysely';
+import { sql } from 'kysely';
+import { BATCH_SIZE, insertRows, type AirportRow } from '../../database/bulkRows.ts';
 import type { AirportContext } from '../../database/context.ts';
-import { toJsonb } from '../../database/expressions.ts';
 import { beginBulkWrite } from '../../database/runTransaction.ts';
 import { loadSpeciesLookup, type SpeciesLookup } from '../species/queries.ts';
 import { buildLocationColumns, buildSpeciesColumns } from './derivedColumns.ts';
-import type { WildlifeTables } from './tables.ts';
-
-const BATCH_SIZE = 2000;
-
-type NewRow = Insertable<WildlifeTables['wildlifeEvents']>;
 
 export interface ImportedWildlifeEvent extends Omit<NewWildlifeEvent, 'id' | 'custom'> {
   importKey: string;
@@ -27,7 +21,7 @@ async function buildRow(
   context: AirportContext,
   findSpecies: SpeciesLookup,
   event: ImportedWildlifeEvent,
-): Promise<NewRow> {
+): Promise<AirportRow<'wildlifeEvents'>> {
   const fields = { ...DEFAULT_EVENT_FIELDS, ...(omitBy(event, isUndefined) as ImportedWildlifeEvent) };
   return {
     createdBy: null,
@@ -35,22 +29,7 @@ async function buildRow(
     ...buildSpeciesColumns(findSpecies, fields.species, fields.speciesCode),
     ...(await buildLocationColumns(context, fields.geometry)),
     assessmentTriggers: listAssessmentTriggers(fields),
-    airportId: context.airportId,
   };
-}
-
-/** Sends `rows` as one JSON parameter; compiling a parameter for each value would block the event loop. */
-async function insertRows({ database }: AirportContext, rows: NewRow[]): Promise<number> {
-  const columnsByField = new Map(Object.keys(rows[0] ?? {}).map((field) => [field, snakeCase(field)]));
-  const columns = sql.join([...columnsByField.values()].map((column) => sql.ref(column)));
-  const records = rows.map((row) => mapKeys(row, (_value, field) => columnsByField.get(field) ?? field));
-
-  const { numAffectedRows } = await sql`
-    insert into wildlife_events (${columns})
-    select ${columns} from jsonb_populate_recordset(null::wildlife_events, ${toJsonb(records)})
-    on conflict (airport_id, import_key) do nothing
-  `.execute(database);
-  return Number(numAffectedRows);
 }
 
 /**
@@ -67,7 +46,12 @@ export async function importWildlifeEvents(
   let insertedCount = 0;
   for (const batch of chunk(events, BATCH_SIZE)) {
     const rows = await Array.fromAsync(batch, (event) => buildRow(context, findSpecies, event));
-    insertedCount += await insertRows(context, rows);
+    insertedCount += await insertRows(
+      context,
+      'wildlifeEvents',
+      rows,
+      sql`on conflict (airport_id, import_key) do nothing`,
+    );
   }
   return insertedCount;
 }
