@@ -1,6 +1,9 @@
 import { correctionSchema, type Discrepancy } from '@airfield/domain/discrepancies/schemas';
 import { reasonSchema } from '@airfield/domain/records/schemas';
+import Check from 'lucide-react-native/icons/check';
+import Megaphone from 'lucide-react-native/icons/megaphone';
 import type { ReactElement } from 'react';
+import { IconTile } from '../../ui/IconTile.tsx';
 import { OptionSheet } from '../../ui/OptionSheet.tsx';
 import { TextPromptSheet } from '../records/TextPromptSheet.tsx';
 import { useDiscrepancyMutations } from './mutations.ts';
@@ -9,12 +12,14 @@ const NOTAM_OPTIONS = [
   {
     value: true,
     label: 'Yes, it needs a NOTAM',
+    leading: <IconTile icon={Megaphone} tone="warning" />,
     description:
-      'Works, surface defects, snow or water, objects, failed lights or signs, wildlife, or anything else unsafe',
+      'Construction, surface defects, snow or water, objects, failed lights or signs, wildlife, or anything else unsafe',
   },
   {
     value: false,
     label: 'No NOTAM needed',
+    leading: <IconTile icon={Check} tone="neutral" />,
     description: 'It does not affect the safety of their operations',
   },
 ];
