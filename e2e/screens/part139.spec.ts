@@ -72,6 +72,16 @@ test('lights in no system', async ({ app, airport }) => {
   await app.captureScreen('lighting-ungrouped', 'Add Light 550 to');
 });
 
+test('a readiness alert', async ({ app, airport }) => {
+  await reportDiscrepancy(airport, { notamRequired: true });
+  await airport.applyTimeBasedRules();
+  await app.openPath('/alerts', airport.supervisor);
+
+  await app.press('NOTAM missing');
+  await app.press('Acknowledge');
+  await app.captureScreen('readiness-acknowledge', 'Save note');
+});
+
 test('readiness', async ({ app, airport }) => {
   await app.openPath('/readiness', await signInAs('supervisor'));
   await app.captureScreen('readiness', 'NOTAM missing');

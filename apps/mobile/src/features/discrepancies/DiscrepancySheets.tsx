@@ -1,7 +1,7 @@
 import { correctionSchema, type Discrepancy } from '@airfield/domain/discrepancies/schemas';
 import { reasonSchema } from '@airfield/domain/records/schemas';
-import Check from 'lucide-react-native/icons/check';
 import Megaphone from 'lucide-react-native/icons/megaphone';
+import MegaphoneOff from 'lucide-react-native/icons/megaphone-off';
 import type { ReactElement } from 'react';
 import { IconTile } from '../../ui/IconTile.tsx';
 import { OptionSheet } from '../../ui/OptionSheet.tsx';
@@ -19,7 +19,7 @@ const NOTAM_OPTIONS = [
   {
     value: false,
     label: 'No NOTAM needed',
-    leading: <IconTile icon={Check} tone="neutral" />,
+    leading: <IconTile icon={MegaphoneOff} tone="neutral" />,
     description: 'It does not affect the safety of their operations',
   },
 ];
