@@ -21,6 +21,7 @@ import { Screen } from '../../ui/Screen.tsx';
 import { ScrollContent } from '../../ui/ScrollContent.tsx';
 import { AssetRow } from '../assets/AssetRow.tsx';
 import { useAssetLookup } from '../assets/catalog.ts';
+import { TimelineSection } from '../audit/TimelineSection.tsx';
 import { CommentSection } from '../comments/CommentSection.tsx';
 import { InspectionLinkRow } from '../inspections/InspectionLinkRow.tsx';
 import { MediaSection } from '../media/MediaSection.tsx';
@@ -63,11 +64,8 @@ function DiscrepancyDetail({
   const clock = useAirportClock();
   const canManage = usePermission('inspection:manage');
   const reporterName = useMemberNames()(discrepancy.createdBy) ?? 'Field staff';
-  const deleteItem = useDeleteMenuItem(
-    discrepancyCollection,
-    discrepancy,
-    getDiscrepancyRetentionEndDate(discrepancy, clock.timezone),
-  );
+  const retentionEndDate = getDiscrepancyRetentionEndDate(discrepancy, clock.timezone);
+  const deleteItem = useDeleteMenuItem(discrepancyCollection, discrepancy, retentionEndDate);
   const asset = useAssetLookup()(discrepancy.assetId);
   const title = discrepancyCollection.getTitle(discrepancy);
   const canDecide = canManage && isUnresolved(discrepancy);
@@ -113,6 +111,7 @@ function DiscrepancyDetail({
           recordTitle={title}
           comments={discrepancy.comments}
         />
+        <TimelineSection entity="discrepancy" recordId={discrepancy.id} retentionEndDate={retentionEndDate} />
       </ScrollContent>
       {canDecide && (
         <BottomBar>

@@ -22,6 +22,7 @@ import { Screen } from '../../ui/Screen.tsx';
 import { ScrollContent } from '../../ui/ScrollContent.tsx';
 import { Section } from '../../ui/Section.tsx';
 import { SurfaceMap } from '../assets/SurfaceMap.tsx';
+import { TimelineSection } from '../audit/TimelineSection.tsx';
 import { WorkOrderLinkRow } from '../discrepancies/DiscrepancyOutcome.tsx';
 import { DiscrepancyRow } from '../discrepancies/DiscrepancyRow.tsx';
 import { discrepancyCollection } from '../discrepancies/queries.ts';
@@ -78,11 +79,8 @@ function NotamDetail({
   const canWrite = usePermission('notam:write');
   const getMemberName = useMemberNames();
   const { data: discrepancy } = useRecord(discrepancyCollection, notam.discrepancyId);
-  const deleteItem = useDeleteMenuItem(
-    notamCollection,
-    notam,
-    getNotamRetentionEndDate(notam, { now, timezone }),
-  );
+  const retentionEndDate = getNotamRetentionEndDate(notam, { now, timezone });
+  const deleteItem = useDeleteMenuItem(notamCollection, notam, retentionEndDate);
   const editItem = {
     label: 'Edit NOTAM',
     icon: Pencil,
@@ -132,6 +130,7 @@ function NotamDetail({
             </Card>
           </Section>
         )}
+        <TimelineSection entity="notam" recordId={notam.id} retentionEndDate={retentionEndDate} />
       </ScrollContent>
       {canWrite && isCurrent && <CancellationBar notam={notam} />}
     </Screen>
