@@ -55,3 +55,11 @@ call track_bulk_inserts('parts', 'part', scope_column => 'scope');
 call track_bulk_inserts('properties', 'property');
 call track_bulk_inserts('wildlife_events', 'wildlife_event', owner_column => 'created_by');
 call audit_bulk_inserts('stock_movements', 'part_id', $$track_child_change('part_id')$$);
+
+-- create_alerts does nothing in a bulk write, so these triggers need not look up its recipients for each row.
+create or replace trigger create_alerts after insert on wildlife_events
+for each row when (new.type = 'strike' and not is_bulk_write()) execute function create_strike_alerts();
+create or replace trigger create_alerts after insert on stock_shortages
+for each row when (not is_bulk_write()) execute function create_low_stock_alerts();
+create or replace trigger create_alerts after insert on lease_notices
+for each row when (not is_bulk_write()) execute function create_lease_alerts();

@@ -3,7 +3,6 @@ import { mapKeys } from 'es-toolkit/object';
 import { snakeCase } from 'es-toolkit/string';
 import { sql, type Insertable, type RawBuilder } from 'kysely';
 import type { AirportContext } from './context.ts';
-import { toJsonb } from './expressions.ts';
 import type { Tables } from './tables.ts';
 
 // Each batch is one JSON parameter; compiling a parameter for each value is many times slower. All rows of one
@@ -23,7 +22,7 @@ function buildRowSource(table: keyof Tables, rows: object[]): RowSource {
   const records = rows.map((row) => mapKeys(row, (_value, field) => columnsByField.get(field) ?? field));
   return {
     columns: [...columnsByField.values()],
-    source: sql`jsonb_populate_recordset(null::${sql.table(table)}, ${toJsonb(records)}) as source`,
+    source: sql`json_populate_recordset(null::${sql.table(table)}, ${JSON.stringify(records)}) as source`,
   };
 }
 

@@ -203,6 +203,12 @@ describe('assets', () => {
     ]);
   });
 
+  it('matches a standard layer in any letter case', async ({ airport }) => {
+    await importFile(airport, 'assets', ['Name,Layer,Lat,Lon', 'Light 1,RUNWAY EDGE LIGHTS,40,-105']);
+
+    expect(await airport.manager.list('assets')).toMatchObject([{ layer: 'Runway edge lights' }]);
+  });
+
   it("names a placemark's layer after its folder", async ({ airport }) => {
     const lines = [
       '<kml xmlns="http://www.opengis.net/kml/2.2"><Document><Folder><name>Drains</name>',

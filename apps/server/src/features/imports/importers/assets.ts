@@ -1,3 +1,4 @@
+import { STANDARD_LAYERS } from '@airfield/domain/assets/layers';
 import type { ImportOptions, RowResult } from '@airfield/domain/imports/schemas';
 import { formatCount } from '@airfield/domain/text/format';
 import type { AirportContext } from '../../../database/context.ts';
@@ -30,14 +31,24 @@ function getDegrees(row: AssetRow, field: 'latitude' | 'longitude'): number {
   );
 }
 
-function convertPoint(row: AssetRow): SourceFeature {
+/** Ignores letter case: a standard layer keeps its spelling, and any other takes that of its first row. */
+function getLayerName(row: AssetRow, layerNames: Map<string, string>): string | null {
+  const text = row.getText('layer');
+  if (!text) return null;
+
+  const layerName = layerNames.get(text.toLowerCase()) ?? text;
+  layerNames.set(text.toLowerCase(), layerName);
+  return layerName;
+}
+
+function convertPoint(row: AssetRow, layerNames: Map<string, string>): SourceFeature {
   return {
     id: row.getText('id'),
     properties: {
       ...row.getUnmatchedCells(),
       [FIELDS.id.label]: row.getText('id') ?? null,
       name: row.getText('name') ?? null,
-      layer: row.getText('layer') ?? null,
+      layer: getLayerName(row, layerNames),
     },
     geometry: { type: 'Point', coordinates: [getDegrees(row, 'longitude'), getDegrees(row, 'latitude')] },
   };
@@ -100,7 +111,8 @@ async function planPoints(
   rows: AssetRow[],
   options: ImportOptions,
 ): Promise<ImportPlan> {
-  const { convertedRows, refusals } = convertRows(rows, 'name', convertPoint);
+  const layerNames = new Map([...STANDARD_LAYERS.values()].map(({ name }) => [name.toLowerCase(), name]));
+  const { convertedRows, refusals } = convertRows(rows, 'name', (row) => convertPoint(row, layerNames));
   const plan = await planFeatures(context, convertedRows, options.attribution);
   return { ...plan, results: [...refusals, ...plan.results] };
 }

@@ -51,8 +51,11 @@ function getFullName(row: ContactRow): string | undefined {
 }
 
 function convertContact(row: ContactRow): z.infer<typeof contactValuesSchema> {
+  const name = getFullName(row) ?? row.refuseEmptyCell('name');
+  if (!/[\p{L}\p{N}]/u.test(name)) row.refuseCell('name', 'is not a name');
+
   return validateRow(row, contactValuesSchema, {
-    name: getFullName(row) ?? row.refuseEmptyCell('name'),
+    name,
     org: row.getText('org'),
     role: row.getText('role'),
     phone: row.getText('phone'),

@@ -1,5 +1,4 @@
 import { formatRunwayDesignator } from '@airfield/domain/assets/classifyFeature';
-import { toInstant } from '@airfield/domain/time/airportTime';
 import { isInFuture } from '@airfield/domain/wildlife/rules';
 import { wildlifeEventFieldsSchema } from '@airfield/domain/wildlife/schemas';
 import {
@@ -12,11 +11,11 @@ import {
   type StrikeFields,
 } from '@airfield/domain/wildlife/strikeSchemas';
 import { invert } from 'es-toolkit/object';
-import type { AirportContext } from '../../../database/context.ts';
 import type { ImportedWildlifeEvent } from '../../wildlife/importWildlifeEvents.ts';
 import { validateRow } from '../importPlan.ts';
 import { parseTime } from '../tables/parseDate.ts';
 import { createChoiceParser, type RowReader } from '../tables/RowReader.ts';
+import type { InstantConverter } from './createInstantConverter.ts';
 import { DAMAGED_COLUMNS, INGESTION_COLUMNS, STRUCK_COLUMNS, type FlagColumns } from './strikeColumns.ts';
 
 const EXPECTED_VALUE = 'a value of the FAA’s database';
@@ -36,11 +35,13 @@ const DAMAGE_BY_CODE = new Map<string, StrikeFields['damage']>([
 
 const FLAGS_BY_TEXT = new Map([
   ['1', true],
+  ['1.0', true],
   ['-1', true],
   ['true', true],
   ['yes', true],
   ['y', true],
   ['0', false],
+  ['0.0', false],
   ['false', false],
   ['no', false],
   ['n', false],
@@ -55,7 +56,6 @@ const parseSize = createChoiceParser(invert(SIZE_LABELS));
 const parseEffect = createChoiceParser(invert(EFFECT_LABELS));
 const parsePrecipitation = createChoiceParser(invert(PRECIPITATION_LABELS));
 const parseRangeName = createChoiceParser<StrikeFields['seenRange']>({
-  '1': '1',
   '2-10': '2-10',
   '11-100': '11-100',
   'More than 100': 'more_than_100',
@@ -63,6 +63,7 @@ const parseRangeName = createChoiceParser<StrikeFields['seenRange']>({
 });
 
 function parseCountRange(text: string): StrikeFields['seenRange'] {
+  if (Number(text) === 1) return '1';
   return RANGE_AS_DATE_PATTERN.test(text) ? '2-10' : parseRangeName(text);
 }
 
@@ -102,11 +103,15 @@ function getDamage(row: RowReader): StrikeFields['damage'] | undefined {
 }
 
 /** The FAA's coordinates are the airport's, not the strike's, so the event has a runway and no geometry. */
-export function convertStrike(row: RowReader, { timezone, now }: AirportContext): ImportedWildlifeEvent {
+export function convertStrike(
+  row: RowReader,
+  now: string,
+  toInstant: InstantConverter,
+): ImportedWildlifeEvent {
   const reportNumber = row.getNumber('reportNumber') ?? row.refuseEmptyCell('reportNumber');
   const date = row.getDate('date') ?? row.refuseEmptyCell('date');
   const time = row.getValue('time', parseTime, 'a time, such as 14:05');
-  const occurredAt = toInstant(date, time ?? UNKNOWN_TIME, timezone);
+  const occurredAt = toInstant(date, time ?? UNKNOWN_TIME);
   if (isInFuture(occurredAt, now)) row.refuseCell('date', 'is in the future');
 
   const fields = validateRow(row, strikeSchema, {

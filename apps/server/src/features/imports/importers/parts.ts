@@ -95,9 +95,14 @@ async function planParts(context: AirportContext, rows: PartRow[]): Promise<Impo
     matchedRows,
     ({ id, rowNumber }) => lotsByRowNumber.has(rowNumber) && !trackedPartIds.has(id),
   );
+  const lotRowCount = convertedRows.length - partRows.length - duplicates.length;
   const ignoredStockCount = lotsByRowNumber.size - stockedRows.length;
 
   const notes = describeNewRecords(bins, 'bin');
+  if (lotRowCount > 0)
+    notes.push(
+      `${formatCount(lotRowCount, 'row holds', 'rows hold')} another lot of a part in an earlier row.`,
+    );
   if (ignoredStockCount > 0) {
     notes.push(
       `Keeps the stock of ${formatCount(ignoredStockCount, 'part')} that the warehouse already tracks. Use a count to correct it.`,

@@ -4,13 +4,15 @@ import { partition } from 'es-toolkit/array';
 import type { AirportContext } from '../../../database/context.ts';
 import { importWildlifeEvents, type ImportedWildlifeEvent } from '../../wildlife/importWildlifeEvents.ts';
 import { convertRows, type ImportPlan, type TableImporter } from '../importPlan.ts';
+import { normalizeName } from '../tables/matchColumns.ts';
 import type { RowReader } from '../tables/RowReader.ts';
 import { convertStrike } from './convertStrike.ts';
+import { createInstantConverter } from './createInstantConverter.ts';
 import { STRIKE_FIELDS } from './strikeColumns.ts';
 
 /** The FAA names some airports by their domestic code, which lacks the leading K. */
 function isAtAirport(row: RowReader, icao: string): boolean {
-  const code = row.getText('airport')?.toUpperCase();
+  const code = normalizeName(row.getText('airport') ?? '').toUpperCase();
   return code === icao || `K${code}` === icao;
 }
 
@@ -40,9 +42,10 @@ async function planStrikes(context: AirportContext, rows: RowReader[]): Promise<
     .where('id', '=', context.airportId)
     .executeTakeFirstOrThrow();
   const storedKeys = await loadImportKeys(context);
+  const toInstant = createInstantConverter(context.timezone);
   const [airportRows, otherRows] = partition(rows, (row) => isAtAirport(row, icao));
   const { convertedRows, refusals } = convertRows(airportRows, 'species', (row) =>
-    convertStrike(row, context),
+    convertStrike(row, context.now, toInstant),
   );
 
   const results = [...refusals, ...otherRows.map((row) => describeOtherAirportRow(row, icao))];

@@ -45,7 +45,7 @@ export class RowReader<Field extends string = string> {
   }
 
   getText(field: Field): string | undefined {
-    return String(this.#getCell(field)).normalize() || undefined;
+    return String(this.#getCell(field)).normalize().replaceAll('\u00a0', ' ') || undefined;
   }
 
   /** `expectation` completes "is not …" for a text that `parseText` rejects with null. */
@@ -63,6 +63,7 @@ export class RowReader<Field extends string = string> {
   getNumber(field: Field): number | undefined {
     const cell = this.#getCell(field);
     if (typeof cell === 'number') return cell;
+    if (cell === '') return undefined;
 
     const values = listValues(parseNumber(cell), this.#layout.decimalSeparator);
     if (values.length > 1) this.refuseCell(field, `could be ${values.join(' or ')}`);

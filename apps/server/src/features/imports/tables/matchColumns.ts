@@ -19,6 +19,7 @@ export type ColumnIndexes = Map<string, number>;
 /** Gives "Part No.", "PART_NO" and "Part #" one spelling, and drops a unit in parentheses. */
 export function normalizeName(name: string): string {
   return name
+    .normalize('NFKC')
     .toLowerCase()
     .replace(/\([^()]*\)/g, '')
     .replace(/#|number/g, 'no')

@@ -3,8 +3,8 @@ import type { Readings } from './notation.ts';
 
 /** A currency symbol or code, and the spaces or apostrophes that group digits. */
 const DECORATION_PATTERN = /\p{Sc}|^[A-Z]{3}\b|\b[A-Z]{3}$|[\s'’](?=\d{3}(?!\d))/gu;
-const DECIMAL_POINT_PATTERN = /^[+-]?(?=.*\d)(\d*|[1-9]\d{0,2}(,\d{3})+)(\.\d+)?$/;
-const DECIMAL_COMMA_PATTERN = /^[+-]?(?=.*\d)(\d*|[1-9]\d{0,2}(\.\d{3})+)(,\d+)?$/;
+const DECIMAL_POINT_PATTERN = /^[+-]?(?=\.?\d)(\d*|[1-9]\d{0,2}(,\d{3})+)(\.\d+)?(e[+-]?\d{1,2})?$/i;
+const DECIMAL_COMMA_PATTERN = /^[+-]?(?=,?\d)(\d*|[1-9]\d{0,2}(\.\d{3})+)(,\d+)?(e[+-]?\d{1,2})?$/i;
 
 /** Reads `text` with each decimal separator. The other separator may group thousands. */
 export function parseNumber(text: string): Readings<DecimalSeparator, number> {

@@ -44,7 +44,7 @@ function listColumnMatches(
   );
 }
 
-/** Separates copies of an earlier row or of the header, and rows that an unquoted delimiter has shifted. */
+/** Separates copies of an earlier row or of the header, and rows that no importer could read. */
 function filterRows({ headerRow, rows }: Table): { acceptedRows: SheetRow[]; results: RowResult[] } {
   const rowNumbersByContent = new Map([[headerRow.cells.join('\0'), headerRow.rowNumber]]);
   const acceptedRows: SheetRow[] = [];
@@ -58,6 +58,8 @@ function filterRows({ headerRow, rows }: Table): { acceptedRows: SheetRow[]; res
       results.push({ rowNumber, name, outcome: 'skipped', reason: `A copy of row ${originalRowNumber}.` });
     } else if (cells.slice(headerRow.cells.length).some((cell) => cell !== '')) {
       results.push({ rowNumber, name, outcome: 'refused', reason: 'It has more cells than the header row.' });
+    } else if (cells.join('').includes('\0')) {
+      results.push({ rowNumber, name, outcome: 'refused', reason: 'It has a character that is not text.' });
     } else {
       rowNumbersByContent.set(content, rowNumber);
       acceptedRows.push(row);
