@@ -51,6 +51,9 @@ end $$;
 create trigger create_alerts after insert on discrepancies
 for each row execute function create_discrepancy_alerts();
 
+create trigger create_escalation_alerts after update on discrepancies
+for each row when (new.severity = 'high' and old.severity <> 'high') execute function create_discrepancy_alerts();
+
 -- An inspection lists the ids of its discrepancies.
 create function notify_discrepancy_inspection() returns trigger language plpgsql as $$
 begin

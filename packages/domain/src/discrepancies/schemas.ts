@@ -11,6 +11,7 @@ import {
   instantSchema,
   MAX_TEXT_LENGTH,
   recordSchema,
+  versionSchema,
 } from '../records/schemas.ts';
 import { newWorkOrderSchema } from '../workOrders/schemas.ts';
 
@@ -73,19 +74,28 @@ export const discrepancyFieldsSchema = z.object({
 });
 export type DiscrepancyFields = z.infer<typeof discrepancyFieldsSchema>;
 
+const INCOMPLETE_POSITION_ISSUE = { path: ['lat'], error: 'Give both latitude and longitude, or neither.' };
+
 export const newDiscrepancySchema = discrepancyFieldsSchema
   .partial()
   .required({ description: true, severity: true })
   .extend({ id: idSchema.optional(), performedAt: instantSchema.optional() })
-  .refine(({ lat, lng }) => (typeof lat === 'number') === (typeof lng === 'number'), {
-    path: ['lat'],
-    error: 'Give both latitude and longitude, or neither.',
-  })
+  .refine(
+    ({ lat, lng }) => (typeof lat === 'number') === (typeof lng === 'number'),
+    INCOMPLETE_POSITION_ISSUE,
+  )
   .refine(({ marksOutOfService, assetId }) => !marksOutOfService || Boolean(assetId), {
     path: ['assetId'],
     error: 'Choose the asset that is out of service.',
   });
 export type NewDiscrepancy = z.infer<typeof newDiscrepancySchema>;
+
+export const discrepancyPatchSchema = discrepancyFieldsSchema
+  .pick({ description: true, severity: true, lat: true, lng: true, notamRequired: true })
+  .partial()
+  .extend({ version: versionSchema })
+  .refine(({ lat, lng }) => typeof lat === typeof lng, INCOMPLETE_POSITION_ISSUE);
+export type DiscrepancyPatch = z.infer<typeof discrepancyPatchSchema>;
 
 export const triageSchema = actionSchema.extend({ notamRequired: z.boolean().optional() });
 export type TriageInput = z.infer<typeof triageSchema>;

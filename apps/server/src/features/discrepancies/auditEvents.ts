@@ -1,3 +1,4 @@
+import { PRIORITY_LABELS } from '@airfield/domain/records/priority';
 import {
   getText,
   type AuditEvent,
@@ -7,6 +8,10 @@ import {
 import { describeEdit, type EditableColumns } from '../audit/describeEdit.ts';
 
 const EDITABLE_COLUMNS: EditableColumns = {
+  description: { label: 'description', format: 'text' },
+  severity: { label: 'severity', format: PRIORITY_LABELS },
+  lat: { label: 'location' },
+  lng: { label: 'location' },
   notam_required: { label: 'whether air carriers must be told', format: 'yesNo' },
   inspection_id: { label: 'linked inspection' },
   asset_id: { label: 'asset' },

@@ -1,11 +1,11 @@
 import { getDiscrepancyRetentionEndDate } from '@airfield/domain/discrepancies/rules';
-import { hasScope } from '@airfield/domain/members/permissions';
 import type { DeleteQuery } from '@airfield/domain/records/schemas';
-import { formatWorkOrderNumber } from '@airfield/domain/workOrders/rules';
 import { ACTIVE_WORK_ORDER_STATUSES } from '@airfield/domain/workOrders/schemas';
+import { sql } from 'kysely';
 import type { WriteContext } from '../../database/context.ts';
 import { isAnyOf } from '../../database/expressions.ts';
-import { assertNoDependents, deleteRecord } from '../records/deleteRecord.ts';
+import { deleteRecord } from '../records/deleteRecord.ts';
+import { assertNoWorkOrders } from '../workOrders/assertNoWorkOrders.ts';
 import { lockDiscrepancy } from './queries.ts';
 
 export async function deleteDiscrepancy(
@@ -14,22 +14,15 @@ export async function deleteDiscrepancy(
   { reason }: DeleteQuery,
 ): Promise<void> {
   const discrepancy = await lockDiscrepancy(context, id);
-  const workOrders = await context.database
-    .selectFrom('workOrders')
-    .select(['number', 'scope'])
-    .where('airportId', '=', context.airportId)
-    .where('discrepancyId', '=', id)
-    .where(isAnyOf('status', ACTIVE_WORK_ORDER_STATUSES))
-    .execute();
-  assertNoDependents(
+  const retentionEndDate = getDiscrepancyRetentionEndDate(discrepancy, context.timezone);
+  await assertNoWorkOrders(
+    context,
     id,
-    workOrders.map((workOrder) =>
-      hasScope(context.membership, workOrder.scope) ? formatWorkOrderNumber(workOrder) : 'a work order',
-    ),
+    sql`discrepancy_id = ${id} and ${isAnyOf('status', ACTIVE_WORK_ORDER_STATUSES)}`,
   );
+  // A signed Part 139 work order includes the discrepancy's photos, which only voiding would preserve.
+  if (!retentionEndDate)
+    await assertNoWorkOrders(context, id, sql`discrepancy_id = ${id} and status = 'closed' and part139`);
 
-  await deleteRecord(context, 'discrepancies', discrepancy, {
-    retentionEndDate: getDiscrepancyRetentionEndDate(discrepancy, context.timezone),
-    reason,
-  });
+  await deleteRecord(context, 'discrepancies', discrepancy, { retentionEndDate, reason });
 }

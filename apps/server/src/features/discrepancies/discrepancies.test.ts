@@ -1,3 +1,4 @@
+import { createAsset } from '@airfield/testing/factories/assets';
 import { convertDiscrepancy, reportDiscrepancy } from '@airfield/testing/factories/discrepancies';
 import { startInspection } from '@airfield/testing/factories/inspections';
 import { advanceWorkOrder } from '@airfield/testing/factories/workOrders';
@@ -23,6 +24,60 @@ it.for([
   const { id } = await reportDiscrepancy(airport);
 
   expect(await airport.supervisor.post(`discrepancies/${id}/${action}`, body)).toMatchObject(expected);
+});
+
+describe('editing', () => {
+  it('changes only the given fields', async ({ airport }) => {
+    const { id, version } = await reportDiscrepancy(airport, { lat: 40, lng: -105 });
+
+    expect(
+      await airport.supervisor.patch(`discrepancies/${id}`, { version, description: 'Hole, 8 in' }),
+    ).toMatchObject({ description: 'Hole, 8 in', severity: 'medium', lat: 40, version: 2 });
+  });
+
+  it('names the surface under a moved pin', async ({ airport }) => {
+    await createAsset(airport, {
+      layer: 'Taxiways',
+      name: 'Taxiway B',
+      geometry: {
+        type: 'LineString',
+        coordinates: [
+          [-105, 40],
+          [-105, 40.01],
+        ],
+      },
+    });
+    const { id, version } = await reportDiscrepancy(airport);
+
+    expect(
+      await airport.supervisor.patch(`discrepancies/${id}`, { version, lat: 40.005, lng: -105 }),
+    ).toMatchObject({ locationName: 'Taxiway B' });
+  });
+
+  it('refuses to clear only one coordinate', async ({ airport }) => {
+    const { id, version } = await reportDiscrepancy(airport, { lat: 40, lng: -105 });
+
+    await expect(
+      airport.supervisor.patch(`discrepancies/${id}`, { version, lat: null }),
+    ).rejects.toMatchObject({ status: 400 });
+  });
+
+  it('alerts approvers urgently when the severity becomes high', async ({ airport }) => {
+    const { id, version } = await reportDiscrepancy(airport);
+
+    await airport.supervisor.patch(`discrepancies/${id}`, { version, severity: 'high' });
+
+    expect(await airport.manager.list('alerts')).toMatchObject([{ isUrgent: true }, { isUrgent: false }]);
+  });
+
+  it('refuses a dismissed discrepancy', async ({ airport }) => {
+    const { id } = await reportDiscrepancy(airport);
+    const { version } = await airport.supervisor.post(`discrepancies/${id}/dismiss`, { reason: 'Duplicate' });
+
+    await expect(
+      airport.supervisor.patch(`discrepancies/${id}`, { version, severity: 'low' }),
+    ).rejects.toMatchObject({ code: 'invalid_status' });
+  });
 });
 
 describe('conversion', () => {
@@ -117,4 +172,17 @@ describe('a converted discrepancy', () => {
       expect((await lead.fetch(`discrepancies/${discrepancy.id}`)).status).toBe(status);
     },
   );
+});
+
+it('refuses to delete the unretained source of a closed Part 139 work order', async ({ airport }) => {
+  const discrepancy = await reportDiscrepancy(airport);
+  await advanceWorkOrder(
+    airport,
+    await convertDiscrepancy(airport, discrepancy, { part139: true }),
+    'closed',
+  );
+
+  await expect(airport.supervisor.delete(`discrepancies/${discrepancy.id}`)).rejects.toMatchObject({
+    code: 'record_in_use',
+  });
 });

@@ -1,6 +1,7 @@
 import {
   conversionSchema,
   correctionSchema,
+  discrepancyPatchSchema,
   discrepancyQuerySchema,
   discrepancySchema,
   newDiscrepancySchema,
@@ -21,6 +22,7 @@ import { convertDiscrepancy } from './convertDiscrepancy.ts';
 import { correctDiscrepancy } from './correctDiscrepancy.ts';
 import { deleteDiscrepancy } from './deleteDiscrepancy.ts';
 import { dismissDiscrepancy } from './dismissDiscrepancy.ts';
+import { editDiscrepancy } from './editDiscrepancy.ts';
 import { getDiscrepancy, listDiscrepancies } from './queries.ts';
 import { reportDiscrepancy } from './reportDiscrepancy.ts';
 import { triageDiscrepancy } from './triageDiscrepancy.ts';
@@ -46,6 +48,12 @@ export function registerDiscrepancyRoutes(server: Server): void {
     '/discrepancies',
     describeCreate('inspection:run', newDiscrepancySchema, discrepancySchema),
     ({ body }, reply) => runWrite(reply, (context) => reportDiscrepancy(context, body)),
+  );
+
+  server.patch(
+    '/discrepancies/:id',
+    describeUpdate('inspection:manage', discrepancyPatchSchema, discrepancySchema),
+    ({ params, body }, reply) => runWrite(reply, (context) => editDiscrepancy(context, params.id, body)),
   );
 
   server.post(
