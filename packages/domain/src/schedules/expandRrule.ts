@@ -8,12 +8,15 @@ import type { ScheduleFields } from './schemas.ts';
 /** Long enough to hold the next occurrence of a yearly rule. */
 export const LOOKAHEAD_DAY_COUNT = 400;
 
+/** A rule with COUNT is expanded day by day from its startDate, which can be a century before lastDate. */
+const MAX_ITERATION_COUNT = 40_000;
+
 type Rule = Pick<ScheduleFields, 'rrule' | 'startDate'>;
 
 /** Returns the rule's dates from `firstDate` through `lastDate`. Dates are expanded in UTC, which skips no hour. */
 export function expandRrule({ rrule, startDate }: Rule, firstDate: string, lastDate: string): string[] {
   const rruleString = `DTSTART:${startDate.replaceAll('-', '')}T000000Z\nRRULE:${rrule}`;
-  return new RRuleTemporal({ rruleString })
+  return new RRuleTemporal({ rruleString, maxIterations: MAX_ITERATION_COUNT })
     .between(new Date(firstDate), new Date(lastDate), true)
     .map((occurrence) => occurrence.toPlainDate().toString());
 }

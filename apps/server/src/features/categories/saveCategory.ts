@@ -7,7 +7,13 @@ import { lockRow } from '../../database/lockRow.ts';
 import { beginBulkWrite } from '../../database/runTransaction.ts';
 import { getCategory } from './queries.ts';
 
-const RENAME_AFFECTED_ENTITIES: Entity[] = ['category', 'work_order', 'pm_schedule', 'meter'];
+const RENAME_AFFECTED_ENTITIES: Entity[] = [
+  'category',
+  'work_order',
+  'pm_schedule',
+  'pm_occurrence',
+  'meter',
+];
 
 export function createCategory({ database, airportId }: WriteContext, input: NewCategory): Promise<Category> {
   return database

@@ -55,6 +55,21 @@ describe('falling due', () => {
     ]);
   });
 
+  it("shows an assignment to the schedule's assignee on the timeline", async ({ airport }) => {
+    const schedule = await createPmSchedule(airport, {
+      nextDue: '2020-01-01',
+      assigneeId: airport.field.userId,
+    });
+
+    const { id } = await advancePmWorkOrder(airport, schedule, 'in_progress');
+
+    expect(await airport.manager.list(`work-orders/${id}/timeline`)).toMatchObject([
+      { kind: 'created' },
+      { kind: 'approved' },
+      { kind: 'assigned' },
+    ]);
+  });
+
   it('alerts maintenance leads once when it is overdue', async ({ airport }) => {
     const { id } = await createPmSchedule(airport, { nextDue: '2020-01-01' });
 

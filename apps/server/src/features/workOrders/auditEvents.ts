@@ -37,6 +37,8 @@ export function describeWorkOrderEvent(
     case 'in_review':
       return { kind: 'submitted', title: 'Submitted for review', occurredAt: getText(event, 'submitted_at') };
     case 'in_progress':
+      // A maintenance schedule has already set assignee_id, so assigning that member changes only the status.
+      if (event.oldValues?.status === 'open') return { kind: 'assigned', title: 'Assigned as scheduled' };
       return { kind: 'sent_back', title: 'Sent back', detail: getText(event, 'send_back_reason') };
     case 'closed':
       return { kind: 'closed', title: 'Closed', occurredAt: getText(event, 'closed_at') };
