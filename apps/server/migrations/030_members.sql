@@ -12,5 +12,9 @@ call track_record_table('members', 'member');
 create function get_member_ids(target_airport_id uuid, roles member_role[]) returns uuid[] language sql stable
 return array(select id from members where airport_id = target_airport_id and role = any(roles));
 
+create function exclude_role(target_airport_id uuid, member_ids uuid[], excluded_role member_role)
+returns uuid[] language sql stable
+return array(select id from members where airport_id = target_airport_id and id = any(member_ids) and role <> excluded_role);
+
 create function get_approver_ids(target_airport_id uuid) returns uuid[] language sql stable
 return get_member_ids(target_airport_id, '{manager,supervisor}');

@@ -61,6 +61,12 @@ begin
   elsif new.scope is distinct from old.scope then
     update alerts set scope = new.scope where airport_id = new.airport_id and entity_id = new.id;
   end if;
+  -- An alert that addresses the assignee is wrong for a previous assignee, who may no longer read the record.
+  if not new.owner_ids @> old.owner_ids then
+    delete from alerts
+    where airport_id = new.airport_id and entity_id = new.id and user_id <> all(new.owner_ids)
+      and kind in ('task_assigned', 'work_order_assigned', 'work_order_sent_back', 'action_assigned', 'action_overdue');
+  end if;
   return null;
 end $$;
 

@@ -138,8 +138,10 @@ create table overdue_inspections (
 
 create function create_overdue_inspection_alerts() returns trigger language plpgsql as $$
 begin
+  -- An assignee who has since become a maintenance lead cannot read inspections.
   perform create_alerts(
-    airport_id, id, get_approver_ids(airport_id) || assignee_ids, 'inspection_overdue', 'Inspection overdue',
+    airport_id, id, get_approver_ids(airport_id) || exclude_role(airport_id, assignee_ids, 'maintenance'),
+    'inspection_overdue', 'Inspection overdue',
     name, is_urgent => part139
   )
   from inspections where airport_id = new.airport_id and id = new.id;

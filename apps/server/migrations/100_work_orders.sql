@@ -129,9 +129,10 @@ begin
       'Approval needed', format_work_order(new), is_urgent => new.priority = 'urgent'
     );
   elsif is_status_change and new.status = 'rejected' then
+    -- A creator who has since become field staff cannot read the work order.
     perform create_alerts(
-      new.airport_id, new.id, array[new.created_by], 'work_order_rejected',
-      'Work order rejected', format_work_order(new) || ': ' || new.rejection_reason
+      new.airport_id, new.id, exclude_role(new.airport_id, array[new.created_by], 'field'),
+      'work_order_rejected', 'Work order rejected', format_work_order(new) || ': ' || new.rejection_reason
     );
   elsif is_status_change and new.status = 'in_review' then
     perform create_sign_off_alerts(new);

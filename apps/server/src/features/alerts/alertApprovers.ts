@@ -16,7 +16,7 @@ export async function alertApprovers(
   await sql`
     select create_alerts(
       ${airportId}, ${recordId}, get_approver_ids(${airportId}), ${kind}, ${title}, ${body},
-      is_urgent => true, includes_actor => true
+      is_urgent => true
     )
   `.execute(database);
 }

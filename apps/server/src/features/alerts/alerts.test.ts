@@ -1,5 +1,7 @@
 import { reportDiscrepancy } from '@airfield/testing/factories/discrepancies';
-import { createWorkOrder } from '@airfield/testing/factories/workOrders';
+import { createHazardWithAction } from '@airfield/testing/factories/hazards';
+import { createTask } from '@airfield/testing/factories/tasks';
+import { advanceWorkOrder, createWorkOrder } from '@airfield/testing/factories/workOrders';
 import { it } from '@airfield/testing/server/fixtures';
 import { expect } from 'vitest';
 
@@ -57,4 +59,59 @@ it('hides the alerts of a scope that the member has lost', async ({ airport }) =
   });
 
   expect(await airport.supervisor.list('alerts')).toEqual([]);
+});
+
+it('serves one alert by its id', async ({ airport }) => {
+  await reportDiscrepancy(airport);
+  const [alert] = await airport.supervisor.list('alerts');
+
+  expect(await airport.supervisor.get(`alerts/${alert.id}`)).toEqual(alert);
+});
+
+it("refuses to serve a colleague's alert", async ({ airport }) => {
+  await reportDiscrepancy(airport);
+  const [alert] = await airport.supervisor.list('alerts');
+
+  await expect(airport.manager.get(`alerts/${alert.id}`)).rejects.toMatchObject({ status: 404 });
+});
+
+it('deletes the alerts that a role set by the operator cannot read', async ({ airport }) => {
+  await createWorkOrder(airport);
+
+  await airport.addMember({ email: airport.supervisor.tokens.user.email, role: 'field' });
+
+  expect(await airport.supervisor.list('alerts')).toEqual([]);
+});
+
+it('does not alert a creator who can no longer read the rejected work order', async ({ airport }) => {
+  const workOrder = await createWorkOrder(airport);
+  await airport.manager.patch(`members/${airport.maintenance.userId}`, { version: 1, role: 'field' });
+
+  await advanceWorkOrder(airport, workOrder, 'rejected');
+
+  expect(await airport.maintenance.list('alerts')).toEqual([]);
+});
+
+it("deletes the previous assignee's alert when a task is reassigned", async ({ airport }) => {
+  const { id, version } = await createTask(airport, { assigneeId: airport.field.userId });
+
+  await airport.manager.patch(`tasks/${id}`, { version, assigneeId: airport.maintenance.userId });
+
+  expect(await airport.field.list('alerts')).toEqual([]);
+});
+
+it("deletes the previous assignee's alert when a work order is reassigned", async ({ airport }) => {
+  const { id } = await createWorkOrder(airport, { status: 'in_progress' });
+
+  await airport.manager.post(`work-orders/${id}/assign`, { assigneeId: airport.maintenance.userId });
+
+  expect(await airport.field.list('alerts')).toEqual([]);
+});
+
+it("deletes the owner's alert when their only corrective action is removed", async ({ airport }) => {
+  const { id, correctiveActions } = await createHazardWithAction(airport);
+
+  await airport.supervisor.post(`hazards/${id}/remove-action`, { id: correctiveActions[0].id });
+
+  expect(await airport.maintenance.list('alerts')).toEqual([]);
 });

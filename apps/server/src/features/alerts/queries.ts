@@ -27,6 +27,16 @@ export async function listAlerts(context: MemberContext, query: PageQuery): Prom
   return { ...page, items: page.items.map(toAlert) };
 }
 
+export async function getAlert(context: MemberContext, id: string): Promise<Alert> {
+  const row = await context.database
+    .selectFrom('alerts')
+    .selectAll()
+    .where(isVisibleAlert(context))
+    .where('id', '=', id)
+    .executeTakeFirst();
+  return toAlert(requireRow(row, 'alert', id));
+}
+
 export function countUnreadAlerts(context: MemberContext): Promise<number> {
   return countRows(
     context.database.selectFrom('alerts').where(isVisibleAlert(context)).where('isUnread', '=', true),

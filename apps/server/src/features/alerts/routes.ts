@@ -3,15 +3,19 @@ import { pageQuerySchema } from '@airfield/domain/records/pagination';
 import { actionSchema } from '@airfield/domain/records/schemas';
 import { z } from 'zod';
 import type { Server } from '../../http/fastifyTypes.ts';
-import { airportParamsSchema, describeList, describeUpdate } from '../../http/routeOptions.ts';
+import { airportParamsSchema, describeList, describeRead, describeUpdate } from '../../http/routeOptions.ts';
 import { runWrite } from '../../http/runWrite.ts';
-import { listAlerts, markAlertRead, markAllAlertsRead } from './queries.ts';
+import { getAlert, listAlerts, markAlertRead, markAllAlertsRead } from './queries.ts';
 
 export function registerAlertRoutes(server: Server): void {
   server.get(
     '/alerts',
     describeList('airport:read', pageQuerySchema, alertSchema),
     ({ memberContext, query }) => listAlerts(memberContext, query),
+  );
+
+  server.get('/alerts/:id', describeRead('airport:read', alertSchema), ({ memberContext, params }) =>
+    getAlert(memberContext, params.id),
   );
 
   server.post(

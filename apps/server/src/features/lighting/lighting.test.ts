@@ -121,6 +121,14 @@ it('alerts once at the limit and once below it', async ({ airport }) => {
   ]);
 });
 
+it('does not alert the member who caused the outage', async ({ airport }) => {
+  const { lights } = await createLightedRunway(airport);
+
+  await markOutOfService(airport, lights[0]);
+
+  expect(await airport.supervisor.list('alerts')).toEqual([]);
+});
+
 it('alerts below the limit when two lights fail concurrently', async ({ airport }) => {
   const { lights } = await createLightedRunway(airport);
 

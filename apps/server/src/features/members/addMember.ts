@@ -1,6 +1,7 @@
 import type { Role, Scope } from '@airfield/domain/members/schemas';
 import type { Database } from '../../database/tables.ts';
 import { findUserByEmail } from '../accounts/queries.ts';
+import { deleteUnreadableAlerts } from '../alerts/deleteUnreadableAlerts.ts';
 
 interface NewMember {
   airportId: string;
@@ -32,5 +33,6 @@ export async function addMember(
       conflict.columns(['airportId', 'id']).doUpdateSet({ role, scopes, isActive: true }),
     )
     .execute();
+  await deleteUnreadableAlerts({ database, airportId }, { userId: user.id, role, scopes });
   return user.id;
 }

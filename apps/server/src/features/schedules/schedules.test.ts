@@ -37,6 +37,12 @@ describe('occurrences', () => {
     expect((await listDueAts(airport))[0]).toBe('2027-03-14T08:00:00.000Z');
   });
 
+  it('expands a counted rule that began decades ago', async ({ airport }) => {
+    await createSchedule(airport, { startDate: '2000-01-01', rrule: 'FREQ=DAILY;COUNT=999;BYMONTHDAY=1' });
+
+    expect(await listDueAts(airport)).toEqual(['2027-04-01T12:00:00.000Z']);
+  });
+
   it('creates the next one, however far ahead', async ({ airport }) => {
     await createSchedule(airport, { rrule: 'FREQ=MONTHLY;BYMONTHDAY=-1' });
 
@@ -148,6 +154,16 @@ describe('editing', () => {
 });
 
 describe('lateness', () => {
+  it('does not alert an assignee whose new role cannot read inspections', async ({ server, airport }) => {
+    await createOccurrence(airport);
+    await airport.manager.patch(`members/${airport.field.userId}`, { version: 1, role: 'maintenance' });
+    server.clock.setNow('2027-03-13T13:00:00Z');
+
+    await airport.applyTimeBasedRules();
+
+    expect(await airport.field.list('alerts')).toEqual([]);
+  });
+
   it('alerts an assignee once when a Part 139 occurrence is overdue', async ({ server, airport }) => {
     const { id } = await createOccurrence(airport, { part139: true });
     server.clock.setNow('2027-03-13T13:00:00Z');
