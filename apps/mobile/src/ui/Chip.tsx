@@ -72,9 +72,11 @@ export function ChipBar({ children }: { children: ReactNode }): ReactElement {
 const styles = StyleSheet.create({
   chip: {
     minHeight: CHIP_HEIGHT,
+    minWidth: TOUCH_TARGET_SIZE,
     maxWidth: 240,
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: SPACING.xs,
     paddingHorizontal: SPACING.md,
     borderWidth: 1,

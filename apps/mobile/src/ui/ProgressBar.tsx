@@ -14,6 +14,7 @@ export function ProgressBar({ ratio, label, tone = 'primary' }: ProgressBarProps
   const percent = Math.round(ratio * 100);
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}
