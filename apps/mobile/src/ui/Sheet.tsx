@@ -107,8 +107,8 @@ export function Sheet({ title, onClose, children, footer, isScrollable = true }:
 }
 
 function slideTo(offset: Animated.Value, toValue: number, onFinish?: () => void): void {
-  Animated.timing(offset, { toValue, duration: SLIDE_DURATION_MS, useNativeDriver: true }).start(() =>
-    onFinish?.(),
+  Animated.timing(offset, { toValue, duration: SLIDE_DURATION_MS, useNativeDriver: true }).start(
+    ({ finished }) => finished && onFinish?.(),
   );
 }
 

@@ -1,15 +1,15 @@
 import Bell from 'lucide-react-native/icons/bell';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfig } from 'react-native-toast-message';
+import Toast, { type ToastConfig, type ToastProps } from 'react-native-toast-message';
 import { IconTile } from './IconTile.tsx';
 import { Column } from './layout.tsx';
 import { Text } from './Text.tsx';
 import { RADIUS, SPACING, useColors } from './theme.ts';
-import type { ToastContent } from './toast.ts';
+import { repeatLastToast, type ToastContent } from './toast.ts';
 import { Touchable } from './Touchable.tsx';
 
 const ICONS = { success: CircleCheck, primary: Bell, warning: TriangleAlert, danger: TriangleAlert };
@@ -46,8 +46,33 @@ const TOAST_CONFIG: ToastConfig = {
   app: ({ props, isVisible }) => isVisible && <ToastCard {...(props as ToastContent)} />,
 };
 
-export function ToastHost(): ReactElement {
-  return <Toast type="app" config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + SPACING.sm} />;
+// `onPress` opens a route, which would be under the modal.
+const MODAL_TOAST_CONFIG: ToastConfig = {
+  app: ({ props, isVisible }) => isVisible && <ToastCard {...(props as ToastContent)} onPress={undefined} />,
+};
+
+export function ToastHost(props: Pick<ToastProps, 'config' | 'onShow' | 'onHide'>): ReactElement {
+  return (
+    <Toast type="app" config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + SPACING.sm} {...props} />
+  );
+}
+
+/** A native modal covers the root ToastHost, so it has its own. A visible toast outlives the modal. */
+export function ModalToastHost(): ReactElement {
+  const isVisibleRef = useRef(false);
+  useEffect(
+    () => () => {
+      if (isVisibleRef.current) repeatLastToast();
+    },
+    [],
+  );
+  return (
+    <ToastHost
+      config={MODAL_TOAST_CONFIG}
+      onShow={() => (isVisibleRef.current = true)}
+      onHide={() => (isVisibleRef.current = false)}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -10,6 +10,7 @@ import { InstantField } from '../../ui/form/DateFields.tsx';
 import { SelectField } from '../../ui/form/SelectField.tsx';
 import { TextField } from '../../ui/form/TextField.tsx';
 import { Sheet } from '../../ui/Sheet.tsx';
+import { SheetHost } from '../../ui/SheetHost.tsx';
 import { useMemberOptions } from '../members/useMemberOptions.tsx';
 import { useHazardMutations } from './mutations.ts';
 
@@ -44,17 +45,8 @@ export function CorrectiveActionSheet({ hazard, action, onClose }: CorrectiveAct
     </>
   );
   return (
-    <Sheet title="Corrective action" onClose={onClose} footer={footer}>
-      <TextField control={control} name="description" label="What must be done" multiline />
-      <SelectField
-        control={control}
-        name="ownerId"
-        label="Owner"
-        placeholder="Choose an owner"
-        options={memberOptions}
-      />
-      <InstantField control={control} name="dueAt" label="Due" clock={clock} />
-      {action && isRemoving && (
+    <SheetHost label="Corrective action" onRequestClose={onClose}>
+      {action && isRemoving ? (
         <ConfirmSheet
           title={`Remove “${action.description}”?`}
           message="It stays in the hazard’s audit trail."
@@ -62,7 +54,19 @@ export function CorrectiveActionSheet({ hazard, action, onClose }: CorrectiveAct
           onConfirm={() => removeAction(action.id)}
           onClose={() => setIsRemoving(false)}
         />
+      ) : (
+        <Sheet title="Corrective action" onClose={onClose} footer={footer}>
+          <TextField control={control} name="description" label="What must be done" multiline />
+          <SelectField
+            control={control}
+            name="ownerId"
+            label="Owner"
+            placeholder="Choose an owner"
+            options={memberOptions}
+          />
+          <InstantField control={control} name="dueAt" label="Due" clock={clock} />
+        </Sheet>
       )}
-    </Sheet>
+    </SheetHost>
   );
 }

@@ -93,8 +93,23 @@ export function ShapeEditor({
     setEdits((previousEdits) => [...previousEdits, newSketch]);
   }
 
+  const discardSheet = isConfirmingClose && (
+    <ConfirmSheet
+      title="Discard this drawing?"
+      message="The changes that you made on the map are not kept."
+      confirmLabel="Discard"
+      onConfirm={onClose}
+      onClose={() => setIsConfirmingClose(false)}
+    />
+  );
+
   return (
-    <ModalScreen title={title} onClose={hasUnsavedDrawing ? () => setIsConfirmingClose(true) : onClose}>
+    <ModalScreen
+      title={title}
+      sheet={discardSheet}
+      // Android's back button also calls this while the sheet is open.
+      onClose={hasUnsavedDrawing ? () => setIsConfirmingClose(!isConfirmingClose) : onClose}
+    >
       {types.length > 1 && (
         <Toolbar>
           <SegmentedControl
@@ -147,15 +162,6 @@ export function ShapeEditor({
           onPress={() => shape && onSave(shape)}
         />
       </BottomBar>
-      {isConfirmingClose && (
-        <ConfirmSheet
-          title="Discard this drawing?"
-          message="The changes that you made on the map are not kept."
-          confirmLabel="Discard"
-          onConfirm={onClose}
-          onClose={() => setIsConfirmingClose(false)}
-        />
-      )}
     </ModalScreen>
   );
 }

@@ -6,7 +6,6 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   GestureDetector,
-  GestureHandlerRootView,
   usePanGesture,
   usePinchGesture,
   useSimultaneousGestures,
@@ -16,6 +15,7 @@ import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanima
 import { scheduleOnRN } from 'react-native-worklets';
 import { Card } from '../../ui/Card.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
+import { Column } from '../../ui/layout.tsx';
 import { SPACING, useColors } from '../../ui/theme.ts';
 import { clampOffset, NO_ZOOM, scaleAroundPoint, type Size } from '../media/viewer/zoom.ts';
 import { getPinStyle, PlanPin } from './PlanPin.tsx';
@@ -80,8 +80,7 @@ export function ZoomableFloorPlan({ uri, point, onTap }: ZoomableFloorPlanProps)
   const pinStyle = useAnimatedStyle(() => ({ transform: [{ scale: 1 / zoom.get().scale }] }));
 
   return (
-    // On Android, a Modal is outside the app's gesture root.
-    <GestureHandlerRootView>
+    <Column fill>
       <GestureDetector gesture={gesture}>
         <View
           accessible
@@ -123,7 +122,7 @@ export function ZoomableFloorPlan({ uri, point, onTap }: ZoomableFloorPlanProps)
           />
         </Card>
       </View>
-    </GestureHandlerRootView>
+    </Column>
   );
 }
 
