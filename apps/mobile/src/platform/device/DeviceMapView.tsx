@@ -53,7 +53,7 @@ function Annotation({ position, content, onPress }: MapAnnotation): ReactElement
   );
 }
 
-export function DeviceMapView({
+function StyledMap({
   backgroundColor,
   sources,
   tiles,
@@ -109,4 +109,9 @@ export function DeviceMapView({
       ))}
     </MapLibreMap>
   );
+}
+
+export function DeviceMapView(props: MapViewProps): ReactElement {
+  // After `mapStyle` changes, Android adds the sources again in HashMap order, which loses the drawing order.
+  return <StyledMap key={props.backgroundColor} {...props} />;
 }

@@ -1,3 +1,4 @@
+import { withTimeout } from 'es-toolkit/promise';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
@@ -16,6 +17,7 @@ import type { MediaPicker, PickedFile } from '../../mediaServices.ts';
 const MAX_PHOTO_SIZE = 4096;
 const VIDEO_THUMBNAIL_SIZE = 640;
 const JPEG_QUALITY = 0.8;
+const VIDEO_SOURCE_TIMEOUT_MS = 5000;
 
 /** Returns the URI of an upright JPEG. The server cannot decode HEIC, which is the iPhone's default. */
 async function saveAsJpeg(source: string | VideoThumbnail): Promise<string> {
@@ -33,7 +35,10 @@ async function saveAsJpeg(source: string | VideoThumbnail): Promise<string> {
 async function saveFirstFrame(videoUri: string): Promise<string | undefined> {
   const player = createVideoPlayer(null);
   try {
+    const sourceChange = new Promise((resolve) => player.addListener('sourceChange', resolve));
     await player.replaceAsync(videoUri);
+    // On iOS, replaceAsync resolves before the player has the source, and no frame is generated until it does.
+    await withTimeout(() => sourceChange, VIDEO_SOURCE_TIMEOUT_MS);
     const [frame] = await player.generateThumbnailsAsync([0], {
       maxWidth: VIDEO_THUMBNAIL_SIZE,
       maxHeight: VIDEO_THUMBNAIL_SIZE,
