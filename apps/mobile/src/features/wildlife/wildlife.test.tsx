@@ -143,6 +143,20 @@ describe('the map', () => {
     await press('Use this path');
   }
 
+  it('discards a drawn path after confirming', async () => {
+    const airport = await createAirport();
+    await renderApp(airport.supervisor, '/wildlife-events');
+    await press('Map');
+    await press('Draw path or zone');
+    await tapMap(POSITION);
+    await tapMap([10, 10]);
+
+    await press('Close');
+    await press('Discard');
+
+    expect(screen.queryByText('Use this path', { includeHiddenElements: true })).toBeNull();
+  });
+
   it('starts a sighting from a drawn path', async () => {
     const airport = await createAirport();
     const phone = await renderApp(airport.supervisor, '/wildlife-events');

@@ -1,4 +1,4 @@
-import { withTimeout } from 'es-toolkit/promise';
+import { delay, withTimeout } from 'es-toolkit/promise';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
@@ -12,12 +12,18 @@ import {
   type ImagePickerResult,
 } from 'expo-image-picker';
 import { createVideoPlayer, type VideoThumbnail } from 'expo-video';
+import { Platform } from 'react-native';
 import type { MediaPicker, PickedFile } from '../../mediaServices.ts';
 
 const MAX_PHOTO_SIZE = 4096;
 const VIDEO_THUMBNAIL_SIZE = 640;
 const JPEG_QUALITY = 0.8;
 const VIDEO_SOURCE_TIMEOUT_MS = 5000;
+/**
+ * On iOS, a picker resolves before its dismissal animation ends, and no event marks the end. Closing the sheet
+ * under it sooner would leave that sheet's modal on screen.
+ */
+const PICKER_DISMISSAL_MS = Platform.OS === 'ios' ? 700 : 0;
 
 /** Returns the URI of an upright JPEG. The server cannot decode HEIC, which is the iPhone's default. */
 async function saveAsJpeg(source: string | VideoThumbnail): Promise<string> {
@@ -69,10 +75,12 @@ async function convertPhoto(asset: ImagePickerAsset): Promise<PickedFile> {
 }
 
 async function convertAssets({ assets }: ImagePickerResult): Promise<PickedFile[]> {
+  const dismissal = delay(PICKER_DISMISSAL_MS);
   const files: PickedFile[] = [];
   // One at a time, since each decoded photo takes about 50 MB.
   for (const asset of assets ?? [])
     files.push(await (asset.type === 'video' ? convertVideo(asset) : convertPhoto(asset)));
+  await dismissal;
   return files;
 }
 
@@ -97,6 +105,7 @@ export const deviceMediaPicker: MediaPicker = {
     }).then(convertAssets),
   async pickDocuments({ allowsMultiple }) {
     const { assets } = await getDocumentAsync({ multiple: allowsMultiple, copyToCacheDirectory: true });
+    await delay(PICKER_DISMISSAL_MS);
     return (assets ?? []).map(({ uri, name, mimeType }) => ({
       uri,
       fileName: name,
