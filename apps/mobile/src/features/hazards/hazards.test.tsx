@@ -34,6 +34,19 @@ it('adds an action, completes it and closes the hazard offline', async () => {
   ]);
 });
 
+it('removes an action after confirming', async () => {
+  const airport = await createAirport();
+  const { id } = await createHazardWithAction(airport);
+  const phone = await renderApp(airport.supervisor, `/hazards/${id}`);
+
+  await press(/^Sam Reyes · due/);
+  await press('Remove');
+  await press('Remove action');
+  await waitUntilSynced(phone);
+
+  expect(await airport.manager.list('hazards')).toMatchObject([{ correctiveActions: [] }]);
+});
+
 it('lets a maintenance lead complete their action from Home', async () => {
   const airport = await createAirport();
   const hazard = await createHazardWithAction(airport, { description: 'Move the fence' });
