@@ -1,7 +1,8 @@
+import { deflateRawSync } from 'node:zlib';
 import { createTestAirport } from '@airfield/testing/airports';
 import { importFile, previewImport, uploadImportFile } from '@airfield/testing/factories/imports';
 import { it } from '@airfield/testing/server/fixtures';
-import { Zip, ZipDeflate } from 'fflate';
+import { Zip, zipSync } from 'fflate';
 import iconv from 'iconv-lite';
 import { describe, expect } from 'vitest';
 import writeXlsxFile from 'write-excel-file/node';
@@ -12,10 +13,10 @@ const LEASE_LINES = ['Property,Start,End', 'Hangar 4,01/02/2026,01/02/2030'];
 function buildInflatingArchive(megabyteCount) {
   const chunks = [];
   const zip = new Zip((_error, chunk) => chunks.push(chunk));
-  const entry = new ZipDeflate('xl/worksheets/sheet1.xml', { level: 1 });
+  // The entry declares a size of 1 byte.
+  const entry = { filename: 'xl/worksheets/sheet1.xml', compression: 8, size: 1, crc: 0 };
   zip.add(entry);
-  for (let index = 1; index <= megabyteCount; index++)
-    entry.push(new Uint8Array(2 ** 20), index === megabyteCount);
+  entry.ondata(null, deflateRawSync(Buffer.alloc(megabyteCount * 2 ** 20), { level: 1 }), true);
   zip.end();
   return Buffer.concat(chunks);
 }
@@ -129,6 +130,14 @@ describe('refused files', () => {
 
   it('refuses a small workbook that inflates beyond the limit', async ({ airport }) => {
     const preview = previewImport(airport, 'parts', buildInflatingArchive(301), { fileName: 'parts.xlsx' });
+
+    await expect(preview).rejects.toMatchObject({ code: 'import_too_large' });
+  });
+
+  it('refuses a workbook whose one value is in the last cell', async ({ airport }) => {
+    const workbook = zipSync({ 'xl/worksheets/sheet1.xml': Buffer.from('<c r="XFD1048576"><v>1</v></c>') });
+
+    const preview = previewImport(airport, 'parts', workbook, { fileName: 'parts.xlsx' });
 
     await expect(preview).rejects.toMatchObject({ code: 'import_too_large' });
   });
