@@ -7,9 +7,9 @@ import type { AccessTokenClaims } from '../features/accounts/accessTokens.ts';
 import type { Services } from '../services.ts';
 
 /** `public` needs no token; `authenticated` needs no membership; a permission is checked at `:airportId`. */
-export type RouteAccess = 'public' | 'authenticated' | Permission;
+type RouteAccess = 'public' | 'authenticated' | Permission;
 
-export interface RouteDescription {
+interface RouteDescription {
   method: string;
   url: string;
   permission: RouteAccess;

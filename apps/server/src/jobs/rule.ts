@@ -8,5 +8,5 @@ export type AirportRule = (context: AirportContext) => Promise<void>;
 /** An idempotent function that runs each minute and concerns no single airport. */
 export type ServerRule = (services: Services) => Promise<void>;
 
-/** Works off a table of pending work. Every process polls it each second, so it must claim its rows. */
+/** Drains a queue table. Every process polls it each second, so it must claim its rows. */
 export type QueueJob = (services: Services, logger: FastifyBaseLogger, signal?: AbortSignal) => Promise<void>;

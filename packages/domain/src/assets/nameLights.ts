@@ -61,7 +61,7 @@ function nameTaxiwayLights(lights: AssetFields[], surfaces: AssetFields[]): Nami
   });
 }
 
-/** Names the unnamed lights among `assets` after their place on the runways and taxiways among `surfaces`. */
+/** Names the unnamed lights among `assets` by their position on the runways and taxiways among `surfaces`. */
 export function nameLights<Item extends AssetFields>(assets: Item[], surfaces: AssetFields[]): Item[] {
   const lights = assets.filter(isUnnamedLight);
   const fieldsByLight = new Map([

@@ -12,7 +12,7 @@ import {
   versionSchema,
 } from '../records/schemas.ts';
 
-export const assetStatusSchema = z.enum(['in_service', 'degraded', 'out_of_service']);
+const assetStatusSchema = z.enum(['in_service', 'degraded', 'out_of_service']);
 export type AssetStatus = z.infer<typeof assetStatusSchema>;
 
 export const ASSET_STATUS_LABELS: Record<AssetStatus, string> = {

@@ -22,7 +22,7 @@ function listAllFields(
   return uniqBy([...fields, ...removedFields, ...(record?.customFields ?? [])], (field) => field.key);
 }
 
-/** Replaces a set's fields. A key keeps its type for good, since stored answers have that type. */
+/** Replaces a set's fields. A key's type is immutable, since stored answers have that type. */
 export function replaceCustomFields(
   definitions: CustomFieldDefinitions,
   fields: FormField[],

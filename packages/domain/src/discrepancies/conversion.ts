@@ -1,5 +1,6 @@
 import { MAX_TITLE_LENGTH } from '../records/schemas.ts';
 import type { WorkOrder } from '../workOrders/schemas.ts';
+import { getPin } from './rules.ts';
 import type { ConversionInput, Discrepancy } from './schemas.ts';
 
 /** Ordered from specific to general: "sign light out" is about a sign. */
@@ -36,13 +37,13 @@ export type InheritedFields = Pick<
 
 /** Returns what a work order takes from the discrepancy that it is converted from. */
 export function getInheritedFields(discrepancy: Discrepancy, input: ConversionInput): InheritedFields {
-  const { lat, lng, assetId } = discrepancy;
+  const { assetId } = discrepancy;
   return {
     discrepancyId: discrepancy.id,
     inspectionId: discrepancy.inspectionId,
     priority: input.priority ?? discrepancy.severity,
     part139: discrepancy.part139 || (input.part139 ?? false),
     assetIds: input.assetIds ?? (assetId ? [assetId] : []),
-    mapPoint: input.mapPoint ?? (lat !== null && lng !== null ? { lat, lng } : null),
+    mapPoint: input.mapPoint ?? getPin(discrepancy),
   };
 }

@@ -8,7 +8,7 @@ const NEARBY_RADIUS_METERS = 30;
 
 type Report = Pick<DiscrepancyFields, 'lat' | 'lng' | 'assetId' | 'severity'>;
 
-/** Without both pins, two reports are in one place only if they name one asset. */
+/** Returns meters. Without both pins, it is 0 for the same `assetId` and Infinity otherwise. */
 function measureDistance(first: Report, second: Report): number {
   const [firstPin, secondPin] = [getPin(first), getPin(second)];
   if (firstPin && secondPin) return distance(toPoint(firstPin), toPoint(secondPin), { units: 'meters' });

@@ -1,8 +1,6 @@
 import type { LayerKind } from '../assets/layers.ts';
-import { getRetentionEndDate } from '../records/retention.ts';
+import { FOD_RETENTION_MONTHS, getRetentionEndDate } from '../records/retention.ts';
 import type { FodFields, FodSurface } from './schemas.ts';
-
-const FOD_RETENTION_MONTHS = 24;
 
 export function isOnRunway({ surface, removed }: Pick<FodFields, 'surface' | 'removed'>): boolean {
   return surface === 'runway' && !removed;

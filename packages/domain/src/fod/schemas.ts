@@ -4,6 +4,7 @@ import { pointSchema } from '../geometry/schemas.ts';
 import { mediaSchema } from '../media/schemas.ts';
 import { pageQuerySchema } from '../records/pagination.ts';
 import {
+  createEnumSchema,
   createRequiredTextSchema,
   createTextSchema,
   idSchema,
@@ -40,10 +41,9 @@ export const DETECTION_METHOD_LABELS = {
   sweeper: 'Sweeper',
   detection_system: 'Detection system',
 };
-type DetectionMethod = keyof typeof DETECTION_METHOD_LABELS;
 
-const surfaceSchema = z.enum(Object.keys(SURFACE_LABELS) as FodSurface[], 'Choose a surface.');
-const fodTypeSchema = z.enum(Object.keys(FOD_TYPE_LABELS) as FodType[]);
+const surfaceSchema = createEnumSchema(SURFACE_LABELS, 'Choose a surface.');
+const fodTypeSchema = createEnumSchema(FOD_TYPE_LABELS);
 const detailSchema = createTextSchema(MAX_TITLE_LENGTH);
 
 export const fodFieldsSchema = z.object({
@@ -54,7 +54,7 @@ export const fodFieldsSchema = z.object({
   foundAt: instantSchema,
   removedAt: instantSchema.nullable(),
   type: fodTypeSchema.nullable(),
-  detectionMethod: z.enum(Object.keys(DETECTION_METHOD_LABELS) as DetectionMethod[]).nullable(),
+  detectionMethod: createEnumSchema(DETECTION_METHOD_LABELS).nullable(),
   size: detailSchema,
   color: detailSchema,
   likelySource: detailSchema,

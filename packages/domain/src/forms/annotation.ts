@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { ratioSchema } from '../geometry/schemas.ts';
 import { idSchema } from '../records/schemas.ts';
 
 export const MAX_MARK_COUNT = 50;
@@ -7,8 +8,6 @@ const ARROWHEAD_ANGLE_RADIANS = Math.PI / 6;
 const ARROWHEAD_LENGTH_RATIO = 0.06;
 
 export const MARK_COLORS = { red: '#FF3B30', yellow: '#FFD60A', blue: '#0A84FF', white: '#FFFFFF' };
-
-const ratioSchema = z.number().min(0).max(1);
 
 const markSchema = z.object({
   tool: z.enum(['pen', 'arrow', 'circle']),

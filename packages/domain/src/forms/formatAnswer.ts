@@ -1,4 +1,4 @@
-import { formatCount } from '../text/format.ts';
+import { formatCount, formatYesNo } from '../text/format.ts';
 import { formatDate } from '../time/format.ts';
 import { isAnswered, listAnswerMediaIds } from './answers.ts';
 import { CONDITION_LABELS, type Answer, type Condition, type FormField } from './schemas.ts';
@@ -10,7 +10,7 @@ export function formatAnswer(field: FormField, answer: Answer | undefined): stri
     case 'condition':
       return CONDITION_LABELS[answer as Condition];
     case 'yes_no':
-      return answer ? 'Yes' : 'No';
+      return formatYesNo(answer as boolean);
     case 'date':
       return formatDate(answer as string, 'utc');
     case 'photo':

@@ -15,7 +15,7 @@ const SQUARE_METERS_PER_HECTARE = 10_000;
 const MAX_SMALL_AREA_SQUARE_METERS = 50_000;
 
 /** Returns a line's length or an area's perimeter, in meters. */
-export function measureLength(geometry: Geometry): number {
+function measureLength(geometry: Geometry): number {
   return length({ type: 'Feature', properties: {}, geometry }, { units: 'meters' });
 }
 
@@ -24,7 +24,7 @@ export function measureArea(geometry: Geometry): number {
   return area(geometry);
 }
 
-export function formatLength(meters: number, units: Units): string {
+function formatLength(meters: number, units: Units): string {
   return units === 'us'
     ? `${formatNumber(Math.round(meters / METERS_PER_FOOT))} ft`
     : `${formatNumber(Math.round(meters))} m`;

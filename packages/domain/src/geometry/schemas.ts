@@ -3,6 +3,9 @@ import { z } from 'zod';
 export const longitudeSchema = z.number().min(-180).max(180);
 export const latitudeSchema = z.number().min(-90).max(90);
 
+/** A coordinate on a picture, as a fraction of its width or height. */
+export const ratioSchema = z.number().min(0).max(1);
+
 /** `[longitude, latitude]` in WGS 84 degrees; an altitude may follow. */
 const positionSchema = z.tuple([longitudeSchema, latitudeSchema], z.number());
 export type Position = z.infer<typeof positionSchema>;

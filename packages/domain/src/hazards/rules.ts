@@ -1,12 +1,13 @@
 import { hasPermission } from '../members/permissions.ts';
 import type { Membership } from '../members/schemas.ts';
-import { getRetentionEndDate } from '../records/retention.ts';
+import {
+  ANALYSIS_RETENTION_MONTHS,
+  getRetentionEndDate,
+  MITIGATION_RETENTION_MONTHS,
+} from '../records/retention.ts';
 import { compareInstants } from '../time/airportTime.ts';
 import { getRiskScore } from './risk.ts';
 import type { CorrectiveAction, Hazard } from './schemas.ts';
-
-const ANALYSIS_RETENTION_MONTHS = 36;
-const MITIGATION_RETENTION_MONTHS = 12;
 
 export function listOpenActions({ correctiveActions }: Hazard): CorrectiveAction[] {
   return correctiveActions.filter((action) => !action.done);

@@ -3,7 +3,7 @@ import { z } from 'zod';
 export const TILE_SIZE = 256;
 export const MAX_TILE_ZOOM = 22;
 
-export const tilePackSchema = z.object({
+const tilePackSchema = z.object({
   /** The MD5 of the installed MBTiles file. It identifies the pack on phones and in the app's bundle. */
   checksum: z.string(),
   /** Imagery is opaque and shows the pavement itself. Other packs are translucent shading. */

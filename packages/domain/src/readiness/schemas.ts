@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { entitySchema } from '../records/entities.ts';
 import {
   actionSchema,
+  createEnumSchema,
   createRequiredTextSchema,
   dateSchema,
   idSchema,
@@ -25,7 +26,7 @@ export type ReadinessCode = keyof typeof READINESS_CODES;
 
 export const readinessItemSchema = z.object({
   id: idSchema.describe('Stays the same for as long as the condition does'),
-  code: z.enum(Object.keys(READINESS_CODES) as ReadinessCode[]),
+  code: createEnumSchema(READINESS_CODES),
   detail: z.string(),
   entity: entitySchema.optional(),
   entityId: idSchema.optional(),

@@ -1,5 +1,5 @@
-import { z } from 'zod';
 import type { Permission } from '../members/permissions.ts';
+import { createEnumSchema } from './schemas.ts';
 
 interface EntityDefinition {
   /** The collection's path segment, in the API and in the app's routes. */
@@ -49,4 +49,4 @@ export const ENTITIES = {
 } as const satisfies Record<string, EntityDefinition>;
 
 export type Entity = keyof typeof ENTITIES;
-export const entitySchema = z.enum(Object.keys(ENTITIES) as Entity[]);
+export const entitySchema = createEnumSchema(ENTITIES);

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 /** In ascending order. */
-export const PRIORITIES = ['low', 'medium', 'high', 'urgent'] as const;
+const PRIORITIES = ['low', 'medium', 'high', 'urgent'] as const;
 export const prioritySchema = z.enum(PRIORITIES);
 export type Priority = z.infer<typeof prioritySchema>;
 

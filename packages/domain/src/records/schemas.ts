@@ -29,6 +29,14 @@ export function createDateSchema(missingMessage?: string): z.ZodType<string, str
 export const instantSchema = createInstantSchema();
 export const dateSchema = createDateSchema();
 
+/** Accepts the keys of `definitions`, such as a map of labels. */
+export function createEnumSchema<Value extends string>(
+  definitions: Record<Value, unknown>,
+  missingMessage?: string,
+): z.ZodEnum<z.util.ToEnum<Value>> {
+  return z.enum(Object.keys(definitions) as Value[], missingMessage);
+}
+
 export const MAX_TITLE_LENGTH = 200;
 export const MAX_TEXT_LENGTH = 5000;
 

@@ -1,6 +1,12 @@
 import { z } from 'zod';
 import { mediaSchema } from '../media/schemas.ts';
-import { createTextSchema, idSchema, nameSchema, recordSchema } from '../records/schemas.ts';
+import {
+  createEnumSchema,
+  createTextSchema,
+  idSchema,
+  nameSchema,
+  recordSchema,
+} from '../records/schemas.ts';
 
 export const SPECIES_GROUP_LABELS = {
   goose: 'Geese and swans',
@@ -28,7 +34,7 @@ export type SpeciesGroup = keyof typeof SPECIES_GROUP_LABELS;
 export const speciesFieldsSchema = z.object({
   name: nameSchema,
   code: createTextSchema(20).toUpperCase().describe('The FAA code; may be empty'),
-  group: z.enum(Object.keys(SPECIES_GROUP_LABELS) as SpeciesGroup[], 'Choose a group.'),
+  group: createEnumSchema(SPECIES_GROUP_LABELS, 'Choose a group.'),
 });
 export type SpeciesFields = z.infer<typeof speciesFieldsSchema>;
 

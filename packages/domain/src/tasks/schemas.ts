@@ -4,9 +4,11 @@ import { mediaSchema } from '../media/schemas.ts';
 import { createListParameterSchema, pageQuerySchema } from '../records/pagination.ts';
 import { prioritySchema } from '../records/priority.ts';
 import {
+  createTextSchema,
   idSchema,
   instantSchema,
   longTextSchema,
+  MAX_TITLE_LENGTH,
   recordSchema,
   titleSchema,
   versionSchema,
@@ -54,6 +56,6 @@ export type TaskPatch = z.infer<typeof taskPatchSchema>;
 export const taskQuerySchema = pageQuerySchema.extend({
   status: createListParameterSchema(taskStatusSchema).optional(),
   assigneeId: idSchema.optional(),
-  search: titleSchema.optional(),
+  search: createTextSchema(MAX_TITLE_LENGTH).optional(),
 });
 export type TaskQuery = z.infer<typeof taskQuerySchema>;

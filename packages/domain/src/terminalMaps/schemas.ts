@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { ratioSchema } from '../geometry/schemas.ts';
 import { mediaSchema } from '../media/schemas.ts';
 import { createRequiredTextSchema, idSchema, recordSchema, versionSchema } from '../records/schemas.ts';
 
@@ -19,8 +20,6 @@ export type NewTerminalMap = z.infer<typeof newTerminalMapSchema>;
 
 export const terminalMapPatchSchema = terminalMapFieldsSchema.extend({ version: versionSchema });
 export type TerminalMapPatch = z.infer<typeof terminalMapPatchSchema>;
-
-const ratioSchema = z.number().min(0).max(1);
 
 /** `x` and `y` run from 0 to 1, from the floor plan's top left. */
 export const terminalPinSchema = z.object({ terminalMapId: idSchema, x: ratioSchema, y: ratioSchema });

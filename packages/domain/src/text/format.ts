@@ -14,6 +14,10 @@ export function joinDetails(...parts: (string | null | undefined | false)[]): st
   return parts.filter(Boolean).join(' · ');
 }
 
+export function formatYesNo(value: boolean): string {
+  return value ? 'Yes' : 'No';
+}
+
 export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }

@@ -1,4 +1,4 @@
-import { capitalizeText, formatCount, formatMoney, formatNumber } from '../text/format.ts';
+import { capitalizeText, formatCount, formatMoney, formatNumber, formatYesNo } from '../text/format.ts';
 import { getAirportDate } from '../time/airportTime.ts';
 import { formatDate, formatDateTime } from '../time/format.ts';
 import {
@@ -58,12 +58,7 @@ function formatList<Value extends string>(values: Value[], labels: Record<Value,
   return values.map((value) => labels[value]).join(', ');
 }
 
-function formatYesNo(value: boolean | null): string | null {
-  if (value === null) return null;
-  return value ? 'Yes' : 'No';
-}
-
-function formatOptional(value: number | null, formatValue: (value: number) => string): string | null {
+function formatOptional<Value>(value: Value | null, formatValue: (value: Value) => string): string | null {
   return value === null ? null : formatValue(value);
 }
 
@@ -84,7 +79,7 @@ function describeStrike(strike: WildlifeEvent, currency: string): Record<string,
       'Number struck': formatAnimalCount(strike),
       [LABELS.seenRange]: strike.seenRange && COUNT_RANGE_LABELS[strike.seenRange],
       [LABELS.size]: strike.size && SIZE_LABELS[strike.size],
-      [LABELS.remainsCollected]: formatYesNo(strike.remainsCollected),
+      [LABELS.remainsCollected]: formatOptional(strike.remainsCollected, formatYesNo),
     },
     Aircraft: {
       [LABELS.operator]: strike.operator,
@@ -92,7 +87,7 @@ function describeStrike(strike: WildlifeEvent, currency: string): Record<string,
       [LABELS.aircraft]: strike.aircraft,
       [LABELS.engine]: strike.engine,
       [LABELS.registration]: strike.registration,
-      [LABELS.isAirCarrier]: formatYesNo(strike.isAirCarrier),
+      [LABELS.isAirCarrier]: formatOptional(strike.isAirCarrier, formatYesNo),
     },
     Flight: {
       [LABELS.runway]: strike.runway,
@@ -100,7 +95,7 @@ function describeStrike(strike: WildlifeEvent, currency: string): Record<string,
       [LABELS.heightFeet]: formatOptional(strike.heightFeet, (feet) => `${formatNumber(feet)} ft`),
       [LABELS.speedKnots]: formatOptional(strike.speedKnots, (knots) => `${formatNumber(knots)} kt`),
       [LABELS.effects]: formatList(strike.effects, EFFECT_LABELS),
-      [LABELS.pilotWarned]: formatYesNo(strike.pilotWarned),
+      [LABELS.pilotWarned]: formatOptional(strike.pilotWarned, formatYesNo),
     },
     Conditions: {
       [LABELS.light]: strike.light && LIGHT_LABELS[strike.light],

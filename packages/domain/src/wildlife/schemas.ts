@@ -5,6 +5,7 @@ import { lineStringSchema, pointSchema, polygonSchema } from '../geometry/schema
 import { mediaSchema } from '../media/schemas.ts';
 import { pageQuerySchema } from '../records/pagination.ts';
 import {
+  createEnumSchema,
   createTextSchema,
   idSchema,
   instantSchema,
@@ -14,12 +15,7 @@ import {
   recordSchema,
   versionSchema,
 } from '../records/schemas.ts';
-import {
-  countRangeSchema,
-  createEnumSchema,
-  DEFAULT_STRIKE_FIELDS,
-  strikeFieldsSchema,
-} from './strikeSchemas.ts';
+import { countRangeSchema, DEFAULT_STRIKE_FIELDS, strikeFieldsSchema } from './strikeSchemas.ts';
 
 const MAX_ANIMAL_COUNT = 1_000_000;
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createTextSchema } from '../records/schemas.ts';
+import { createEnumSchema, createTextSchema } from '../records/schemas.ts';
 
 // The fields of FAA Form 5200-7, with the values that the FAA's database exports add.
 
@@ -69,12 +69,6 @@ export const EFFECT_LABELS = {
 export const SKY_LABELS = { no_cloud: 'No cloud', some_cloud: 'Some cloud', overcast: 'Overcast' };
 export const PRECIPITATION_LABELS = { none: 'None', fog: 'Fog', rain: 'Rain', snow: 'Snow' };
 export const SIZE_LABELS = { small: 'Small', medium: 'Medium', large: 'Large' };
-
-export function createEnumSchema<Value extends string>(
-  labels: Record<Value, string>,
-): z.ZodType<Value, Value> {
-  return z.enum(Object.keys(labels) as Value[]);
-}
 
 function createAmountSchema(max: number): z.ZodNumber {
   return z.number('Enter a number.').min(0, 'Enter zero or more.').max(max, 'This is too large.');

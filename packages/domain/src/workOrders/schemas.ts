@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { commentSchema } from '../comments/schemas.ts';
-import { latitudeSchema, longitudeSchema } from '../geometry/schemas.ts';
+import { latitudeSchema, longitudeSchema, ratioSchema } from '../geometry/schemas.ts';
 import { mediaSchema } from '../media/schemas.ts';
 import { roleSchema, scopeSchema } from '../members/schemas.ts';
 import { prioritySchema } from '../records/priority.ts';
@@ -46,11 +46,9 @@ export const WORK_ORDER_STATUS_LABELS: Record<WorkOrderStatus, string> = {
   rejected: 'Rejected',
 };
 
-const unitIntervalSchema = z.number().min(0).max(1);
-
 /** Strokes of `[x, y]` points, each from 0 to 1. */
 export const signatureSchema = z
-  .array(z.array(z.tuple([unitIntervalSchema, unitIntervalSchema])).min(1))
+  .array(z.array(z.tuple([ratioSchema, ratioSchema])).min(1))
   .refine((strokes) => strokes.some((stroke) => stroke.length > 1), 'Sign in the box to continue.')
   .refine(
     (strokes) => strokes.flat().length <= MAX_SIGNATURE_POINT_COUNT,

@@ -16,7 +16,7 @@ function generateCodeGroup(): string {
   );
 }
 
-/** The hash is keyed, because a code is short enough to find by trial from a copy of the database. */
+/** The hash is keyed, because a code is short enough to brute-force from a copy of the database. */
 function hashCode({ jwtSecret }: Services, code: string): string {
   return createHmac('sha256', jwtSecret).update(code.toUpperCase().replace(/[\s-]/g, '')).digest('hex');
 }

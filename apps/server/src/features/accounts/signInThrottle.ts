@@ -5,7 +5,7 @@ import type { Services } from '../../services.ts';
 
 export const THROTTLE_WINDOW_MINUTES = 15;
 const MAX_ATTEMPTS_PER_IP_ADDRESS = 10;
-/** Higher than the limit per IP address, so that one stranger cannot lock a user out. */
+/** Higher than the limit per IP address, so that one IP address cannot lock a user out. */
 const MAX_ATTEMPTS_PER_EMAIL = 100;
 
 /** Counts the attempt before its password is checked, so that parallel guesses cannot exceed the limits. */

@@ -1,3 +1,4 @@
+import { formatYesNo } from '@airfield/domain/text/format';
 import { formatDateTime } from '@airfield/domain/time/format';
 import { uniq } from 'es-toolkit/array';
 import type { AuditEvent, DescriptionContext, EventDescription } from './auditEvent.ts';
@@ -9,7 +10,7 @@ type ValueFormat = 'text' | 'dateTime' | 'yesNo' | Record<string, string>;
 export type EditableColumns = Record<string, { label: string; format?: ValueFormat }>;
 
 function formatValue(value: unknown, format: ValueFormat, timezone: string): string {
-  if (format === 'yesNo') return value ? 'Yes' : 'No';
+  if (format === 'yesNo') return formatYesNo(Boolean(value));
   if (typeof value !== 'string' || value === '') return 'None';
   if (format === 'dateTime') return formatDateTime(value, timezone);
   return format === 'text' ? value : (format[value] ?? value);

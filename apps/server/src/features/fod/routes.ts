@@ -1,4 +1,3 @@
-import { getFodRetentionEndDate } from '@airfield/domain/fod/rules';
 import {
   fodQuerySchema,
   fodReportPatchSchema,
@@ -17,8 +16,8 @@ import {
   describeUpdate,
 } from '../../http/routeOptions.ts';
 import { runWrite } from '../../http/runWrite.ts';
-import { deleteRecord } from '../records/deleteRecord.ts';
-import { getFodReport, getFodSummary, listFodReports, lockFodReport } from './queries.ts';
+import { deleteFodReport } from './deleteFodReport.ts';
+import { getFodReport, getFodSummary, listFodReports } from './queries.ts';
 import { createFodReport, editFodReport } from './saveFodReport.ts';
 
 export function registerFodRoutes(server: Server): void {
@@ -47,13 +46,7 @@ export function registerFodRoutes(server: Server): void {
   );
 
   server.delete('/fod-reports/:id', describeDelete('safety:write'), ({ params, query }, reply) =>
-    runWrite(reply, async (context) => {
-      const report = await lockFodReport(context, params.id);
-      await deleteRecord(context, 'fodReports', report, {
-        ...query,
-        retentionEndDate: getFodRetentionEndDate(report, context.timezone),
-      });
-    }),
+    runWrite(reply, (context) => deleteFodReport(context, params.id, query)),
   );
 
   server.get(

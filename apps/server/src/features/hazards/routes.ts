@@ -1,4 +1,3 @@
-import { getHazardRetentionEndDate } from '@airfield/domain/hazards/rules';
 import {
   completeActionSchema,
   hazardPatchSchema,
@@ -19,10 +18,10 @@ import {
   describeUpdate,
 } from '../../http/routeOptions.ts';
 import { runWrite } from '../../http/runWrite.ts';
-import { deleteRecord } from '../records/deleteRecord.ts';
 import { closeHazard, reopenHazard } from './closeHazard.ts';
 import { completeAction, removeAction, saveAction } from './correctiveActions.ts';
-import { getHazard, listHazards, lockHazard } from './queries.ts';
+import { deleteHazard } from './deleteHazard.ts';
+import { getHazard, listHazards } from './queries.ts';
 import { assessHazard, editHazard, reportHazard } from './saveHazard.ts';
 
 export function registerHazardRoutes(server: Server): void {
@@ -84,12 +83,6 @@ export function registerHazardRoutes(server: Server): void {
   );
 
   server.delete('/hazards/:id', describeDelete('safety:write'), ({ params, query }, reply) =>
-    runWrite(reply, async (context) => {
-      const hazard = await lockHazard(context, params.id);
-      await deleteRecord(context, 'hazards', hazard, {
-        ...query,
-        retentionEndDate: getHazardRetentionEndDate(hazard, context.timezone),
-      });
-    }),
+    runWrite(reply, (context) => deleteHazard(context, params.id, query)),
   );
 }

@@ -27,7 +27,7 @@ export async function claimOccurrence(
 
 /**
  * Claims an occurrence. The request may come after hours offline, with answers queued behind it, so it ignores
- * `version`, and returns a new unscheduled inspection if the occurrence is taken or gone.
+ * `version`, and returns a new unscheduled inspection if the occurrence is claimed or deleted.
  */
 export async function startInspection(
   context: WriteContext,

@@ -5,6 +5,7 @@ import { formatDateTime } from '@airfield/domain/time/format';
 import { isRecord } from '../../database/expressions.ts';
 import type { Services } from '../../services.ts';
 import { issueAccountCode } from '../accounts/accountCodes.ts';
+import { getUser } from '../accounts/queries.ts';
 import { listMemberAirports } from '../airports/queries.ts';
 import type { Mail } from './mailer.ts';
 import type { OutgoingMail } from './tables.ts';
@@ -77,11 +78,7 @@ export async function composeMail(
   services: Services,
   { kind, userId, airportId, alertId }: OutgoingMail,
 ): Promise<Mail | null> {
-  const user = await services.database
-    .selectFrom('users')
-    .selectAll()
-    .where('id', '=', userId)
-    .executeTakeFirstOrThrow();
+  const user = await getUser(services.database, userId);
   const airport = (await listMemberAirports(services.database, userId)).find(({ id }) => id === airportId);
 
   let content: MailContent | null = null;

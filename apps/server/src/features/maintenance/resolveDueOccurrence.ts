@@ -8,7 +8,7 @@ import { getPmSchedule, lockPmSchedule } from './queries.ts';
 import { raiseWorkOrder } from './raiseDueMaintenance.ts';
 
 /** Returns the due occurrence whose work order was rejected or deleted. */
-function getUnattendedOccurrence(schedule: PmSchedule, { version }: ActionInput): PmOccurrence {
+function getUnlinkedOccurrence(schedule: PmSchedule, { version }: ActionInput): PmOccurrence {
   assertVersion(schedule, version);
   if (!schedule.dueOccurrence || schedule.dueOccurrence.workOrderId) {
     throw new DomainError(
@@ -26,7 +26,7 @@ export async function raiseOccurrenceAgain(
 ): Promise<PmSchedule> {
   const schedule = await lockPmSchedule(context, scheduleId);
 
-  await raiseWorkOrder(context, schedule, getUnattendedOccurrence(schedule, input));
+  await raiseWorkOrder(context, schedule, getUnlinkedOccurrence(schedule, input));
   return getPmSchedule(context, scheduleId);
 }
 
@@ -35,7 +35,7 @@ export async function skipOccurrence(
   scheduleId: string,
   input: ReasonActionInput,
 ): Promise<PmSchedule> {
-  const occurrence = getUnattendedOccurrence(await lockPmSchedule(context, scheduleId), input);
+  const occurrence = getUnlinkedOccurrence(await lockPmSchedule(context, scheduleId), input);
 
   await context.database
     .updateTable('pmOccurrences')

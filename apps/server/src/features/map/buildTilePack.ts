@@ -27,9 +27,9 @@ function toMapZoom(tileZoom: number): number {
 function getTileGrid([west, south, east, north]: Bounds, zoom: number): TileGrid {
   const [left, top] = projectPosition([west, north], toMapZoom(zoom));
   const [right, bottom] = projectPosition([east, south], toMapZoom(zoom));
-  const listIndices = (start: number, end: number): number[] =>
+  const listIndexes = (start: number, end: number): number[] =>
     range(Math.floor(start / TILE_SIZE), Math.ceil(end / TILE_SIZE));
-  return { zoom, columns: listIndices(left, right), rows: listIndices(top, bottom) };
+  return { zoom, columns: listIndexes(left, right), rows: listIndexes(top, bottom) };
 }
 
 async function renderTile(assets: AssetFields[], zoom: number, column: number, row: number): Promise<Tile> {

@@ -1,11 +1,12 @@
 import { splitIntoSections } from '@airfield/domain/forms/sections';
 import type { Inspection } from '@airfield/domain/inspections/schemas';
 import { toAirportTime } from '@airfield/domain/time/airportTime';
+import type { Facts } from '@airfield/domain/wildlife/format';
 import { stringify } from 'csv-stringify/sync';
 import { uniq } from 'es-toolkit/array';
 import { strToU8, zipSync } from 'fflate';
 import { COVERAGE_LABELS, listCoverageDays } from './coverage.ts';
-import { formatExportedAnswer, type FactContext, type Facts } from './facts/common.ts';
+import { formatExportedAnswer, type FactContext } from './facts/formatValues.ts';
 import {
   describeDiscrepancy,
   describeInspection,

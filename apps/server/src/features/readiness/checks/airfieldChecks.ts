@@ -5,6 +5,7 @@ import { formatSystemName } from '@airfield/domain/lighting/systemTypes';
 import { joinDetails } from '@airfield/domain/text/format';
 import { addMinutes, getAirportDate } from '@airfield/domain/time/airportTime';
 import { formatDate } from '@airfield/domain/time/format';
+import { getSpeciesLabel } from '@airfield/domain/wildlife/format';
 import { listAssessmentTriggers } from '@airfield/domain/wildlife/rules';
 import { ASSESSMENT_TRIGGER_LABELS } from '@airfield/domain/wildlife/schemas';
 import { formatWorkOrderNumber } from '@airfield/domain/workOrders/rules';
@@ -112,7 +113,7 @@ export async function checkWildlifeTriggers(context: AirportContext): Promise<Ch
     entityId: strike.id,
     date: getAirportDate(strike.occurredAt, timezone),
     detail: joinDetails(
-      strike.species ?? 'Unknown species',
+      getSpeciesLabel(strike.species),
       ...listAssessmentTriggers(strike).map((trigger) => ASSESSMENT_TRIGGER_LABELS[trigger]),
       formatDate(strike.occurredAt, timezone),
     ),

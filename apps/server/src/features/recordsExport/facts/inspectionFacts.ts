@@ -7,14 +7,15 @@ import { getNotamStatus, NOTAM_STATUS_LABELS } from '@airfield/domain/notams/rul
 import type { Notam } from '@airfield/domain/notams/schemas';
 import { PRIORITY_LABELS } from '@airfield/domain/records/priority';
 import { INSPECTION_TYPE_LABELS } from '@airfield/domain/templates/schemas';
-import { joinDetails } from '@airfield/domain/text/format';
+import { formatYesNo, joinDetails } from '@airfield/domain/text/format';
+import type { Facts } from '@airfield/domain/wildlife/format';
 import { formatWorkOrderNumber } from '@airfield/domain/workOrders/rules';
 import {
   WORK_ORDER_STATUS_LABELS,
   type ReviewStep,
   type WorkOrder,
 } from '@airfield/domain/workOrders/schemas';
-import { formatGeometry, formatYesNo, type FactContext, type Facts } from './common.ts';
+import { formatGeometry, type FactContext } from './formatValues.ts';
 
 // An inspection, and the records that follow from it.
 

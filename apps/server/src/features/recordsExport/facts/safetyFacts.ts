@@ -17,9 +17,10 @@ import {
   getEventLocationName,
   getEventTitle,
   listFactSections,
+  type Facts,
 } from '@airfield/domain/wildlife/format';
 import type { WildlifeEvent } from '@airfield/domain/wildlife/schemas';
-import { formatCustomAnswers, formatGeometry, type FactContext, type Facts } from './common.ts';
+import { formatCustomAnswers, formatGeometry, type FactContext } from './formatValues.ts';
 
 export function describeWildlifeEvent(event: WildlifeEvent, context: FactContext): Facts {
   const sections = listFactSections(event, context.airport.currency);

@@ -1,7 +1,8 @@
 import { ENTITIES } from '@airfield/domain/records/entities';
 import { capitalizeText } from '@airfield/domain/text/format';
+import type { Facts } from '@airfield/domain/wildlife/format';
 import type { VoidedRecord } from '../loadExportRecords.ts';
-import type { FactContext, Facts } from './common.ts';
+import type { FactContext } from './formatValues.ts';
 import {
   describeDiscrepancy,
   describeInspection,

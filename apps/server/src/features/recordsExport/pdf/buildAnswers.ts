@@ -6,7 +6,7 @@ import { groupBy, partition } from 'es-toolkit/array';
 import type { Content } from 'pdfmake';
 import { buildTable } from '../../../pdf/blocks.ts';
 import { PDF_COLORS } from '../../../pdf/theme.ts';
-import { formatExportedAnswer } from '../facts/common.ts';
+import { formatExportedAnswer } from '../facts/formatValues.ts';
 import { buildPhotos, type PdfContext } from './buildRecord.ts';
 
 function buildLine(label: string, value: string, color?: string): Content {

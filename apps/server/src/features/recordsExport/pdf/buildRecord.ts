@@ -1,11 +1,12 @@
 import type { Annotation } from '@airfield/domain/forms/annotation';
 import type { Media } from '@airfield/domain/media/schemas';
+import type { Facts } from '@airfield/domain/wildlife/format';
 import { partition } from 'es-toolkit/array';
 import type { Content } from 'pdfmake';
 import { buildFacts } from '../../../pdf/blocks.ts';
 import { buildPhotoRows } from '../../../pdf/buildPhotoSection.ts';
 import type { MediaStore } from '../../media/mediaStore.ts';
-import type { FactContext, Facts } from '../facts/common.ts';
+import type { FactContext } from '../facts/formatValues.ts';
 import type { ExportRecords } from '../loadExportRecords.ts';
 
 /** A longer value gets a line of its own instead of a cell of the grid. */

@@ -1,10 +1,10 @@
 import type { Media } from '@airfield/domain/media/schemas';
 import { joinDetails } from '@airfield/domain/text/format';
-import { formatOccurrence } from '@airfield/domain/wildlife/format';
+import { formatOccurrence, type Facts } from '@airfield/domain/wildlife/format';
 import type { WildlifeEvent } from '@airfield/domain/wildlife/schemas';
 import type { Content } from 'pdfmake';
 import { buildTable } from '../../../pdf/blocks.ts';
-import type { FactContext, Facts } from '../facts/common.ts';
+import type { FactContext } from '../facts/formatValues.ts';
 import { describeFodReport, describeHazard, describeWildlifeEvent } from '../facts/safetyFacts.ts';
 import { buildPhotos, buildRecord, type PdfContext } from './buildRecord.ts';
 

@@ -8,19 +8,12 @@ import type { Geometry } from '@airfield/domain/geometry/schemas';
 import { joinDetails } from '@airfield/domain/text/format';
 import type { NameLookup } from '../../members/loadMemberNames.ts';
 
-/** A record's values by label: one row of a CSV file, or one grid of the PDF. */
-export type Facts = Record<string, string | null>;
-
 export interface FactContext {
   airport: Airport;
   now: string;
   getName: NameLookup;
   /** The PDF spells dates out, and the CSV files use a form that spreadsheets sort. */
   formatInstant: (instant: string | null) => string | null;
-}
-
-export function formatYesNo(value: boolean): string {
-  return value ? 'Yes' : 'No';
 }
 
 /** "39.85000° N, 104.67000° W", followed by the size of a line or an area. */
