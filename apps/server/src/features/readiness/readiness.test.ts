@@ -85,9 +85,14 @@ describe('inspections', () => {
 });
 
 describe('a reportable finding', () => {
-  it('is listed until it has a NOTAM', async ({ airport }) => {
+  it('is listed without a NOTAM', async ({ airport }) => {
     const { id } = await reportDiscrepancy(airport, { notamRequired: true });
+
     expect(await listItems(airport, 'missing_notam')).toMatchObject([{ entityId: id }]);
+  });
+
+  it('is not listed once it has a NOTAM', async ({ airport }) => {
+    const { id } = await reportDiscrepancy(airport, { notamRequired: true });
 
     await createNotam(airport, { discrepancyId: id });
 
@@ -122,25 +127,42 @@ describe('a reportable finding', () => {
 });
 
 describe('a NOTAM', () => {
-  it('is listed from the correction of its finding until it is cancelled', async ({ airport }) => {
+  it('is listed once its finding is corrected', async ({ airport }) => {
     const discrepancy = await reportDiscrepancy(airport, { notamRequired: true });
     const { id } = await createNotam(airport, { discrepancyId: discrepancy.id });
     await correctDiscrepancy(airport, discrepancy);
+
     expect(await listItems(airport, 'notam_active_after_repair')).toMatchObject([{ entityId: id }]);
+  });
+
+  it('of a corrected finding is not listed once it is cancelled', async ({ airport }) => {
+    const discrepancy = await reportDiscrepancy(airport, { notamRequired: true });
+    const { id } = await createNotam(airport, { discrepancyId: discrepancy.id });
+    await correctDiscrepancy(airport, discrepancy);
 
     await airport.supervisor.post(`notams/${id}/cancel`);
 
     expect(await airport.supervisor.list('readiness')).toEqual([]);
   });
 
-  it('that ends before its repair is due is listed until a longer one follows', async ({ airport }) => {
+  it('that ends before its repair is due is listed', async ({ airport }) => {
     const discrepancy = await reportDiscrepancy(airport);
     await convertDiscrepancy(airport, discrepancy, { dueAt: '2099-01-10T00:00:00Z' });
     const { id } = await createNotam(airport, {
       discrepancyId: discrepancy.id,
       endsAt: '2099-01-09T00:00:00Z',
     });
+
     expect(await listItems(airport, 'notam_expiring_before_repair')).toMatchObject([{ entityId: id }]);
+  });
+
+  it('that ends before its repair is due is not listed once a longer one follows', async ({ airport }) => {
+    const discrepancy = await reportDiscrepancy(airport);
+    await convertDiscrepancy(airport, discrepancy, { dueAt: '2099-01-10T00:00:00Z' });
+    await createNotam(airport, {
+      discrepancyId: discrepancy.id,
+      endsAt: '2099-01-09T00:00:00Z',
+    });
 
     await createNotam(airport, { discrepancyId: discrepancy.id, endsAt: '2099-01-11T00:00:00Z' });
 
