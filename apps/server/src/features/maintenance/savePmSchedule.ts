@@ -6,6 +6,7 @@ import type {
   PmSchedulePatch,
 } from '@airfield/domain/maintenance/schemas';
 import { assertScopeAccess } from '@airfield/domain/members/permissions';
+import type { Scope } from '@airfield/domain/members/schemas';
 import { assertVersion } from '@airfield/domain/records/rules';
 import { addDays, getAirportDate } from '@airfield/domain/time/airportTime';
 import type { WriteContext } from '../../database/context.ts';
@@ -60,6 +61,21 @@ async function replaceParts(
       .execute();
 }
 
+/** Counts read the occurrence's scope, whereas lists and alerts read the schedule's. */
+async function moveDueOccurrence(
+  { database, airportId }: WriteContext,
+  scheduleId: string,
+  scope: Scope,
+): Promise<void> {
+  await database
+    .updateTable('pmOccurrences')
+    .set({ scope })
+    .where('airportId', '=', airportId)
+    .where('scheduleId', '=', scheduleId)
+    .where('status', '=', 'due')
+    .execute();
+}
+
 export async function createPmSchedule(context: WriteContext, input: NewPmSchedule): Promise<PmSchedule> {
   const { neededParts, ...columns } = input;
   const derivedColumns = await validateSchedule(context, input);
@@ -90,6 +106,7 @@ export async function editPmSchedule(
     .where(isRecord(context, id))
     .execute();
   if (neededParts) await replaceParts(context, id, neededParts);
+  if (patch.scope) await moveDueOccurrence(context, id, patch.scope);
   await raiseDueMaintenance(context, { id });
   return getPmSchedule(context, id);
 }

@@ -234,3 +234,12 @@ it('filters by sub-category', async ({ airport }) => {
     [{ id }],
   );
 });
+
+it("counts an overdue item in its schedule's new scope", async ({ airport }) => {
+  const lead = await airport.addMember({ role: 'maintenance', scopes: ['non_airfield'] });
+  const { id, version } = await createPmSchedule(airport, { scope: 'airfield', nextDue: '2020-01-01' });
+
+  await airport.manager.patch(`pm-schedules/${id}`, { version, scope: 'non_airfield' });
+
+  expect(await lead.get('summary')).toMatchObject({ overduePmCount: 1 });
+});
