@@ -7,7 +7,7 @@ test('the register and a hazard', async ({ app, page }) => {
   await app.press('Service road crossing hidden by construction fence');
   await app.captureScreen('hazard', 'Corrective actions');
 
-  await app.press('Move the fence back 40 ft');
+  await page.getByText('Move the fence back 40 ft').first().click();
   await app.captureScreen('hazard-action', 'Save action');
 
   await page.keyboard.press('Escape');
