@@ -41,7 +41,7 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
     await page.emulateMedia({ colorScheme });
     await page.setViewportSize({ width, height });
     await page.waitForTimeout(SETTLE_DELAY_MS);
-    await expect(page.locator('.maplibregl-map[aria-busy=true]:visible')).toHaveCount(0, { timeout: 30_000 });
+    await expect(page.locator('.maplibregl-map[aria-busy=true]:visible')).toHaveCount(0);
     await page.screenshot({ path: `${SCREENSHOT_DIRECTORY}/${name}.${colorScheme}.${width}.png` });
     if (width === 390)
       expect.soft(await findAccessibilityViolations(page), `${name}, ${colorScheme} theme`).toEqual([]);

@@ -25,26 +25,30 @@ import { SelectedAssetPanel, SelectedRecordPanel } from './SelectionPanel.tsx';
 import { useLayerVisibility } from './useLayerVisibility.ts';
 import { useOpenItems } from './useOpenItems.tsx';
 import { useTappedAssetFinder } from './useTappedAssetFinder.ts';
+import { useWildlifeItems } from './useWildlifeItems.tsx';
 
 export function MapScreen(): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const mapRef = useRef<AirfieldMapHandle>(null);
   const openItems = useOpenItems();
+  const wildlifeItems = useWildlifeItems();
   const closureHighlights = useClosureHighlights();
   const visibility = useLayerVisibility();
   const findTappedAsset = useTappedAssetFinder(visibility.shownLayerNames);
   const [search, setSearch] = useState('');
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const [showsOpenItems, setShowsOpenItems] = useState(true);
+  const [showsWildlife, setShowsWildlife] = useState(false);
   const [isChoosingLayers, setIsChoosingLayers] = useState(false);
   const [headerHeight, setHeaderHeight] = useState(0);
   const [panelHeight, setPanelHeight] = useState(0);
 
   const selectedAsset = useAssetLookup()(selectedId);
-  const selectedSummary = openItems.find((item) => item.id === selectedId)?.summary;
+  const shownItems = [...(showsOpenItems ? openItems : []), ...(showsWildlife ? wildlifeItems : [])];
+  const selectedSummary = shownItems.find((item) => item.id === selectedId)?.summary;
   const markers = uniqBy(
-    compact([selectedAsset && buildAssetMarker(selectedAsset), ...(showsOpenItems ? openItems : [])]),
+    compact([selectedAsset && buildAssetMarker(selectedAsset), ...shownItems]),
     (marker) => marker.id,
   );
 
@@ -125,6 +129,14 @@ export function MapScreen(): ReactElement {
               onPress={() => setShowsOpenItems(!showsOpenItems)}
             />
             <LayerKindChips {...visibility} />
+            {wildlifeItems.length > 0 && (
+              <Chip
+                role="checkbox"
+                label="Wildlife"
+                isSelected={showsWildlife}
+                onPress={() => setShowsWildlife(!showsWildlife)}
+              />
+            )}
           </ChipBar>
         )}
         {use(ScreenBannerContext)}

@@ -1,5 +1,6 @@
 import { createAsset } from '@airfield/testing/factories/assets';
 import { reportDiscrepancy } from '@airfield/testing/factories/discrepancies';
+import { createSighting } from '@airfield/testing/factories/wildlife';
 import { screen } from '@testing-library/react-native';
 import {
   createAirport,
@@ -24,6 +25,15 @@ it('shows a discrepancy on the map as it is reported', async () => {
   await reportDiscrepancy(airport, { description: 'Ruts in the grass', lat: 40, lng: -105 });
 
   expect(await screen.findByLabelText('Ruts in the grass')).toBeOnTheScreen();
+});
+
+it('shows recent wildlife on the map on request', async () => {
+  const { airport } = await renderWithAsset('/map');
+  await createSighting(airport, { geometry: { type: 'Point', coordinates: [-105, 40] } });
+
+  await press('Wildlife');
+
+  expect(await screen.findByLabelText('Canada goose sighting')).toBeOnTheScreen();
 });
 
 it("shows a colleague's change to an asset without downloading its layer again", async () => {

@@ -111,7 +111,7 @@ export function FodSummaryView({ tab }: { tab: 'hotSpots' | 'counts' }): ReactEl
         ))}
       </ChipBar>
       {tab === 'hotSpots' && (
-        <Column style={{ flex: 1.5 }}>
+        <Column style={{ height: '40%', flexShrink: 0 }}>
           <AirfieldMap heatPositions={state.data?.positions} />
         </Column>
       )}

@@ -1,29 +1,10 @@
-import type { LatLng } from '@airfield/domain/geometry/positions';
 import type { Geometry } from '@airfield/domain/geometry/schemas';
 import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { FieldFrame } from '../../ui/form/FieldFrame.tsx';
 import { useField, type FieldProps } from '../../ui/form/useField.ts';
 import type { ShapeEditorProps } from './ShapeEditor.tsx';
-import { PinInput, ShapeInput } from './ShapeInput.tsx';
-
-export function PinField<Values extends FieldValues>({
-  layerNames,
-  ...props
-}: FieldProps<Values> & Pick<ShapeEditorProps, 'layerNames'>): ReactElement {
-  const { value, setValue, isInvalid, frameProps } = useField<Values, LatLng | null>(props);
-  return (
-    <FieldFrame {...frameProps} onClear={value ? () => setValue(null) : undefined}>
-      <PinInput
-        label={props.label}
-        layerNames={layerNames}
-        value={value}
-        onChange={setValue}
-        isInvalid={isInvalid}
-      />
-    </FieldFrame>
-  );
-}
+import { ShapeInput } from './ShapeInput.tsx';
 
 export function ShapeField<Values extends FieldValues>({
   types,

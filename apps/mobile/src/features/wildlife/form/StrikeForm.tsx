@@ -50,6 +50,7 @@ export function StrikeForm({ initialFields, event }: EventFormProps): ReactEleme
           control={control}
           name="countRange"
           label="Number struck"
+          isOptional
           options={toOptions(COUNT_RANGE_LABELS)}
         />
       ) : (

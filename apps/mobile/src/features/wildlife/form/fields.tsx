@@ -131,6 +131,7 @@ export function RunwayField({ control }: ControlProps): ReactElement {
         control={control}
         name="runway"
         label="Runway"
+        isOptional
         autoCapitalize="characters"
         autoCorrect={false}
       />
