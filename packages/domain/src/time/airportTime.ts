@@ -35,8 +35,9 @@ export function addMinutes(instant: string, minuteCount: number): string {
   return new Date(Date.parse(instant) + minuteCount * 60_000).toISOString();
 }
 
+/** Refuses offsets and abbreviations such as "PST", which PostgreSQL and ICU read differently. */
 export function isValidTimezone(timezone: string): boolean {
-  return IANAZone.isValidZone(timezone);
+  return (timezone === 'UTC' || timezone.includes('/')) && IANAZone.isValidZone(timezone);
 }
 
 /** Orders instants from earliest to latest, with null last. */
