@@ -15,7 +15,7 @@ import type { TestNetwork } from './testNetwork.ts';
 const PROGRESS_STEP_COUNT = 4;
 
 /** A photo, unless `mime` and `bytes` say otherwise. */
-export interface TestFile extends Partial<Pick<PickedFile, 'mime' | 'sizeBytes' | 'durationMs'>> {
+interface TestFile extends Partial<Pick<PickedFile, 'mime' | 'sizeBytes' | 'durationMs'>> {
   fileName: string;
   bytes?: Buffer;
 }

@@ -14,7 +14,7 @@ export interface FileUpload {
   onProgress?: (ratio: number) => void;
 }
 
-export interface FileDownload {
+interface FileDownload {
   path: string;
   query?: QueryParameters;
   cacheKey: string;

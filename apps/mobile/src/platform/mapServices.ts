@@ -18,7 +18,7 @@ export interface MapSource {
   layers: LayerSpecification[];
 }
 
-export interface MapTiles {
+interface MapTiles {
   /** A result of `openTilePack`. */
   url: string;
   minZoom: number;

@@ -7,7 +7,7 @@ import type { Collection } from './collection.ts';
 // Query keys are [airportId, entity, kind, ...]. The kinds are "active" (the active set), "detail" (one
 // record), "history" (pages of records) and "view" (any other response derived from the entity).
 
-export type Absence = 'no_access' | 'not_found';
+type Absence = 'no_access' | 'not_found';
 
 /** Caching the absence replaces, and so evicts, the persisted copy of the record. */
 export type DetailData<Item> = Item | Absence;

@@ -1,5 +1,5 @@
 import type { AssetFields } from '@airfield/domain/assets/schemas';
-import { capitalizeText } from '@airfield/domain/text/format';
+import { capitalizeText, formatYesNo } from '@airfield/domain/text/format';
 
 /** Classification tags and the bookkeeping fields of OpenStreetMap and ArcGIS, which mean nothing to users. */
 const SOURCE_KEY_PATTERN =
@@ -17,12 +17,11 @@ function formatAttributeName(key: string): string {
 export function listShownAttributes(
   attributes: AssetFields['attributes'],
 ): { key: string; label: string; text: string }[] {
-  const formatBoolean = (value: boolean): string => (value ? 'Yes' : 'No');
   return Object.entries(attributes)
     .filter(([key]) => isShownAttribute(key))
     .map(([key, value]) => ({
       key,
       label: formatAttributeName(key),
-      text: typeof value === 'boolean' ? formatBoolean(value) : String(value),
+      text: typeof value === 'boolean' ? formatYesNo(value) : String(value),
     }));
 }

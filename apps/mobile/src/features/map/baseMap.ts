@@ -7,7 +7,7 @@ import { useAirportView } from '../../sync/useAirportView.ts';
 
 const RETRY_DELAY_MS = 60_000;
 
-export interface OpenTilePack extends TilePack {
+interface OpenTilePack extends TilePack {
   url: string;
 }
 

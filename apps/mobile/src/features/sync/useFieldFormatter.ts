@@ -2,7 +2,7 @@ import { getFieldPath } from '@airfield/domain/forms/fieldPath';
 import { CONDITION_LABELS, type FormField } from '@airfield/domain/forms/schemas';
 import type { Entity } from '@airfield/domain/records/entities';
 import { idSchema } from '@airfield/domain/records/schemas';
-import { capitalizeText, formatCount, formatMoney } from '@airfield/domain/text/format';
+import { capitalizeText, formatCount, formatMoney, formatYesNo } from '@airfield/domain/text/format';
 import { formatDate, formatDateTime } from '@airfield/domain/time/format';
 import { lowerCase } from 'es-toolkit/string';
 import { useAccount } from '../../sync/accountContext.ts';
@@ -20,7 +20,7 @@ interface FieldFormatter {
 }
 
 function formatPlainValue(value: unknown): string {
-  if (typeof value === 'boolean') return value ? 'Yes' : 'No';
+  if (typeof value === 'boolean') return formatYesNo(value);
   if (Array.isArray(value)) return formatCount(value.length, 'item');
   const isReadable =
     typeof value === 'number' || (typeof value === 'string' && !idSchema.safeParse(value).success);
