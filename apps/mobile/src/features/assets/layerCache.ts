@@ -37,9 +37,9 @@ export async function syncLayers(
   const path = `/airports/${airportId}/asset-layers`;
   const { items: layers } = await api.request<Page<AssetLayer>>({ path });
 
-  for (const { name: layer, checksum } of layers) {
+  async function syncLayer({ name: layer, checksum }: AssetLayer): Promise<void> {
     const layerKey = getLayerKey(airportId, layer);
-    if (computeLayerChecksum(queryClient.getQueryData(layerKey) ?? []) === checksum) continue;
+    if (computeLayerChecksum(queryClient.getQueryData(layerKey) ?? []) === checksum) return;
 
     const { features } = await api.request<AssetFeatureCollection>({
       path: `${path}/features`,
@@ -47,12 +47,13 @@ export async function syncLayers(
       timeoutMs: DOWNLOAD_TIMEOUT_MS,
     });
     // A later change or an airport switch has made this response obsolete.
-    if (signal.aborted) break;
+    if (signal.aborted) return;
     queryClient.setQueryData<AssetSummary[]>(
       layerKey,
       features.map(({ id, geometry, properties }) => ({ ...properties, id, geometry, layer })),
     );
   }
+  await Promise.all(layers.map(syncLayer));
   return layers.map((layer) => layer.name);
 }
 
