@@ -1,4 +1,5 @@
 import '@expo/metro-runtime';
+import './src/preview.css';
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import { registerRootComponent } from 'expo';
 import { lazy } from 'react';

@@ -40,6 +40,8 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
   for (const { colorScheme, width, height } of VARIANTS) {
     await page.emulateMedia({ colorScheme });
     await page.setViewportSize({ width, height });
+    // Media query listeners run with the next frame, which a busy machine delays.
+    await page.evaluate(() => new Promise(requestAnimationFrame));
     await page.waitForTimeout(SETTLE_DELAY_MS);
     await expect(page.locator('.maplibregl-map[aria-busy=true]:visible')).toHaveCount(0);
     await page.screenshot({ path: `${SCREENSHOT_DIRECTORY}/${name}.${colorScheme}.${width}.png` });
