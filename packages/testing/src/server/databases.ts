@@ -68,6 +68,11 @@ export async function createTemporaryDatabase(templateName?: string): Promise<st
   return databaseName;
 }
 
+/** Avoids `with (force)`, which fails for a role that may not terminate an autovacuum worker. */
 export async function dropDatabase(databaseName: string): Promise<void> {
-  await runMaintenanceQuery(`drop database if exists ${pg.escapeIdentifier(databaseName)} with (force)`);
+  await runMaintenanceQuery(
+    'select pg_terminate_backend(pid) from pg_stat_activity where datname = $1 and usename = current_user',
+    [databaseName],
+  );
+  await runMaintenanceQuery(`drop database if exists ${pg.escapeIdentifier(databaseName)}`);
 }
