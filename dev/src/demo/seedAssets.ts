@@ -1,8 +1,8 @@
 import type { AssetStatus } from '@airfield/domain/assets/schemas';
 import type { Discrepancy } from '@airfield/domain/discrepancies/schemas';
 import { getAnchorPosition, toLatLng } from '@airfield/domain/geometry/positions';
+import { convertFeatures } from '@airfield/server/features/assets/convertFeatures';
 import { importAssets } from '@airfield/server/features/assets/importAssets';
-import { parseGeoJsonAssets } from '@airfield/server/features/assets/parseGeoJsonAssets';
 import { installTilePack } from '@airfield/server/features/map/installTilePack';
 import { buildAirfield } from './airfield/buildAirfield.ts';
 import { findDemoAsset } from './airfield/findDemoAsset.ts';
@@ -33,7 +33,7 @@ async function seedCorrectedDiscrepancy(demo: DemoContext): Promise<void> {
 export async function seedAssets(demo: DemoContext): Promise<void> {
   demo.setTime(-400, '09:00');
   await demo.runAsSystem(demo.main, async (context) => {
-    await importAssets(context, parseGeoJsonAssets(JSON.stringify(buildAirfield())));
+    await importAssets(context, convertFeatures(buildAirfield().features).assets);
     await installTilePack(context, DEMO_TILE_PACK_PATH);
   });
 

@@ -4,27 +4,38 @@ import { it } from '@airfield/testing/server/fixtures';
 import { importGeoJson, TAXIWAY_FEATURE } from '@airfield/testing/server/importGeoJson';
 import { runAdminCommand } from '@airfield/testing/server/runAdminCommand';
 import { describe, expect } from 'vitest';
-import { parseGeoJsonAssets } from './parseGeoJsonAssets.ts';
+import { convertFeatures } from './convertFeatures.ts';
 
 function createPoint(properties, coordinates = [-105, 40.005]) {
   return { type: 'Feature', properties, geometry: { type: 'Point', coordinates } };
 }
 
 function parseFeatures(...features) {
-  return parseGeoJsonAssets(JSON.stringify({ type: 'FeatureCollection', features }));
+  return convertFeatures(features).assets;
 }
 
 describe('parsing', () => {
   it('refuses projected coordinates, naming the feature', () => {
-    expect(() => parseFeatures(TAXIWAY_FEATURE, createPoint({ name: 'Drain 7' }, [512000, 4428000]))).toThrow(
-      /feature 2 \(Drain 7\) has the coordinate 512000.*WGS 84/,
-    );
+    const { refusals } = convertFeatures([
+      TAXIWAY_FEATURE,
+      createPoint({ name: 'Drain 7' }, [512000, 4428000]),
+    ]);
+
+    expect(refusals).toEqual([
+      {
+        featureNumber: 2,
+        name: 'Drain 7',
+        reason: expect.stringMatching(/has the coordinate 512000.*WGS 84/),
+      },
+    ]);
   });
 
   it('refuses a feature without geometry, naming it', () => {
-    expect(() => parseFeatures({ ...TAXIWAY_FEATURE, geometry: null })).toThrow(
-      'feature 1 (Taxiway Q) has an invalid geometry',
-    );
+    const { refusals } = convertFeatures([{ ...TAXIWAY_FEATURE, geometry: null }]);
+
+    expect(refusals).toEqual([
+      { featureNumber: 1, name: 'Taxiway Q', reason: expect.stringContaining('has an invalid geometry') },
+    ]);
   });
 
   it('recognizes a moved feature without an id by its name', () => {

@@ -1,7 +1,6 @@
-import { DomainError } from '@airfield/domain/errors/DomainError';
 import { createTextSchema } from '@airfield/domain/records/schemas';
 import { z } from 'zod';
-import { convertFeatures, type ImportedAsset, type SourceFeature } from './convertFeatures.ts';
+import type { SourceFeature } from '../../assets/convertFeatures.ts';
 
 const attributionSchema = createTextSchema(500).nullish();
 
@@ -25,19 +24,4 @@ export function parseFeatureCollection(text: string): { features: SourceFeature[
 
   const { features, attribution, copyright } = result.data;
   return { features, attribution: attribution ?? copyright ?? undefined };
-}
-
-/** Refuses the whole file if any feature is invalid, naming the first one. */
-export function parseGeoJsonAssets(text: string): ImportedAsset[] {
-  const { features, attribution } = parseFeatureCollection(text);
-  const {
-    assets,
-    refusals: [refusal],
-  } = convertFeatures(features);
-  if (refusal)
-    throw new DomainError(
-      'invalid_input',
-      `feature ${refusal.featureNumber} (${refusal.name}) ${refusal.reason}`,
-    );
-  return assets.map((asset) => ({ ...asset, attribution }));
 }
