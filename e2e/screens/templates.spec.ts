@@ -1,3 +1,4 @@
+import { createCustomFieldSet } from '@airfield/testing/factories/customFields';
 import { signInAs, test } from '../support/fixtures.ts';
 
 test('templates', async ({ app, page }) => {
@@ -59,4 +60,15 @@ test('custom fields', async ({ app, airport }) => {
 
   await app.press('Save fields');
   await app.captureScreen('custom-field-sets', 'FOD reports');
+});
+
+test('saved custom fields', async ({ app, airport }) => {
+  const { id } = await createCustomFieldSet(airport, 'fod', [
+    { key: 'bag', type: 'text', label: 'Bag number' },
+  ]);
+  await app.openPath(`/custom-field-sets/${id}`, airport.manager);
+  await app.captureScreen('custom-field-set-link', 'Bag number');
+
+  await app.openPath(`/custom-field-sets/${id}/edit`);
+  await app.captureScreen('custom-field-set-edit', 'Bag number');
 });

@@ -56,10 +56,12 @@ function CommentComposer({ target, onSent }: { target: CommentTarget; onSent: ()
 export function CommentSection({
   comments,
   ...target
-}: CommentTarget & { comments: Comment[] }): ReactElement {
+}: CommentTarget & { comments: Comment[] }): ReactElement | null {
   const isReadOnly = useIsReadOnly();
   // A draft form saves once, so each comment gets a new composer.
   const [sentCount, setSentCount] = useState(0);
+  if (isReadOnly && comments.length === 0) return null;
+
   return (
     <Section title="Comments">
       {comments.length > 0 && (
