@@ -107,6 +107,7 @@ create table inspections (
 create index on inspections (airport_id, due_at, id);
 create index on inspections (airport_id, status, due_at, id);
 create index on inspections (airport_id, asset_id) where asset_id is not null;
+create index on inspections (airport_id, template_id);
 call track_record_table('inspections', 'inspection');
 
 create function create_inspection_alerts() returns trigger language plpgsql as $$

@@ -47,6 +47,7 @@ create index on work_orders (airport_id, status, priority, number) include (scop
 create index on work_orders (airport_id, category, status, number) include (scope, part139, priority);
 create index on work_orders (airport_id, inspection_id) where inspection_id is not null;
 create index on work_orders (airport_id, discrepancy_id) where discrepancy_id is not null;
+create index on work_orders (airport_id, (terminal_pin ->> 'terminalMapId')) where terminal_pin is not null;
 create unique index one_work_order_per_discrepancy on work_orders (airport_id, discrepancy_id)
 where discrepancy_id is not null and status <> 'rejected';
 call track_record_table('work_orders', 'work_order', owner_column => 'assignee_id');

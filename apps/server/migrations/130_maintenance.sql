@@ -116,6 +116,7 @@ create unique index one_due_occurrence_per_schedule on pm_occurrences (airport_i
 create unique index on pm_occurrences (airport_id, work_order_id) where work_order_id is not null;
 create index on pm_occurrences (airport_id, schedule_id, due_date, id);
 create index on pm_occurrences (airport_id, asset_id, due_date, id);
+create index on pm_occurrences (airport_id, category);
 create index on pm_occurrences (airport_id, due_date, id)
 include (scope, category, sub_category, asset_id, status, completed_on, estimated_cost_cents);
 call track_record_table('pm_occurrences', 'pm_occurrence');
