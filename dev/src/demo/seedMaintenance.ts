@@ -1,5 +1,6 @@
 import type { Meter } from '@airfield/domain/maintenance/meterSchemas';
 import type { PmSchedule } from '@airfield/domain/maintenance/schemas';
+import { getCategoryId } from '@airfield/server/features/categories/queries';
 import { MAINTENANCE_RULES } from '@airfield/server/features/maintenance/timeBasedRules';
 import type { DemoContext } from './demoContext.ts';
 import { DEMO_METERS, DEMO_PM_SCHEDULES, type DemoPmSchedule } from './maintenance.ts';
@@ -32,7 +33,6 @@ async function seedHistory(
       title,
       scope,
       assetId,
-      category,
       subCategory,
       estimatedCostCents,
       status: 'completed' as const,
@@ -40,9 +40,13 @@ async function seedHistory(
       completedOn: demo.getDate(dueOffset + delay),
     };
   });
-  await demo.runAsSystem(demo.main, ({ database }) =>
-    database.insertInto('pmOccurrences').values(rows).execute(),
-  );
+  await demo.runAsSystem(demo.main, async (context) => {
+    const categoryId = await getCategoryId(context, category);
+    await context.database
+      .insertInto('pmOccurrences')
+      .values(rows.map((row) => ({ ...row, categoryId })))
+      .execute();
+  });
 }
 
 async function seedSchedule(demo: DemoContext, fields: DemoPmSchedule, meters: Meter[]): Promise<void> {

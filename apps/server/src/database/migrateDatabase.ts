@@ -19,8 +19,12 @@ async function getMigrations(): Promise<Record<string, Migration>> {
   return Object.fromEntries(fileNames.map((fileName) => [fileName, createMigration(fileName)]));
 }
 
+export function createMigrator(database: Database): Migrator {
+  return new Migrator({ db: database, provider: { getMigrations } });
+}
+
 /** Applies pending migrations in one transaction, under a lock that concurrent processes wait for. */
 export async function migrateDatabase(database: Database): Promise<void> {
-  const { error } = await new Migrator({ db: database, provider: { getMigrations } }).migrateToLatest();
+  const { error } = await createMigrator(database).migrateToLatest();
   if (error) throw error as Error;
 }

@@ -1,6 +1,6 @@
 import type { Entity } from '@airfield/domain/records/entities';
 import { sql, type Transaction } from 'kysely';
-import { publishChange } from './changeNotifications.ts';
+import { publishEntityChange } from './changeNotifications.ts';
 import type { AirportContext } from './context.ts';
 import type { Database, Tables } from './tables.ts';
 
@@ -25,12 +25,7 @@ export function runTransaction<Result>(
 }
 
 /** For the rest of the transaction, rows raise no alerts or notifications; one notification covers `entity`. */
-export async function beginBulkWrite({ database, airportId }: AirportContext, entity: Entity): Promise<void> {
-  await sql`select set_config('app.is_bulk_write', 'true', true)`.execute(database);
-  await publishChange(database, {
-    airportId,
-    entity,
-    id: null,
-    audiences: [{ entity, scope: null, ownerIds: [] }],
-  });
+export async function beginBulkWrite(context: AirportContext, entity: Entity): Promise<void> {
+  await sql`select set_config('app.is_bulk_write', 'true', true)`.execute(context.database);
+  await publishEntityChange(context, entity);
 }

@@ -11,6 +11,7 @@ export type EventDescription = Pick<TimelineEvent, 'kind' | 'title'> &
 
 export interface DescriptionContext {
   getName: NameLookup;
+  categoryNames: Map<string, string>;
   timezone: string;
   /** The questions of an inspection. Empty for any other record. */
   fields: FormField[];

@@ -2,15 +2,18 @@ import type { TimelineEvent } from '@airfield/domain/audit/schemas';
 import type { FormField } from '@airfield/domain/forms/schemas';
 import { uniqBy } from 'es-toolkit/array';
 import type { AirportContext } from '../../database/context.ts';
+import { loadCategoryNames } from '../categories/queries.ts';
 import type { NameLookup } from '../members/loadMemberNames.ts';
 import { EVENT_DESCRIBERS } from './eventDescribers.ts';
 
 /** Returns a record's audit trail in users' words, in the order in which the server received the changes. */
 export async function listAuditedEvents(
-  { database, airportId, timezone }: AirportContext,
+  context: AirportContext,
   { id, fields = [] }: { id: string; fields?: FormField[] },
   getName: NameLookup,
 ): Promise<TimelineEvent[]> {
+  const { database, airportId, timezone } = context;
+  const categoryNames = await loadCategoryNames(context);
   const rows = await database
     .selectFrom('auditEvents')
     .selectAll()
@@ -20,7 +23,7 @@ export async function listAuditedEvents(
     .execute();
 
   const events = rows.flatMap((row) => {
-    const description = EVENT_DESCRIBERS[row.tableName]?.(row, { getName, timezone, fields });
+    const description = EVENT_DESCRIBERS[row.tableName]?.(row, { getName, categoryNames, timezone, fields });
     // The child rows that a record was created with are not edits.
     const isPartOfCreation = row.operation === 'insert' && row.occurredAt === rows[0]?.occurredAt;
     if (!description || (description.kind === 'edited' && isPartOfCreation)) return [];

@@ -28,17 +28,36 @@ export async function getCategory(context: AirportContext, id: string): Promise<
 }
 
 /** Matches `name` in any letter case. */
-export async function getCategoryByName(
+export function findCategoryByName(
   { database, airportId }: AirportContext,
   name: string,
-): Promise<Category> {
-  const category = await database
+): Promise<Category | undefined> {
+  return database
     .selectFrom('categories')
     .selectAll()
     .where('airportId', '=', airportId)
     .where(sql`lower(name)`, '=', sql`lower(${name})`)
     .executeTakeFirst();
+}
+
+export async function getCategoryId(context: AirportContext, name: string): Promise<string> {
+  const category = await findCategoryByName(context, name);
   if (!category)
-    throw new DomainError('unknown_category', `category "${name}" does not exist at airportId ${airportId}`);
-  return category;
+    throw new DomainError(
+      'unknown_category',
+      `category "${name}" does not exist at airportId ${context.airportId}`,
+    );
+  return category.id;
+}
+
+export async function loadCategoryNames({
+  database,
+  airportId,
+}: AirportContext): Promise<Map<string, string>> {
+  const categories = await database
+    .selectFrom('categories')
+    .select(['id', 'name'])
+    .where('airportId', '=', airportId)
+    .execute();
+  return new Map(categories.map(({ id, name }) => [id, name]));
 }

@@ -1,19 +1,13 @@
 import type { Category, CategoryPatch, NewCategory } from '@airfield/domain/categories/schemas';
 import type { Entity } from '@airfield/domain/records/entities';
 import { assertVersion } from '@airfield/domain/records/rules';
+import { publishEntityChange } from '../../database/changeNotifications.ts';
 import type { WriteContext } from '../../database/context.ts';
 import { isRecord } from '../../database/expressions.ts';
 import { lockRow } from '../../database/lockRow.ts';
-import { beginBulkWrite } from '../../database/runTransaction.ts';
 import { getCategory } from './queries.ts';
 
-const RENAME_AFFECTED_ENTITIES: Entity[] = [
-  'category',
-  'work_order',
-  'pm_schedule',
-  'pm_occurrence',
-  'meter',
-];
+const CATEGORIZED_ENTITIES: Entity[] = ['work_order', 'pm_schedule', 'pm_occurrence', 'meter'];
 
 export function createCategory({ database, airportId }: WriteContext, input: NewCategory): Promise<Category> {
   return database
@@ -33,8 +27,7 @@ export async function editCategory(
   assertVersion(category, patch.version);
 
   if (patch.name !== undefined && patch.name !== category.name) {
-    // The rename cascades to every record of the category, which would otherwise notify one by one.
-    for (const entity of RENAME_AFFECTED_ENTITIES) await beginBulkWrite(context, entity);
+    for (const entity of CATEGORIZED_ENTITIES) await publishEntityChange(context, entity);
   }
   await context.database.updateTable('categories').set(patch).where(isRecord(context, id)).execute();
   return getCategory(context, id);

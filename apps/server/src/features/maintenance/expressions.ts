@@ -2,10 +2,15 @@ import type { CategoryQuery } from '@airfield/domain/maintenance/classification'
 import { getAirportDate } from '@airfield/domain/time/airportTime';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import type { AirportContext } from '../../database/context.ts';
+import { buildCategoryCondition } from '../categories/expressions.ts';
 
 /** The SQL form of the domain's `matchesCategory`. */
-export function hasCategory({ category, subCategory }: CategoryQuery): RawBuilder<SqlBool> {
-  return sql`${category ? sql`category = ${category}` : sql`true`} and ${subCategory ? sql`sub_category = ${subCategory}` : sql`true`}`;
+export async function buildClassificationCondition(
+  context: AirportContext,
+  { category, subCategory }: CategoryQuery,
+): Promise<RawBuilder<SqlBool>> {
+  const hasCategory = await buildCategoryCondition(context, category);
+  return subCategory ? sql`${hasCategory} and sub_category = ${subCategory}` : hasCategory;
 }
 
 // Conditions on pm_occurrences, which agree with the domain's getOutcome.

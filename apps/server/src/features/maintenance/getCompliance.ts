@@ -4,7 +4,8 @@ import { orderBy, sumBy, uniq, uniqBy } from 'es-toolkit';
 import { sql, type RawBuilder } from 'kysely';
 import type { MemberContext } from '../../database/context.ts';
 import { isAnyOf } from '../../database/expressions.ts';
-import { hasCategory, hasSlipped, IS_ON_TIME, isDecided, isOverdue } from './expressions.ts';
+import { selectCategoryName } from '../categories/expressions.ts';
+import { buildClassificationCondition, hasSlipped, IS_ON_TIME, isDecided, isOverdue } from './expressions.ts';
 import { selectVisibleOccurrences } from './queries.ts';
 
 const MAX_ASSET_COUNT = 10;
@@ -12,10 +13,22 @@ const MAX_ASSET_COUNT = 10;
 type MonthlyTotals = ComplianceTotals & { month: string; category: string; subCategory: string | null };
 
 /** The period's decided items, and those still overdue from before it. Each half reads one index. */
-function selectItems(context: MemberContext, query: ComplianceQuery, startDate: string): RawBuilder<unknown> {
+async function selectItems(
+  context: MemberContext,
+  query: ComplianceQuery,
+  startDate: string,
+): Promise<RawBuilder<unknown>> {
   const items = selectVisibleOccurrences(context)
-    .select(['dueDate', 'category', 'subCategory', 'assetId', 'status', 'completedOn', 'estimatedCostCents'])
-    .where(hasCategory(query));
+    .select([
+      'dueDate',
+      'categoryId',
+      'subCategory',
+      'assetId',
+      'status',
+      'completedOn',
+      'estimatedCostCents',
+    ])
+    .where(await buildClassificationCondition(context, query));
   return sql`(
     ${items.where('dueDate', '>=', startDate).where(isDecided(context))}
     union all ${items.where('dueDate', '<', startDate).where(isOverdue(context))}
@@ -71,12 +84,13 @@ export async function getCompliance(context: MemberContext, query: ComplianceQue
   const months = Array.from({ length: query.monthCount }, (_, index) =>
     firstMonth.plus({ months: index }).toISODate(),
   );
-  const items = selectItems(context, query, startDate);
+  const items = await selectItems(context, query, startDate);
 
   const [{ rows }, byAsset] = await Promise.all([
     sql<MonthlyTotals>`
-      select date_trunc('month', due_date::timestamp)::date as month, category, sub_category, ${selectTotals(context)}
-      from ${items} group by 1, 2, 3
+      select date_trunc('month', due_date::timestamp)::date as month, ${selectCategoryName(context)}, sub_category,
+        ${selectTotals(context)}
+      from ${items} group by month, category_id, sub_category
     `.execute(context.database),
     listWorstAssets(context, items),
   ]);

@@ -14,9 +14,10 @@ import { isRecord } from '../../database/expressions.ts';
 import { fetchPage } from '../../database/fetchPage.ts';
 import { lockRow } from '../../database/lockRow.ts';
 import { groupRows, requireRow } from '../../database/rows.ts';
-import { getCategoryByName } from '../categories/queries.ts';
+import { selectCategoryName } from '../categories/expressions.ts';
+import { getCategoryId } from '../categories/queries.ts';
 import { assertNoDependents, deleteRecord } from '../records/deleteRecord.ts';
-import { hasCategory } from './expressions.ts';
+import { buildClassificationCondition } from './expressions.ts';
 import type { MeterRow } from './tables.ts';
 
 const RECENT_READING_COUNT = 24;
@@ -37,14 +38,20 @@ export async function listMeters(context: AirportContext, query: MeterQuery): Pr
   const meters = context.database
     .selectFrom('meters')
     .selectAll()
+    .select(selectCategoryName(context))
     .where('airportId', '=', context.airportId)
-    .where(hasCategory(query));
+    .where(await buildClassificationCondition(context, query));
   const page = await fetchPage(meters, query, { columns: ['name', 'id'], direction: 'asc' });
   return { ...page, items: await buildMeters(context, page.items) };
 }
 
 export async function getMeter(context: AirportContext, id: string): Promise<Meter> {
-  const rows = await context.database.selectFrom('meters').selectAll().where(isRecord(context, id)).execute();
+  const rows = await context.database
+    .selectFrom('meters')
+    .selectAll()
+    .select(selectCategoryName(context))
+    .where(isRecord(context, id))
+    .execute();
   return requireRow((await buildMeters(context, rows))[0], 'meter', id);
 }
 
@@ -54,11 +61,12 @@ export async function lockMeter(context: WriteContext, id: string): Promise<Mete
 }
 
 export async function createMeter(context: WriteContext, input: NewMeter): Promise<Meter> {
-  const category = await getCategoryByName(context, input.category);
+  const { category, ...columns } = input;
+  const categoryId = await getCategoryId(context, category);
 
   const { id } = await context.database
     .insertInto('meters')
-    .values({ ...input, airportId: context.airportId, category: category.name })
+    .values({ ...columns, airportId: context.airportId, categoryId })
     .returning('id')
     .executeTakeFirstOrThrow();
   return getMeter(context, id);
@@ -67,11 +75,12 @@ export async function createMeter(context: WriteContext, input: NewMeter): Promi
 export async function editMeter(context: WriteContext, id: string, patch: MeterPatch): Promise<Meter> {
   const meter = await lockMeter(context, id);
   assertVersion(meter, patch.version);
-  const category = await getCategoryByName(context, patch.category ?? meter.category);
+  const { category = meter.category, ...columns } = patch;
+  const categoryId = await getCategoryId(context, category);
 
   await context.database
     .updateTable('meters')
-    .set({ ...patch, category: category.name })
+    .set({ ...columns, categoryId })
     .where(isRecord(context, id))
     .execute();
   return getMeter(context, id);

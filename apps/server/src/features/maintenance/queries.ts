@@ -13,7 +13,8 @@ import { fetchPage } from '../../database/fetchPage.ts';
 import { lockRow } from '../../database/lockRow.ts';
 import { groupRows, requireRow } from '../../database/rows.ts';
 import type { Tables } from '../../database/tables.ts';
-import { hasCategory, hasSlipped, isOverdue } from './expressions.ts';
+import { selectCategoryName } from '../categories/expressions.ts';
+import { buildClassificationCondition, hasSlipped, isOverdue } from './expressions.ts';
 import type { PmScheduleRow } from './tables.ts';
 
 function redactCost<Row extends { estimatedCostCents: number | null }>(
@@ -55,6 +56,7 @@ async function buildSchedules(context: MemberContext, rows: PmScheduleRow[]): Pr
   const getParts = await loadScheduleParts(context, ids);
   const occurrences = await selectVisibleOccurrences(context)
     .selectAll()
+    .select(selectCategoryName(context))
     .where('status', '=', 'due')
     .where(isAnyOf('scheduleId', ids))
     .execute();
@@ -75,9 +77,10 @@ export async function listPmSchedules(
   let schedules = context.database
     .selectFrom('pmSchedules')
     .selectAll()
+    .select(selectCategoryName(context))
     .where('airportId', '=', context.airportId)
     .where(isAnyOf('scope', context.membership.scopes))
-    .where(hasCategory(query));
+    .where(await buildClassificationCondition(context, query));
   if (query.meterId) schedules = schedules.where('meterId', '=', query.meterId);
   if (query.status === 'paused') schedules = schedules.where('isPaused', '=', true);
   if (query.status === 'overdue')
@@ -95,6 +98,7 @@ export async function getPmSchedule(context: MemberContext, id: string): Promise
   const rows = await context.database
     .selectFrom('pmSchedules')
     .selectAll()
+    .select(selectCategoryName(context))
     .where(isRecord(context, id))
     .execute();
   const schedule = requireRow((await buildSchedules(context, rows))[0], 'pm_schedule', id);
@@ -112,7 +116,10 @@ export async function listPmOccurrences(
   query: PmOccurrenceQuery,
 ): Promise<Page<PmOccurrence>> {
   const { scheduleId, assetId, dueFrom, dueThrough, outcome } = query;
-  let occurrences = selectVisibleOccurrences(context).selectAll().where(hasCategory(query));
+  let occurrences = selectVisibleOccurrences(context)
+    .selectAll()
+    .select(selectCategoryName(context))
+    .where(await buildClassificationCondition(context, query));
   if (scheduleId) occurrences = occurrences.where('scheduleId', '=', scheduleId);
   if (assetId) occurrences = occurrences.where('assetId', '=', assetId);
   if (outcome)

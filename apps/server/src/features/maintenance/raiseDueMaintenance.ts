@@ -3,6 +3,7 @@ import { getAirportDate, toInstant } from '@airfield/domain/time/airportTime';
 import { sql, type SqlBool } from 'kysely';
 import type { AirportContext } from '../../database/context.ts';
 import { isRecord } from '../../database/expressions.ts';
+import { selectCategoryName } from '../categories/expressions.ts';
 import { findMember } from '../members/queries.ts';
 import { insertWorkOrder } from '../workOrders/createWorkOrder.ts';
 import { loadScheduleParts } from './queries.ts';
@@ -42,11 +43,11 @@ export async function raiseWorkOrder(
 
 async function createOccurrence(
   context: AirportContext,
-  schedule: PmScheduleRow,
+  schedule: PmScheduleRow & { categoryId: string },
   dueDate: string,
 ): Promise<void> {
   const { database, airportId } = context;
-  const { id: scheduleId, title, scope, assetId, category, subCategory, estimatedCostCents } = schedule;
+  const { id: scheduleId, title, scope, assetId, categoryId, subCategory, estimatedCostCents } = schedule;
   const occurrence = await database
     .insertInto('pmOccurrences')
     .values({
@@ -55,7 +56,7 @@ async function createOccurrence(
       title,
       scope,
       assetId,
-      category,
+      categoryId,
       subCategory,
       estimatedCostCents,
       dueDate,
@@ -85,6 +86,7 @@ export async function raiseDueMaintenance(
   const schedules = await database
     .selectFrom('pmSchedules')
     .selectAll()
+    .select(selectCategoryName(context))
     .select(
       sql<string>`case when ${HAS_REACHED_THRESHOLD} then least(next_due, ${today}) else next_due end`.as(
         'dueDate',

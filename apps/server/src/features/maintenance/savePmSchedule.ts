@@ -9,16 +9,17 @@ import { assertScopeAccess } from '@airfield/domain/members/permissions';
 import type { Scope } from '@airfield/domain/members/schemas';
 import { assertVersion } from '@airfield/domain/records/rules';
 import { addDays, getAirportDate } from '@airfield/domain/time/airportTime';
+import { omit } from 'es-toolkit/object';
 import type { WriteContext } from '../../database/context.ts';
 import { isRecord } from '../../database/expressions.ts';
-import { getCategoryByName } from '../categories/queries.ts';
+import { getCategoryId } from '../categories/queries.ts';
 import { assertAssignable } from '../members/queries.ts';
 import { assertPartsInScope } from '../workOrders/childRows.ts';
 import { getMeter } from './meters.ts';
 import { getPmSchedule, lockPmSchedule } from './queries.ts';
 import { raiseDueMaintenance } from './raiseDueMaintenance.ts';
 
-type DerivedColumns = Pick<PmSchedule, 'category' | 'nextDue' | 'meterBaseline'>;
+type DerivedColumns = Pick<PmSchedule, 'nextDue' | 'meterBaseline'> & { categoryId: string };
 
 /** Checks the schedule as it will be saved, and returns the columns that follow from its fields. */
 async function validateSchedule(
@@ -32,13 +33,13 @@ async function validateSchedule(
   if (fields.neededParts) await assertPartsInScope(context, fields.neededParts, scope);
   if (assigneeId && assigneeId !== previous?.assigneeId) await assertAssignable(context, assigneeId, scope);
 
-  const category = await getCategoryByName(context, fields.category);
+  const categoryId = await getCategoryId(context, fields.category);
   const newMeter = meterId && meterId !== previous?.meterId ? await getMeter(context, meterId) : undefined;
   const firstDueDate = intervalDays
     ? addDays(getAirportDate(context.now, context.timezone), intervalDays)
     : null;
   return {
-    category: category.name,
+    categoryId,
     nextDue: fields.nextDue ?? firstDueDate,
     meterBaseline: newMeter?.totalUsage ?? previous?.meterBaseline ?? null,
   };
@@ -77,7 +78,7 @@ async function moveDueOccurrence(
 }
 
 export async function createPmSchedule(context: WriteContext, input: NewPmSchedule): Promise<PmSchedule> {
-  const { neededParts, ...columns } = input;
+  const { neededParts, ...columns } = omit(input, ['category']);
   const derivedColumns = await validateSchedule(context, input);
 
   const { id } = await context.database
@@ -95,7 +96,7 @@ export async function editPmSchedule(
   id: string,
   patch: PmSchedulePatch,
 ): Promise<PmSchedule> {
-  const { neededParts, ...columns } = patch;
+  const { neededParts, ...columns } = omit(patch, ['category']);
   const schedule = await lockPmSchedule(context, id);
   assertVersion(schedule, patch.version);
   const derivedColumns = await validateSchedule(context, { ...schedule, ...patch }, schedule);

@@ -12,6 +12,7 @@ import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import { isAnyOf } from '../../database/expressions.ts';
 import type { Database } from '../../database/tables.ts';
 import { getAirport } from '../airports/queries.ts';
+import { selectCategoryName } from '../categories/expressions.ts';
 import { buildDiscrepancies } from '../discrepancies/queries.ts';
 import { buildFodReports } from '../fod/queries.ts';
 import { buildHazards } from '../hazards/queries.ts';
@@ -99,6 +100,7 @@ export async function loadExportRecords(
   const workOrders = await database
     .selectFrom('workOrders')
     .selectAll()
+    .select(selectCategoryName(context))
     .where(isAtAirport)
     .where(isAnyOf('scope', scopes))
     .where('status', '!=', 'rejected')

@@ -11,6 +11,8 @@ import { describeEdit, type EditableColumns } from '../audit/describeEdit.ts';
 const EDITABLE_COLUMNS: EditableColumns = {
   scope: { label: 'scope', format: SCOPE_LABELS },
   title: { label: 'title', format: 'text' },
+  category_id: { label: 'category', format: 'category' },
+  // The audit trail is append-only, so its older events hold the category's name.
   category: { label: 'category', format: 'text' },
   priority: { label: 'priority', format: PRIORITY_LABELS },
   description: { label: 'description', format: 'text' },

@@ -2,7 +2,7 @@ import { assertPermission, assertScopeAccess } from '@airfield/domain/members/pe
 import type { NewWorkOrder, WorkOrder } from '@airfield/domain/workOrders/schemas';
 import { sql } from 'kysely';
 import type { AirportContext, WriteContext } from '../../database/context.ts';
-import { getCategoryByName } from '../categories/queries.ts';
+import { getCategoryId } from '../categories/queries.ts';
 import { assertPartsInScope, resetReviewSteps, saveAssetLinks, saveNeededParts } from './childRows.ts';
 import { inheritPart139, resolveLocation } from './derivedFields.ts';
 import { getWorkOrder } from './queries.ts';
@@ -27,8 +27,8 @@ async function allocateNumber({ database, airportId }: AirportContext): Promise<
 
 /** Inserts a work order with its assets, needed parts and review steps, and returns its id. */
 export async function insertWorkOrder(context: AirportContext, values: WorkOrderValues): Promise<string> {
-  const { assetIds = [], neededParts = [], ...columns } = values;
-  const category = await getCategoryByName(context, values.category);
+  const { category, assetIds = [], neededParts = [], ...columns } = values;
+  const categoryId = await getCategoryId(context, category);
 
   const { id } = await context.database
     .insertInto('workOrders')
@@ -37,7 +37,7 @@ export async function insertWorkOrder(context: AirportContext, values: WorkOrder
       ...(await resolveLocation(context, values)),
       ...(await inheritPart139(context, values.inspectionId)),
       airportId: context.airportId,
-      category: category.name,
+      categoryId,
       number: await allocateNumber(context),
     })
     .returning('id')

@@ -8,7 +8,7 @@ import {
 } from '@airfield/domain/workOrders/schemas';
 import { differenceBy } from 'es-toolkit/array';
 import type { WriteContext } from '../../database/context.ts';
-import { getCategoryByName } from '../categories/queries.ts';
+import { getCategoryId } from '../categories/queries.ts';
 import { assertAssignable } from '../members/queries.ts';
 import { assertPartsInScope, resetReviewSteps, saveAssetLinks, saveNeededParts } from './childRows.ts';
 import { inheritPart139, resolveLocationChange } from './derivedFields.ts';
@@ -29,7 +29,7 @@ export async function editWorkOrder(
   id: string,
   patch: WorkOrderPatch,
 ): Promise<WorkOrder> {
-  const { assetIds, neededParts, ...columns } = patch;
+  const { category, assetIds, neededParts, ...columns } = patch;
   const workOrder = await lockWorkOrder(context, id);
   assertVersion(workOrder, patch.version);
   assertStatus(workOrder, UNFINISHED_WORK_ORDER_STATUSES);
@@ -54,6 +54,6 @@ export async function editWorkOrder(
     ...columns,
     ...(await resolveLocationChange(context, workOrder, patch)),
     ...(await inheritPart139(context, patch.inspectionId)),
-    category: patch.category && (await getCategoryByName(context, patch.category)).name,
+    categoryId: category && (await getCategoryId(context, category)),
   });
 }

@@ -12,6 +12,8 @@ import { countRows, isAnyOf, isRecord } from '../../database/expressions.ts';
 import { fetchPage } from '../../database/fetchPage.ts';
 import { lockRow } from '../../database/lockRow.ts';
 import { requireRow } from '../../database/rows.ts';
+import { selectCategoryName } from '../categories/expressions.ts';
+import type { WithCategoryId } from '../categories/tables.ts';
 import { assertAudienceAccess } from '../records/recordAccess.ts';
 import { buildWorkOrders } from './buildWorkOrders.ts';
 import { filterWorkOrders, type WorkOrderSelection } from './filterWorkOrders.ts';
@@ -35,8 +37,8 @@ export async function listWorkOrders(
   context: MemberContext,
   query: WorkOrderQuery,
 ): Promise<Page<WorkOrder>> {
-  const workOrders = filterWorkOrders(selectVisibleWorkOrders(context), query, context.now);
-  const page = await fetchPage(workOrders.selectAll(), query, {
+  const workOrders = await filterWorkOrders(context, selectVisibleWorkOrders(context), query);
+  const page = await fetchPage(workOrders.selectAll().select(selectCategoryName(context)), query, {
     columns: query.sort === 'priority' ? ['priority', 'number'] : ['number'],
     direction: query.sort === 'oldest' ? 'asc' : 'desc',
   });
@@ -47,7 +49,7 @@ export async function countWorkOrders(
   context: MemberContext,
   filters: WorkOrderFilters,
 ): Promise<WorkOrderCount> {
-  const workOrders = filterWorkOrders(selectVisibleWorkOrders(context), filters, context.now);
+  const workOrders = await filterWorkOrders(context, selectVisibleWorkOrders(context), filters);
   if (!filters.search) return { count: await countRows(workOrders), isCapped: false };
 
   const count = await countRows(
@@ -64,6 +66,7 @@ export async function getWorkOrder(context: MemberContext, id: string): Promise<
   const rows = await context.database
     .selectFrom('workOrders')
     .selectAll()
+    .select(selectCategoryName(context))
     .where(isRecord(context, id))
     .execute();
   const workOrder = requireRow((await buildWorkOrders(context, rows))[0], 'work_order', id);
@@ -83,7 +86,7 @@ export async function lockWorkOrder(context: WriteContext, id: string): Promise<
 export async function updateWorkOrder(
   context: WriteContext,
   id: string,
-  changes: Partial<WorkOrderRow>,
+  changes: Partial<WithCategoryId<WorkOrderRow>>,
 ): Promise<WorkOrder> {
   await context.database.updateTable('workOrders').set(changes).where(isRecord(context, id)).execute();
   return getWorkOrder(context, id);

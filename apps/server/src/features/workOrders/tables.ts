@@ -2,6 +2,7 @@ import type { Invoice } from '@airfield/domain/workOrders/costSchemas';
 import type { ReviewStep, WorkOrder } from '@airfield/domain/workOrders/schemas';
 import type { Generated } from 'kysely';
 import type { RecordTable } from '../../database/columns.ts';
+import type { WithCategoryId } from '../categories/tables.ts';
 
 export type WorkOrderRow = Omit<
   WorkOrder,
@@ -21,7 +22,7 @@ interface WorkOrderChildColumns {
 }
 
 export interface WorkOrderTables {
-  workOrders: RecordTable<WorkOrderRow, 'description' | 'priority' | 'status' | 'part139'>;
+  workOrders: RecordTable<WithCategoryId<WorkOrderRow>, 'description' | 'priority' | 'status' | 'part139'>;
   workOrderCounters: { airportId: string; lastNumber: number };
   workOrderAssets: WorkOrderChildColumns & { assetId: string };
   reviewSteps: WorkOrderChildColumns & ReviewStep;
