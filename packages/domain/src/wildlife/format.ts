@@ -1,3 +1,4 @@
+import type { Facts } from '../text/facts.ts';
 import { capitalizeText, formatCount, formatMoney, formatNumber, formatYesNo } from '../text/format.ts';
 import { getAirportDate } from '../time/airportTime.ts';
 import { formatDate, formatDateTime } from '../time/format.ts';
@@ -22,9 +23,6 @@ import {
   SIZE_LABELS,
   SKY_LABELS,
 } from './strikeSchemas.ts';
-
-/** Values by label. One that was not reported is null or empty. */
-export type Facts = Record<string, string | null>;
 
 export function getSpeciesLabel(species: string | null): string {
   return species ?? 'Unknown species';

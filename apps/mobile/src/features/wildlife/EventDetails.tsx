@@ -1,10 +1,6 @@
+import type { Facts } from '@airfield/domain/text/facts';
 import { formatCount } from '@airfield/domain/text/format';
-import {
-  formatOccurrence,
-  getEventTitle,
-  listFactSections,
-  type Facts,
-} from '@airfield/domain/wildlife/format';
+import { formatOccurrence, getEventTitle, listFactSections } from '@airfield/domain/wildlife/format';
 import { listAssessmentTriggers } from '@airfield/domain/wildlife/rules';
 import type { WildlifeEvent } from '@airfield/domain/wildlife/schemas';
 import type { ReactElement } from 'react';

@@ -1,7 +1,7 @@
 import { splitIntoSections } from '@airfield/domain/forms/sections';
 import type { Inspection } from '@airfield/domain/inspections/schemas';
+import type { Facts } from '@airfield/domain/text/facts';
 import { toAirportTime } from '@airfield/domain/time/airportTime';
-import type { Facts } from '@airfield/domain/wildlife/format';
 import { stringify } from 'csv-stringify/sync';
 import { uniq } from 'es-toolkit/array';
 import { strToU8, zipSync } from 'fflate';

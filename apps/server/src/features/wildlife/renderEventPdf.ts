@@ -1,3 +1,4 @@
+import { formatAnswer } from '@airfield/domain/forms/formatAnswer';
 import { joinDetails } from '@airfield/domain/text/format';
 import { formatDateTime } from '@airfield/domain/time/format';
 import {
@@ -9,13 +10,25 @@ import {
 } from '@airfield/domain/wildlife/format';
 import type { WildlifeEvent } from '@airfield/domain/wildlife/schemas';
 import { mapValues } from 'es-toolkit/object';
+import type { Content } from 'pdfmake';
 import type { AirportContext } from '../../database/context.ts';
-import { buildFacts, buildSection, buildTitle } from '../../pdf/blocks.ts';
+import { buildFacts, buildSection, buildTable, buildTitle, type PdfColumn } from '../../pdf/blocks.ts';
 import { buildPhotoSection } from '../../pdf/buildPhotoSection.ts';
 import { renderPdf } from '../../pdf/renderPdf.ts';
 import { getAirport } from '../airports/queries.ts';
 import type { MediaStore } from '../media/mediaStore.ts';
 import { loadMemberNames } from '../members/loadMemberNames.ts';
+
+const ANSWER_COLUMNS: PdfColumn[] = [
+  { label: 'Question', width: '40%' },
+  { label: 'Answer', width: '60%' },
+];
+
+function buildCustomAnswerSection({ customFields, custom }: WildlifeEvent): Content {
+  if (customFields.length === 0) return [];
+  const rows = customFields.map((field) => [field.label, formatAnswer(field, custom[field.key])]);
+  return buildSection('More details', buildTable(ANSWER_COLUMNS, rows));
+}
 
 export async function renderEventPdf(
   context: AirportContext,
@@ -42,6 +55,7 @@ export async function renderEventPdf(
     ...listFactSections(event, airport.currency).map(([heading, facts]) =>
       buildSection(heading, buildFacts(mapValues(facts, (value) => value || 'Not reported'))),
     ),
+    buildCustomAnswerSection(event),
     event.remarks ? buildSection('Remarks', event.remarks) : [],
     await buildPhotoSection(mediaStore, 'Photos', event.media),
   ];

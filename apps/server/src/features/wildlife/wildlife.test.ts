@@ -1,4 +1,4 @@
-import { createCustomFieldSet } from '@airfield/testing/factories/customFields';
+import { createCustomFieldSet, createCustomFieldSet } from '@airfield/testing/factories/customFields';
 import { createSighting, createStrike } from '@airfield/testing/factories/wildlife';
 import { it } from '@airfield/testing/server/fixtures';
 import { extractText } from 'unpdf';
@@ -107,6 +107,16 @@ describe('events', () => {
 
     const { text } = await extractText(await response.bytes(), { mergePages: true });
     expect(text).toMatch(/Canada goose strike.*engine ingestion.*J2204.*N512HP.*Take-off run.*Engine 2/s);
+  });
+
+  it("prints a strike's custom answers in its PDF", async ({ airport }) => {
+    await createCustomFieldSet(airport, 'wildlife', [{ key: 'sample', type: 'text', label: 'Sample bag' }]);
+    const { id } = await createStrike(airport, { custom: { sample: 'B-1187' } });
+
+    const response = await airport.supervisor.fetch(`wildlife-events/${id}/pdf`);
+
+    const { text } = await extractText(await response.bytes(), { mergePages: true });
+    expect(text).toMatch(/Sample bag\s+B-1187/);
   });
 
   it('deletes a report', async ({ airport }) => {

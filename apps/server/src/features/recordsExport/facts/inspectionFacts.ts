@@ -7,8 +7,8 @@ import { getNotamStatus, NOTAM_STATUS_LABELS } from '@airfield/domain/notams/rul
 import type { Notam } from '@airfield/domain/notams/schemas';
 import { PRIORITY_LABELS } from '@airfield/domain/records/priority';
 import { INSPECTION_TYPE_LABELS } from '@airfield/domain/templates/schemas';
+import type { Facts } from '@airfield/domain/text/facts';
 import { formatYesNo, joinDetails } from '@airfield/domain/text/format';
-import type { Facts } from '@airfield/domain/wildlife/format';
 import { formatWorkOrderNumber } from '@airfield/domain/workOrders/rules';
 import {
   WORK_ORDER_STATUS_LABELS,

@@ -11,13 +11,13 @@ import {
   type Hazard,
   type RiskAssessment,
 } from '@airfield/domain/hazards/schemas';
+import type { Facts } from '@airfield/domain/text/facts';
 import { capitalizeText, joinDetails } from '@airfield/domain/text/format';
 import {
   describeAssessmentTriggers,
   getEventLocationName,
   getEventTitle,
   listFactSections,
-  type Facts,
 } from '@airfield/domain/wildlife/format';
 import type { WildlifeEvent } from '@airfield/domain/wildlife/schemas';
 import { formatCustomAnswers, formatGeometry, type FactContext } from './formatValues.ts';

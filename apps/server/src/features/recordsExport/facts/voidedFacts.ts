@@ -1,6 +1,6 @@
 import { ENTITIES } from '@airfield/domain/records/entities';
+import type { Facts } from '@airfield/domain/text/facts';
 import { capitalizeText } from '@airfield/domain/text/format';
-import type { Facts } from '@airfield/domain/wildlife/format';
 import type { VoidedRecord } from '../loadExportRecords.ts';
 import type { FactContext } from './formatValues.ts';
 import {

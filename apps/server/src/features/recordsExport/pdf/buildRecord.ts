@@ -1,6 +1,6 @@
 import type { Annotation } from '@airfield/domain/forms/annotation';
 import type { Media } from '@airfield/domain/media/schemas';
-import type { Facts } from '@airfield/domain/wildlife/format';
+import type { Facts } from '@airfield/domain/text/facts';
 import { partition } from 'es-toolkit/array';
 import type { Content } from 'pdfmake';
 import { buildFacts } from '../../../pdf/blocks.ts';

@@ -1,6 +1,7 @@
 import type { Media } from '@airfield/domain/media/schemas';
+import type { Facts } from '@airfield/domain/text/facts';
 import { joinDetails } from '@airfield/domain/text/format';
-import { formatOccurrence, type Facts } from '@airfield/domain/wildlife/format';
+import { formatOccurrence } from '@airfield/domain/wildlife/format';
 import type { WildlifeEvent } from '@airfield/domain/wildlife/schemas';
 import type { Content } from 'pdfmake';
 import { buildTable } from '../../../pdf/blocks.ts';
