@@ -18,6 +18,7 @@ export interface PreviewDriver {
 
 async function storeSession(page: Page, { serverUrl, airportId, tokens }: ApiClient): Promise<void> {
   const entries = {
+    'durable:serverUrl': JSON.stringify({ formatVersion: 1, value: serverUrl }),
     'secure:session': JSON.stringify({
       formatVersion: 1,
       value: { ...tokens, serverUrl, receivedAtMs: Date.now() },

@@ -79,9 +79,14 @@ function setInitialUrl(url) {
   Linking.getInitialURL.mockResolvedValue(url);
 }
 
-function clearDeviceStorage() {
-  keychain.clear();
+/** As on iOS, the keychain stays. */
+function uninstallApp() {
   require('expo-sqlite/kv-store').default.clearSync();
 }
 
-module.exports = { clearDeviceStorage, pickerDialog, setInitialUrl };
+function clearDeviceStorage() {
+  keychain.clear();
+  uninstallApp();
+}
+
+module.exports = { clearDeviceStorage, pickerDialog, setInitialUrl, uninstallApp };

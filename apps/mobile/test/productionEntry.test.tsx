@@ -1,7 +1,7 @@
 import { createTask } from '@airfield/testing/factories/tasks';
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { AppRegistry } from 'react-native';
-import { clearDeviceStorage, setInitialUrl } from './nativeModules.cjs';
+import { AppRegistry, Linking } from 'react-native';
+import { clearDeviceStorage, setInitialUrl, uninstallApp } from './nativeModules.cjs';
 import { createAirport } from './renderApp.tsx';
 import { fillField, openRoute, press, signIn } from './userActions.ts';
 
@@ -49,6 +49,26 @@ it('opens a link on a cold start', async () => {
   await launchApp(`airfield://tasks/${task.id}`);
 
   expect(await screen.findByRole('heading', { name: 'Escort paint crew' })).toBeOnTheScreen();
+});
+
+it('opens a link that React Native is slow to report', async () => {
+  await launchAndSignIn();
+  await screen.unmount();
+  jest.mocked(Linking.getInitialURL).mockReturnValueOnce(new Promise(() => undefined));
+
+  await launchApp('airfield://sync');
+
+  expect(await screen.findByText('Everything is sent')).toBeOnTheScreen();
+});
+
+it('ignores a session that the keychain kept through a reinstall', async () => {
+  await launchAndSignIn();
+  await screen.unmount();
+  uninstallApp();
+
+  await launchApp();
+
+  expect(await screen.findByLabelText('Server address')).toBeOnTheScreen();
 });
 
 it('restores a draft from SQLite after a restart', async () => {

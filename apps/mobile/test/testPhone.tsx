@@ -61,6 +61,7 @@ export function storeSession(
   overrides: Partial<Session> = {},
 ): Session {
   const session = { ...tokens, serverUrl, receivedAtMs: Date.now(), ...overrides };
+  writeStoredValue(services.durableStorage, 'serverUrl', serverUrl);
   writeStoredValue(services.secureStorage, 'session', session);
   services.cacheStorage.setItem(`${getAccountKey(session)}|activeAirportId`, airportId);
   return session;

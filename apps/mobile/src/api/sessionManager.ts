@@ -36,8 +36,10 @@ export function getAccountKey({ serverUrl, user }: Session): string {
 
 export function createSessionManager(services: CoreServices): SessionManager {
   const { secureStorage, durableStorage } = services;
+  const readServerUrl = (): string | null => readStoredValue(durableStorage, 'serverUrl');
   const store = createStore<SessionState>(() => ({
-    session: readStoredValue(secureStorage, 'session'),
+    // The iOS keychain outlives an uninstall. A session without a stored serverUrl is an earlier installation's.
+    session: readServerUrl() === null ? null : readStoredValue(secureStorage, 'session'),
     wasRevoked: false,
   }));
   let pendingRefresh: Promise<void> | null = null;
@@ -75,7 +77,7 @@ export function createSessionManager(services: CoreServices): SessionManager {
 
   return {
     store,
-    getLastServerUrl: () => readStoredValue(durableStorage, 'serverUrl') ?? services.defaultServerUrl,
+    getLastServerUrl: () => readServerUrl() ?? services.defaultServerUrl,
     async signIn(serverUrl, credentials) {
       const session = await requestSession(serverUrl, '/auth/login', credentials);
       writeStoredValue(durableStorage, 'serverUrl', serverUrl);
