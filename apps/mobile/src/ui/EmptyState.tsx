@@ -5,7 +5,9 @@ import type { IconComponent } from './Icon.tsx';
 import { IconTile } from './IconTile.tsx';
 import { Column, Row } from './layout.tsx';
 import { Text } from './Text.tsx';
-import type { Tone } from './theme.ts';
+import { SPACING, type Tone } from './theme.ts';
+
+const MAX_TEXT_WIDTH = 300;
 
 interface EmptyStateProps {
   icon: IconComponent;
@@ -23,9 +25,9 @@ export function EmptyState({
   action,
 }: EmptyStateProps): ReactElement {
   return (
-    <Column align="center" gap="lg" padding="xl">
+    <Column align="center" gap="lg" padding="sm" style={{ paddingVertical: SPACING.xl }}>
       <IconTile icon={icon} tone={tone} size={72} isRound />
-      <Column gap="sm">
+      <Column gap="sm" style={{ maxWidth: MAX_TEXT_WIDTH }}>
         <Text variant="title" role="heading" align="center">
           {title}
         </Text>

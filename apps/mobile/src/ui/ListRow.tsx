@@ -1,8 +1,7 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon } from './Icon.tsx';
 import { Column } from './layout.tsx';
+import { RowChevron } from './RowChevron.tsx';
 import { Text } from './Text.tsx';
 import { SPACING, TOUCH_TARGET_SIZE, type ColorName } from './theme.ts';
 import { Touchable } from './Touchable.tsx';
@@ -46,11 +45,7 @@ export function ListRow({
         </Column>
         {children}
       </Column>
-      {trailing === undefined && onPress ? (
-        <Icon icon={ChevronRight} size={18} color="textSecondary" />
-      ) : (
-        trailing
-      )}
+      {trailing === undefined && onPress ? <RowChevron /> : trailing}
     </>
   );
   return onPress ? (

@@ -28,18 +28,20 @@ export const AlertRow = memo(function AlertRow({ alert }: { alert: Alert }): Rea
       <Row gap="md" padding="md" style={{ paddingHorizontal: SPACING.lg }}>
         <IconTile {...getAlertAppearance(alert)} />
         <Column fill gap="xxs">
-          <Row>
+          <Row align="flex-start">
             <Text variant={alert.read ? 'input' : 'rowTitle'} style={{ flex: 1 }}>
               {alert.title}
             </Text>
-            <Text variant="caption">{formatAge(alert.createdAt, clock).replace(' ago', '')}</Text>
-            {!alert.read && (
-              <View
-                role="img"
-                aria-label="Unread"
-                style={{ padding: SPACING.xs, borderRadius: RADIUS.pill, backgroundColor: colors.primary }}
-              />
-            )}
+            <Row>
+              <Text variant="caption">{formatAge(alert.createdAt, clock).replace(' ago', '')}</Text>
+              {!alert.read && (
+                <View
+                  role="img"
+                  aria-label="Unread"
+                  style={{ padding: SPACING.xs, borderRadius: RADIUS.pill, backgroundColor: colors.primary }}
+                />
+              )}
+            </Row>
           </Row>
           <Text variant="caption" numberOfLines={2}>
             {alert.body}

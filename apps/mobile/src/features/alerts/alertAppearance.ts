@@ -24,6 +24,10 @@ interface AlertAppearance {
 /** By the alert's kind, or else by its entity. */
 const APPEARANCES: Record<string, AlertAppearance> = {
   work_order_ready_to_sign: { icon: Signature, tone: 'review' },
+  missing_notam: { icon: Megaphone, tone: 'warning' },
+  notam_expiring_before_repair: { icon: Megaphone, tone: 'warning' },
+  notam_active_after_repair: { icon: Megaphone, tone: 'warning' },
+  wildlife_trigger: { icon: Bird, tone: 'warning' },
   discrepancy: { icon: TriangleAlert, tone: 'warning' },
   inspection: { icon: ClipboardCheck, tone: 'primary' },
   part: { icon: Package, tone: 'warning' },

@@ -13,6 +13,7 @@ import { mapLoadState } from '../../ui/loadState.ts';
 import { RecordList } from '../../ui/RecordList.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { PermissionGuard } from '../records/PermissionGuard.tsx';
+import { getCategoryIcon } from './getCategoryIcon.ts';
 import { categoryCollection } from './queries.ts';
 
 function openNewCategory(): void {
@@ -24,7 +25,7 @@ function renderCategoryRow({ id, name, subCategories }: Category): ReactElement 
     <ListRow
       title={name}
       subtitle={subCategories.join(', ') || 'No sub-categories'}
-      leading={<IconTile icon={Tag} />}
+      leading={<IconTile icon={getCategoryIcon(name)} />}
       onPress={() => router.push(`/categories/${id}/edit`)}
     />
   );

@@ -1,31 +1,16 @@
-import { ACTIVE_TASK_STATUSES } from '@airfield/domain/tasks/schemas';
 import { router } from 'expo-router';
 import HardHat from 'lucide-react-native/icons/hard-hat';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactElement } from 'react';
 import { usePermission } from '../../sync/airportContext.ts';
-import { useActiveRecords } from '../../sync/useActiveRecords.ts';
 import { Column, Row } from '../../ui/layout.tsx';
 import { StatTile } from '../../ui/StatTile.tsx';
-import { discrepancyCollection } from '../discrepancies/queries.ts';
-import { taskCollection } from '../tasks/queries.ts';
-import { workOrderCollection } from '../workOrders/queries.ts';
-import { useSummary } from './queries.ts';
-
-function countByStatus<Status>(
-  records: { status: Status }[] | undefined,
-  statuses: NoInfer<Status>[],
-): number | undefined {
-  return records?.filter((record) => statuses.includes(record.status)).length;
-}
+import { useHomeCounts } from './useHomeCounts.ts';
 
 export function CountTiles(): ReactElement {
   const canTriage = usePermission('inspection:manage');
-  const { data: discrepancies } = useActiveRecords(discrepancyCollection);
-  const { data: workOrders } = useActiveRecords(workOrderCollection);
-  const { data: tasks } = useActiveRecords(taskCollection);
-  const { data: summary } = useSummary();
+  const counts = useHomeCounts();
 
   return (
     <Column gap="sm">
@@ -33,7 +18,7 @@ export function CountTiles(): ReactElement {
         {canTriage ? (
           <StatTile
             label="New discrepancies"
-            value={countByStatus(discrepancies, ['new'])}
+            value={counts.newDiscrepancyCount}
             icon={TriangleAlert}
             accent="danger"
             onPress={() => router.push('/discrepancies')}
@@ -41,7 +26,7 @@ export function CountTiles(): ReactElement {
         ) : (
           <StatTile
             label="Work in progress"
-            value={countByStatus(workOrders, ['in_progress'])}
+            value={counts.workInProgressCount}
             icon={HardHat}
             accent="primary"
             onPress={() => router.navigate('/work-orders?status=in_progress')}
@@ -49,27 +34,23 @@ export function CountTiles(): ReactElement {
         )}
         <StatTile
           label="Awaiting approval"
-          value={countByStatus(workOrders, ['pending_approval'])}
+          value={counts.pendingApprovalCount}
           icon={Wrench}
           accent="warning"
           onPress={() => router.navigate('/work-orders?status=pending_approval')}
         />
       </Row>
       <Row align="stretch">
-        <StatTile
-          label="Open tasks"
-          value={countByStatus(tasks, ACTIVE_TASK_STATUSES)}
-          onPress={() => router.push('/tasks')}
-        />
+        <StatTile label="Open tasks" value={counts.openTaskCount} onPress={() => router.push('/tasks')} />
         <StatTile
           label="Overdue PM"
-          value={summary?.overduePmCount}
+          value={counts.overduePmCount}
           accent="danger"
           onPress={() => router.push('/pm-schedules?status=overdue')}
         />
         <StatTile
           label="Unread alerts"
-          value={summary?.unreadAlertCount}
+          value={counts.unreadAlertCount}
           onPress={() => router.push('/alerts')}
         />
       </Row>

@@ -12,11 +12,13 @@ import { useAirport, useAirportClock } from '../../sync/airportContext.ts';
 import { Text } from '../../ui/Text.tsx';
 import { DARK_COLORS, SPACING, TOUCH_TARGET_SIZE, useColors } from '../../ui/theme.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
+import { useIsNarrowScreen } from '../../ui/useIsNarrowScreen.ts';
 import { RunwayStatusStrip } from '../runwayStatus/RunwayStatusStrip.tsx';
 import { HeaderButton } from './HeaderButton.tsx';
 import { useSummary } from './queries.ts';
 
 export function HomeHeader(): ReactElement {
+  const isNarrow = useIsNarrowScreen();
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const airport = useAirport();
@@ -34,7 +36,11 @@ export function HomeHeader(): ReactElement {
           onPress={() => router.push('/airports')}
           style={styles.airportButton}
         >
-          <Text variant="title" numberOfLines={1} style={{ color: DARK_COLORS.text }}>
+          <Text
+            variant={isNarrow ? 'heading' : 'title'}
+            numberOfLines={1}
+            style={{ color: DARK_COLORS.text }}
+          >
             {airport.name}
           </Text>
           <View aria-hidden>

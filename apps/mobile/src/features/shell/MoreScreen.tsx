@@ -7,6 +7,7 @@ import type { ReactElement } from 'react';
 import { useAccount } from '../../sync/accountContext.ts';
 import { useAirport } from '../../sync/airportContext.ts';
 import { Avatar } from '../../ui/Avatar.tsx';
+import { Badge, type BadgeProps } from '../../ui/Badge.tsx';
 import { Card } from '../../ui/Card.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
 import { IconTile } from '../../ui/IconTile.tsx';
@@ -15,11 +16,24 @@ import { Screen } from '../../ui/Screen.tsx';
 import { ScrollContent } from '../../ui/ScrollContent.tsx';
 import { Section } from '../../ui/Section.tsx';
 import { SignOutButton } from '../accounts/SignOutButton.tsx';
-import { MORE_SECTIONS } from './moreLinks.ts';
+import { MORE_SECTIONS, type MoreLink } from './moreLinks.ts';
+import { useMoreBadges } from './useMoreBadges.ts';
+
+function MoreRow({ link, badge }: { link: MoreLink; badge?: BadgeProps }): ReactElement {
+  return (
+    <ListRow
+      title={link.title}
+      leading={<IconTile icon={link.icon} tone={link.tone} size={36} />}
+      trailing={badge && <Badge {...badge} />}
+      onPress={() => router.push(link.path)}
+    />
+  );
+}
 
 export function MoreScreen(): ReactElement {
   const { user } = useAccount();
   const airport = useAirport();
+  const badges = useMoreBadges();
   const sections = MORE_SECTIONS.map(({ title, links }) => ({
     title,
     links: links.filter((link) => hasPermission(airport, link.permission)),
@@ -44,12 +58,7 @@ export function MoreScreen(): ReactElement {
           <Section key={title} title={title}>
             <Card>
               {links.map((link) => (
-                <ListRow
-                  key={link.path}
-                  title={link.title}
-                  leading={<IconTile icon={link.icon} tone={link.tone} size={36} />}
-                  onPress={() => router.push(link.path)}
-                />
+                <MoreRow key={link.path} link={link} badge={badges[link.path]} />
               ))}
             </Card>
           </Section>

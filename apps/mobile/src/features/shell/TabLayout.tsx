@@ -10,8 +10,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePermission } from '../../sync/airportContext.ts';
 import { Icon, type IconComponent } from '../../ui/Icon.tsx';
 import { SPACING, TEXT_STYLES, useColors } from '../../ui/theme.ts';
+import { useIsNarrowScreen } from '../../ui/useIsNarrowScreen.ts';
 
 const TAB_BAR_HEIGHT = 56;
+const NARROW_LABEL_STYLE = { fontSize: 10 };
 
 function buildTabOptions(title: string, icon: IconComponent): ComponentProps<typeof Tabs.Screen>['options'] {
   return {
@@ -24,6 +26,7 @@ function buildTabOptions(title: string, icon: IconComponent): ComponentProps<typ
 export function TabLayout(): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const isNarrow = useIsNarrowScreen();
   const canInspect = usePermission('inspection:manage');
   return (
     <Tabs
@@ -33,7 +36,11 @@ export function TabLayout(): ReactElement {
         tabBarInactiveTintColor: colors.textSecondary,
         tabBarAllowFontScaling: false,
         // "Work orders" needs the tab's padding on a screen 320 points wide.
-        tabBarLabelStyle: [TEXT_STYLES.tab, { marginHorizontal: -SPACING.sm, maxWidth: 80 }],
+        tabBarLabelStyle: [
+          TEXT_STYLES.tab,
+          { marginHorizontal: -SPACING.sm, maxWidth: 80 },
+          isNarrow && NARROW_LABEL_STYLE,
+        ],
         tabBarStyle: {
           height: TAB_BAR_HEIGHT + insets.bottom,
           backgroundColor: colors.surface,

@@ -18,7 +18,7 @@ import Warehouse from 'lucide-react-native/icons/warehouse';
 import type { IconComponent } from '../../ui/Icon.tsx';
 import type { Tone } from '../../ui/theme.ts';
 
-interface MoreLink {
+export interface MoreLink {
   title: string;
   path: string;
   icon: IconComponent;

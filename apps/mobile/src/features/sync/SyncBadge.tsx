@@ -1,11 +1,10 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import GitCompareArrows from 'lucide-react-native/icons/git-compare-arrows';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
 import type { QueuedMutation } from '../../sync/queuedMutation.ts';
 import { Badge, type BadgeProps } from '../../ui/Badge.tsx';
-import { Icon } from '../../ui/Icon.tsx';
+import { RowChevron } from '../../ui/RowChevron.tsx';
 import { useQueuedMutation } from './queries.ts';
 import { useIsDelayed } from './useIsDelayed.ts';
 
@@ -30,7 +29,5 @@ export function SyncBadge({
 
 /** The trailing element of a ListRow that opens its record. */
 export function SyncBadgeOrChevron({ recordId }: { recordId: string }): ReactNode {
-  return (
-    <SyncBadge recordId={recordId} fallback={<Icon icon={ChevronRight} size={18} color="textSecondary" />} />
-  );
+  return <SyncBadge recordId={recordId} fallback={<RowChevron />} />;
 }
