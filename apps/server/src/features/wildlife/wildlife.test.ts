@@ -1,4 +1,4 @@
-import { createCustomFieldSet, createCustomFieldSet } from '@airfield/testing/factories/customFields';
+import { createCustomFieldSet } from '@airfield/testing/factories/customFields';
 import { createSighting, createStrike } from '@airfield/testing/factories/wildlife';
 import { it } from '@airfield/testing/server/fixtures';
 import { extractText } from 'unpdf';
