@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ButtonRow } from './Button.tsx';
 import { HasSheetHostContext, SheetHost } from './SheetHost.tsx';
 import { Text } from './Text.tsx';
+import { CanAutoFocusContext } from './TextInput.tsx';
 import { RADIUS, SPACING, useColors } from './theme.ts';
 
 const SLIDE_DURATION_MS = 200;
@@ -27,8 +28,9 @@ export function Sheet({ title, onClose, children, footer, isScrollable = true }:
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const [offset] = useState(() => new Animated.Value(height));
+  const [hasOpened, setHasOpened] = useState(false);
 
-  useEffect(() => slideTo(offset, 0), [offset]);
+  useEffect(() => slideTo(offset, 0, () => setHasOpened(true)), [offset]);
 
   function dismissSheet(): void {
     slideTo(offset, height, onClose);
@@ -77,17 +79,19 @@ export function Sheet({ title, onClose, children, footer, isScrollable = true }:
               </Text>
             </View>
           </GestureDetector>
-          {isScrollable ? (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              alwaysBounceVertical={false}
-              contentContainerStyle={styles.content}
-            >
-              {children}
-            </ScrollView>
-          ) : (
-            <View style={[styles.content, styles.shrink]}>{children}</View>
-          )}
+          <CanAutoFocusContext value={hasOpened}>
+            {isScrollable ? (
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                alwaysBounceVertical={false}
+                contentContainerStyle={styles.content}
+              >
+                {children}
+              </ScrollView>
+            ) : (
+              <View style={[styles.content, styles.shrink]}>{children}</View>
+            )}
+          </CanAutoFocusContext>
           {footer ? (
             <View style={styles.footer}>
               <ButtonRow>{footer}</ButtonRow>

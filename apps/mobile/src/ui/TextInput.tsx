@@ -1,4 +1,13 @@
-import { useState, type ComponentRef, type ReactElement, type ReactNode, type Ref } from 'react';
+import {
+  createContext,
+  use,
+  useEffect,
+  useRef,
+  useState,
+  type ComponentRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import {
   TextInput as NativeTextInput,
   StyleSheet,
@@ -9,9 +18,11 @@ import {
 } from 'react-native';
 import { RADIUS, SPACING, TEXT_STYLES, TOUCH_TARGET_SIZE, useColors } from './theme.ts';
 
+/** False while a sheet opens. Android shows no keyboard for an input that takes focus before its modal window does. */
+export const CanAutoFocusContext = createContext(true);
+
 export interface TextInputProps extends NativeTextInputProps {
   'aria-label': string;
-  ref?: Ref<ComponentRef<typeof NativeTextInput>>;
   isInvalid?: boolean;
   leading?: ReactNode;
   trailing?: ReactNode;
@@ -31,16 +42,27 @@ export function TextInput({
   isInvalid,
   leading,
   trailing,
+  autoFocus,
   onFocus,
   onBlur,
   ...props
 }: TextInputProps): ReactElement {
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
+  const inputRef = useRef<ComponentRef<typeof NativeTextInput>>(null);
+  const canAutoFocus = use(CanAutoFocusContext);
+  const [isFocusDeferred] = useState(autoFocus && !canAutoFocus);
+
+  useEffect(() => {
+    if (isFocusDeferred && canAutoFocus) inputRef.current?.focus();
+  }, [isFocusDeferred, canAutoFocus]);
+
   return (
     <View style={useInputBoxStyle(isInvalid, isFocused)}>
       {leading}
       <NativeTextInput
+        ref={inputRef}
+        autoFocus={autoFocus && !isFocusDeferred}
         placeholderTextColor={colors.textSecondary}
         maxFontSizeMultiplier={2}
         {...props}

@@ -1,8 +1,10 @@
-import { act, render, screen } from '@testing-library/react-native';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
 import type { ReactNode } from 'react';
+import { TextInput as NativeTextInput } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { ModalScreen } from './ModalScreen.tsx';
 import { Sheet } from './Sheet.tsx';
+import { TextInput } from './TextInput.tsx';
 import { showToast } from './toast.ts';
 import { ToastHost } from './ToastHost.tsx';
 
@@ -45,6 +47,19 @@ it('drops an alert toast when its modal closes', async () => {
   await screen.rerender(<AppRoot />);
 
   expect(screen.queryByText('New task')).toBeNull();
+});
+
+it("focuses a sheet's input once the sheet has opened, instead of on mount", async () => {
+  await render(
+    <AppRoot>
+      <Sheet title="Sheet" onClose={jest.fn()}>
+        <TextInput aria-label="Reason" autoFocus />
+      </Sheet>
+    </AppRoot>,
+  );
+
+  expect(screen.getByLabelText('Reason')).toHaveProp('autoFocus', false);
+  await waitFor(() => expect(NativeTextInput.prototype.focus).toHaveBeenCalledTimes(1));
 });
 
 it('presents a ModalScreen and its sheet in one native modal', async () => {
