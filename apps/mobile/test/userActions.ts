@@ -22,8 +22,10 @@ export async function openRoute(route: string): Promise<void> {
 
 export async function drawSignature(): Promise<void> {
   const pad = await screen.findByLabelText('Signature pad');
-  await fireEvent(pad, 'responderGrant', { nativeEvent: { locationX: 30, locationY: 90 } });
-  await fireEvent(pad, 'responderMove', { nativeEvent: { locationX: 300, locationY: 60 } });
+  await fireEvent(pad, 'responderGrant', {
+    nativeEvent: { pageX: 30, pageY: 90, locationX: 30, locationY: 90 },
+  });
+  await fireEvent(pad, 'responderMove', { nativeEvent: { pageX: 300, pageY: 60 } });
 }
 
 export async function signIn({ tokens }: ApiClient, password = TEST_PASSWORD): Promise<void> {

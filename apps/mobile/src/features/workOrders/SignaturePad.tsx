@@ -1,8 +1,8 @@
 import type { Signature } from '@airfield/domain/workOrders/schemas';
 import { SIGNATURE_HEIGHT, SIGNATURE_WIDTH } from '@airfield/domain/workOrders/signature';
-import { clamp, round } from 'es-toolkit/math';
 import { useState, type Dispatch, type ReactElement, type SetStateAction } from 'react';
-import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { DrawingSurface, type SurfacePoint } from '../../ui/DrawingSurface.tsx';
 import { RADIUS, SPACING, useColors } from '../../ui/theme.ts';
 import { SignatureImage } from './SignatureImage.tsx';
 
@@ -16,47 +16,36 @@ export function SignaturePad({ signature, onChange, isInvalid }: SignaturePadPro
   const colors = useColors();
   const [size, setSize] = useState({ width: SIGNATURE_WIDTH, height: SIGNATURE_HEIGHT });
 
-  function getPoint({ nativeEvent: { locationX, locationY } }: GestureResponderEvent): [number, number] {
-    return [round(clamp(locationX / size.width, 0, 1), 3), round(clamp(locationY / size.height, 0, 1), 3)];
-  }
-
-  function startStroke(event: GestureResponderEvent): void {
-    const point = getPoint(event);
+  function startStroke(point: SurfacePoint): void {
     onChange((strokes) => [...strokes, [point]]);
   }
 
-  function extendStroke(event: GestureResponderEvent): void {
-    const point = getPoint(event);
+  function extendStroke(point: SurfacePoint): void {
     onChange((strokes) => [...strokes.slice(0, -1), [...(strokes.at(-1) ?? []), point]]);
   }
 
   return (
     <View
-      accessible
-      role="img"
-      aria-label="Signature pad"
       onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
-      onStartShouldSetResponder={() => true}
-      onResponderTerminationRequest={() => false}
-      onResponderGrant={startStroke}
-      onResponderMove={extendStroke}
       style={[
         styles.pad,
         { backgroundColor: colors.background, borderColor: isInvalid ? colors.danger : colors.border },
       ]}
     >
-      {/* Touch locations are relative to the view that is hit, so the content must not take touches. */}
-      <View style={styles.content}>
-        <View style={[styles.baseline, { borderColor: colors.textSecondary }]} />
-        <SignatureImage signature={signature} strokeWidth={2.5} />
-      </View>
+      <View style={[styles.baseline, { borderColor: colors.textSecondary }]} />
+      <SignatureImage signature={signature} strokeWidth={2.5} />
+      <DrawingSurface
+        label="Signature pad"
+        size={size}
+        onStrokeStart={startStroke}
+        onStrokeMove={extendStroke}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   pad: { aspectRatio: SIGNATURE_WIDTH / SIGNATURE_HEIGHT, borderWidth: 1, borderRadius: RADIUS.card },
-  content: { flex: 1, pointerEvents: 'none' },
   baseline: {
     position: 'absolute',
     left: SPACING.xl,

@@ -4,14 +4,13 @@ import {
   MAX_MARK_COUNT,
   type Annotation,
   type Mark,
-  type MarkPoint,
 } from '@airfield/domain/forms/annotation';
-import { clamp, round } from 'es-toolkit/math';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { BottomBar } from '../../../ui/BottomBar.tsx';
 import { Button } from '../../../ui/Button.tsx';
+import { DrawingSurface } from '../../../ui/DrawingSurface.tsx';
 import { IconButton } from '../../../ui/IconButton.tsx';
 import { Column, Row } from '../../../ui/layout.tsx';
 import { ModalScreen } from '../../../ui/ModalScreen.tsx';
@@ -36,11 +35,6 @@ interface AnnotationEditorProps {
   /** Called after each mark, so closing the editor loses nothing. */
   onChange: (annotation: Annotation) => void;
   onClose: () => void;
-}
-
-function getTouchPoint({ nativeEvent }: GestureResponderEvent, { width, height }: PhotoSize): MarkPoint {
-  const toRatio = (offset: number, length: number): number => round(clamp(offset / length, 0, 1), 3);
-  return [toRatio(nativeEvent.locationX, width), toRatio(nativeEvent.locationY, height)];
 }
 
 export function AnnotationEditor({
@@ -70,21 +64,15 @@ export function AnnotationEditor({
   }
 
   const renderDrawingArea = (size: PhotoSize): ReactElement => (
-    <View
-      accessible
-      role="img"
-      aria-label="Drawing area"
-      onStartShouldSetResponder={() => !isFull}
-      onResponderTerminationRequest={() => false}
-      onResponderGrant={(event) => updateActiveMark({ tool, color, points: [getTouchPoint(event, size)] })}
-      onResponderMove={(event) =>
-        updateActiveMark(
-          activeMarkRef.current && extendMark(activeMarkRef.current, getTouchPoint(event, size)),
-        )
+    <DrawingSurface
+      label="Drawing area"
+      size={size}
+      isDisabled={isFull}
+      onStrokeStart={(point) => updateActiveMark({ tool, color, points: [point] })}
+      onStrokeMove={(point) =>
+        updateActiveMark(activeMarkRef.current && extendMark(activeMarkRef.current, point))
       }
-      onResponderRelease={finishMark}
-      onResponderTerminate={finishMark}
-      style={StyleSheet.absoluteFill}
+      onStrokeEnd={finishMark}
     />
   );
 
