@@ -103,6 +103,27 @@ test('dragging a field reorders the template', async ({ app, airport }) => {
     .toMatchObject({ fields: [{ key: 'item1' }, { key: 'item2' }, { key: 'item0' }] });
 });
 
+test('holding a dragged field at the bottom edge scrolls it to the end of a long template', async ({
+  app,
+  page,
+  airport,
+}) => {
+  const fields = buildFields(30);
+  const { id } = await createTemplate(airport, { fields });
+  await app.openPath(`/templates/${id}/edit`, airport.manager);
+
+  await app.getLabeled('Drag Item 0').hover();
+  await page.mouse.down();
+  await page.mouse.move(350, 800, { steps: 20 });
+  await expect(app.getLabeled('Add field')).toBeInViewport({ ratio: 1 });
+  await page.mouse.up();
+  await app.press('Save template');
+
+  await expect
+    .poll(() => airport.manager.get(`templates/${id}`))
+    .toMatchObject({ fields: [...fields.slice(1), fields[0]] });
+});
+
 test("the simulator's percentage climbs without a refresh", async ({ app, airport }) => {
   await createOccurrence(airport, { name: 'Gate check', fields: buildFields(4) });
   await app.openPath('/', airport.supervisor);

@@ -7,18 +7,20 @@ import { useRefreshControl } from './useRefreshControl.tsx';
 /** Room between a focused field and the keyboard, for the field's error and a form's BottomBar. */
 const KEYBOARD_OFFSET = 112;
 
-interface ScrollContentProps {
+interface ScrollContentProps extends Pick<
+  ComponentProps<typeof KeyboardAwareScrollView>,
+  'ref' | 'onScroll'
+> {
   children: ReactNode;
   onRefresh?: () => Promise<unknown>;
-  ref?: ComponentProps<typeof KeyboardAwareScrollView>['ref'];
 }
 
 /** A screen's scrolling body, with its margins. It keeps a focused field above the keyboard. */
-export function ScrollContent({ children, onRefresh, ref }: ScrollContentProps): ReactElement {
+export function ScrollContent({ children, onRefresh, ...scrollViewProps }: ScrollContentProps): ReactElement {
   const insets = useSafeAreaInsets();
   return (
     <KeyboardAwareScrollView
-      ref={ref}
+      {...scrollViewProps}
       bottomOffset={KEYBOARD_OFFSET}
       keyboardShouldPersistTaps="handled"
       refreshControl={useRefreshControl(onRefresh)}

@@ -28,7 +28,7 @@ export function FieldFrame({
   errorMessage,
   focusRef,
   children,
-}: FieldFrameProps & { children: ReactNode }): ReactElement {
+}: FieldFrameProps & { children?: ReactNode }): ReactElement {
   const viewRef = useRef<ViewInstance>(null);
   const scrollToField = use(ScrollToFieldContext);
   useImperativeHandle(focusRef, () => ({ focus: () => viewRef.current && scrollToField(viewRef.current) }), [

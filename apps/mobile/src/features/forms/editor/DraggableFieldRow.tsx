@@ -1,10 +1,13 @@
 import type { FormField } from '@airfield/domain/forms/schemas';
 import { clamp } from 'es-toolkit/math';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
-import { memo, useState, type ReactElement } from 'react';
+import Plus from 'lucide-react-native/icons/plus';
+import { memo, useLayoutEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import { useEdgeScroll } from '../../../ui/form/useEdgeScroll.ts';
 import { Icon } from '../../../ui/Icon.tsx';
+import { IconButton } from '../../../ui/IconButton.tsx';
 import { Column } from '../../../ui/layout.tsx';
 import { Text } from '../../../ui/Text.tsx';
 import { SPACING, TEXT_STYLES, TOUCH_TARGET_SIZE, useColors } from '../../../ui/theme.ts';
@@ -25,6 +28,8 @@ interface DraggableFieldRowProps {
   /** -1 or 1 while the row makes room for another that is dragged past it, or else 0. */
   rowOffset: number;
   onPress: (index: number) => void;
+  /** Called with the index of a section heading. */
+  onAddToSection: (index: number) => void;
   /** Called with null when the drag ends. */
   onDrag: (move: FieldMove | null) => void;
   onDrop: (move: FieldMove) => void;
@@ -37,30 +42,38 @@ export const DraggableFieldRow = memo(function DraggableFieldRow({
   rowCount,
   rowOffset,
   onPress,
+  onAddToSection,
   onDrag,
   onDrop,
 }: DraggableFieldRowProps): ReactElement {
   const colors = useColors();
   const height = TEXT_HEIGHT * useWindowDimensions().fontScale + SPACING.xl;
-  const [dragDistance, setDragDistance] = useState<number | null>(null);
+  const [pointer, setPointer] = useState<{ translationY: number; absoluteY: number } | null>(null);
+  const scrolledDistance = useEdgeScroll(pointer?.absoluteY ?? null);
   const isSection = field.type === 'section';
 
-  function getMove(distance: number): FieldMove {
-    return { fromIndex: index, toIndex: clamp(index + Math.round(distance / height), 0, rowCount - 1) };
+  function getDragDistance(translationY: number): number {
+    return clamp(translationY + scrolledDistance, -index * height, (rowCount - 1 - index) * height);
   }
+
+  function getTargetIndex(translationY: number): number {
+    return index + Math.round(getDragDistance(translationY) / height);
+  }
+
+  const targetIndex = pointer && getTargetIndex(pointer.translationY);
+  useLayoutEffect(() => {
+    if (targetIndex !== null) onDrag({ fromIndex: index, toIndex: targetIndex });
+  }, [index, targetIndex, onDrag]);
 
   const dragGesture = usePanGesture({
     runOnJS: true,
     // Activates before the enclosing scroll view can take the touch.
     minDistance: 1,
-    onUpdate({ translationY }) {
-      setDragDistance(clamp(translationY, -index * height, (rowCount - 1 - index) * height));
-      onDrag(getMove(translationY));
-    },
+    onUpdate: ({ translationY, absoluteY }) => setPointer({ translationY, absoluteY }),
     onDeactivate({ translationY, canceled }) {
-      setDragDistance(null);
+      setPointer(null);
       onDrag(null);
-      if (!canceled) onDrop(getMove(translationY));
+      if (!canceled) onDrop({ fromIndex: index, toIndex: getTargetIndex(translationY) });
     },
   });
 
@@ -72,10 +85,10 @@ export const DraggableFieldRow = memo(function DraggableFieldRow({
           height,
           borderColor: colors.border,
           backgroundColor: isSection ? colors.muted : colors.surface,
-          transform: [{ translateY: dragDistance ?? rowOffset * height }],
+          transform: [{ translateY: pointer ? getDragDistance(pointer.translationY) : rowOffset * height }],
         },
         index > 0 && styles.divider,
-        dragDistance !== null && { zIndex: 1, backgroundColor: colors.primaryTint },
+        pointer && { zIndex: 1, backgroundColor: colors.primaryTint },
       ]}
     >
       <Touchable aria-label={`Edit ${field.label}`} onPress={() => onPress(index)} style={styles.content}>
@@ -91,6 +104,14 @@ export const DraggableFieldRow = memo(function DraggableFieldRow({
           )}
         </Column>
       </Touchable>
+      {isSection && (
+        <IconButton
+          icon={Plus}
+          label={`Add a field to ${field.label}`}
+          color="primary"
+          onPress={() => onAddToSection(index)}
+        />
+      )}
       <GestureDetector gesture={dragGesture}>
         <View accessible role="img" aria-label={`Drag ${field.label}`} style={[styles.handle, { height }]}>
           <Icon icon={GripVertical} color="textSecondary" />
@@ -101,8 +122,15 @@ export const DraggableFieldRow = memo(function DraggableFieldRow({
 });
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row' },
+  row: { flexDirection: 'row', alignItems: 'center' },
   divider: { borderTopWidth: 1 },
-  content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingLeft: SPACING.lg },
+  content: {
+    flex: 1,
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingLeft: SPACING.lg,
+  },
   handle: { width: TOUCH_TARGET_SIZE, alignItems: 'center', justifyContent: 'center' },
 });

@@ -7,6 +7,7 @@ import { Button, ButtonRow } from '../../../ui/Button.tsx';
 import { Card } from '../../../ui/Card.tsx';
 import { FieldFrame } from '../../../ui/form/FieldFrame.tsx';
 import { useField, type FieldProps } from '../../../ui/form/useField.ts';
+import { Column } from '../../../ui/layout.tsx';
 import { DraggableFieldRow, type FieldMove } from './DraggableFieldRow.tsx';
 import { FieldSheet } from './FieldSheet.tsx';
 import { PreviewButton } from './PreviewButton.tsx';
@@ -20,6 +21,12 @@ function moveField(
   const newFields = fields.filter((_field, index) => index !== fromIndex);
   if (field) newFields.splice(toIndex, 0, field);
   return newFields;
+}
+
+/** Returns the index after the last field of the section whose heading is at `headingIndex`. */
+function getSectionEndIndex(fields: FormField[], headingIndex: number): number {
+  const nextHeadingIndex = fields.findIndex(({ type }, index) => index > headingIndex && type === 'section');
+  return nextHeadingIndex === -1 ? fields.length : nextHeadingIndex;
 }
 
 function getRowOffset(index: number, { fromIndex, toIndex }: FieldMove): number {
@@ -39,31 +46,28 @@ function describeFirstInvalidField(fields: FormField[]): string | undefined {
 export function FieldListEditor<Values extends FieldValues>(props: FieldProps<Values>): ReactElement {
   const { value: fields, setValue, isInvalid, frameProps } = useField<Values, FormField[]>(props);
   const [activeMove, setActiveMove] = useState<FieldMove | null>(null);
-  // An index past the last field adds one.
-  const [editedIndex, setEditedIndex] = useState<number | null>(null);
+  // A `fromIndex` past the last field adds one.
+  const [edit, setEdit] = useState<FieldMove | null>(null);
+  const editField = useCallback((index: number) => setEdit({ fromIndex: index, toIndex: index }), []);
+  const addToSection = useCallback(
+    (headingIndex: number) =>
+      setEdit({ fromIndex: fields.length, toIndex: getSectionEndIndex(fields, headingIndex) }),
+    [fields],
+  );
   const dropField = useCallback((move: FieldMove) => setValue(moveField(fields, move)), [fields, setValue]);
 
   function finishEditing(newFields: FormField[]): void {
-    setEditedIndex(null);
+    setEdit(null);
     setValue(newFields);
   }
 
   return (
-    <>
+    <Column gap="md">
+      {/* The hint and the error go above the list, which can be several screens long. */}
       <FieldFrame
         {...frameProps}
         errorMessage={isInvalid ? (describeFirstInvalidField(fields) ?? frameProps.errorMessage) : undefined}
-      >
-        <ButtonRow>
-          <PreviewButton fields={fields} />
-          <Button
-            label="Add field"
-            icon={Plus}
-            variant="tinted"
-            onPress={() => setEditedIndex(fields.length)}
-          />
-        </ButtonRow>
-      </FieldFrame>
+      />
       {fields.length > 0 && (
         <Card>
           <View>
@@ -74,7 +78,8 @@ export function FieldListEditor<Values extends FieldValues>(props: FieldProps<Va
                 index={index}
                 rowCount={fields.length}
                 rowOffset={activeMove ? getRowOffset(index, activeMove) : 0}
-                onPress={setEditedIndex}
+                onPress={editField}
+                onAddToSection={addToSection}
                 onDrag={setActiveMove}
                 onDrop={dropField}
               />
@@ -82,18 +87,22 @@ export function FieldListEditor<Values extends FieldValues>(props: FieldProps<Va
           </View>
         </Card>
       )}
-      {editedIndex !== null && (
+      <ButtonRow>
+        {fields.length > 0 && <PreviewButton fields={fields} />}
+        <Button label="Add field" icon={Plus} variant="tinted" onPress={() => editField(fields.length)} />
+      </ButtonRow>
+      {edit && (
         <FieldSheet
-          initialField={fields[editedIndex]}
-          initialIndex={editedIndex}
-          maxIndex={Math.max(editedIndex, fields.length - 1)}
+          initialField={fields[edit.fromIndex]}
+          initialIndex={edit.toIndex}
+          maxIndex={Math.max(edit.fromIndex, fields.length - 1)}
           onSave={(field, toIndex) =>
-            finishEditing(moveField(fields, { fromIndex: editedIndex, toIndex }, field))
+            finishEditing(moveField(fields, { fromIndex: edit.fromIndex, toIndex }, field))
           }
-          onRemove={() => finishEditing(fields.filter((_field, index) => index !== editedIndex))}
-          onClose={() => setEditedIndex(null)}
+          onRemove={() => finishEditing(fields.filter((_field, index) => index !== edit.fromIndex))}
+          onClose={() => setEdit(null)}
         />
       )}
-    </>
+    </Column>
   );
 }

@@ -85,6 +85,7 @@ export function FieldSheet({
       <FieldFrame label="Label" errorMessage={findError('label')}>
         <TextInput
           aria-label="Label"
+          placeholder={field.type === 'section' ? 'Such as Pavement' : 'What to check or ask'}
           value={field.label}
           onChangeText={(label) => setField({ ...field, label })}
           isInvalid={findError('label') !== undefined}
@@ -96,6 +97,7 @@ export function FieldSheet({
         <FieldFrame label="Options" errorMessage={findError('options')}>
           <TagInput
             label="Option"
+            placeholder="Type an option"
             values={field.options ?? []}
             onChange={(options) => setField({ ...field, options })}
             text={optionText}

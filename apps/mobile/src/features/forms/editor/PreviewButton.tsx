@@ -39,7 +39,7 @@ export function PreviewButton({ fields }: { fields: FormField[] }): ReactElement
         label="Preview"
         icon={Eye}
         variant="muted"
-        isDisabled={fields.length === 0}
+
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (

@@ -34,11 +34,11 @@ export const FIELD_TYPES: Record<FieldType, { icon: IconComponent; description: 
   section: { icon: Heading, description: 'Groups the fields under it' },
 };
 
-/** "Dropdown · 3 options · Required" */
+/** "Dropdown · Required · 3 options" */
 export function describeField({ type, options = [], required }: FormField): string {
   return joinDetails(
     FIELD_TYPE_LABELS[type],
-    hasOptions(type) && formatCount(options.length, 'option'),
     required && 'Required',
+    hasOptions(type) && formatCount(options.length, 'option'),
   );
 }
