@@ -31,6 +31,16 @@ const DEMO_TASKS: DemoTask[] = [
   },
 ];
 
+async function seedTaskDoneToday(demo: DemoContext): Promise<void> {
+  const { supervisor, inspector } = demo.main;
+  const { id, version } = await supervisor.post<Task>('tasks', {
+    title: 'Refuel the inspection truck',
+    assigneeId: inspector.userId,
+  });
+  demo.setMinutesAgo(1);
+  await inspector.patch(`tasks/${id}`, { version, status: 'done' });
+}
+
 export async function seedTasks(demo: DemoContext): Promise<void> {
   demo.setTime(-1, '08:10');
   for (const { assignee, due, status, comment, ...fields } of DEMO_TASKS) {
@@ -44,6 +54,7 @@ export async function seedTasks(demo: DemoContext): Promise<void> {
     if (status) await client.patch(`tasks/${id}`, { version, status });
     if (comment) await client.post('comments', { entity: 'task', entityId: id, body: comment });
   }
+  await seedTaskDoneToday(demo);
   await demo.second.supervisor.post('tasks', {
     title: 'Check the seawall after high tide',
     assigneeId: demo.second.inspector.userId,

@@ -56,6 +56,7 @@ export type TaskPatch = z.infer<typeof taskPatchSchema>;
 export const taskQuerySchema = pageQuerySchema.extend({
   status: createListParameterSchema(taskStatusSchema).optional(),
   assigneeId: idSchema.optional(),
+  updatedSince: instantSchema.optional(),
   search: createTextSchema(MAX_TITLE_LENGTH).optional(),
 });
 export type TaskQuery = z.infer<typeof taskQuerySchema>;

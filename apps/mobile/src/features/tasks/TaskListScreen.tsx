@@ -1,5 +1,6 @@
 import { getDuePeriodLabel, isTaskActive } from '@airfield/domain/tasks/rules';
-import { TASK_STATUS_LABELS } from '@airfield/domain/tasks/schemas';
+import { TASK_STATUS_LABELS, type Task } from '@airfield/domain/tasks/schemas';
+import { unionBy } from 'es-toolkit/array';
 import { router } from 'expo-router';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
@@ -8,13 +9,14 @@ import { useAirportClock, usePermission } from '../../sync/airportContext.ts';
 import { ChipBar } from '../../ui/Chip.tsx';
 import { EmptyState, NoMatches } from '../../ui/EmptyState.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
+import { mapLoadState } from '../../ui/loadState.ts';
 import { toOptions } from '../../ui/OptionSheet.tsx';
 import { RecordList } from '../../ui/RecordList.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { SelectChip } from '../../ui/SelectChip.tsx';
 import { useMemberNames } from '../members/queries.ts';
 import { useMemberOptions } from '../members/useMemberOptions.tsx';
-import { useTasks, type TaskFilters } from './queries.ts';
+import { useTasks, useTasksDoneToday, type TaskFilters } from './queries.ts';
 import { TaskRow } from './TaskRow.tsx';
 
 const DEFAULT_FILTERS: TaskFilters = { assigneeId: null, status: 'not_done' };
@@ -26,16 +28,29 @@ function openNewTask(): void {
 
 export function TaskListScreen(): ReactElement {
   const [filters, setFilters] = useState(DEFAULT_FILTERS);
-  const tasks = useTasks(filters);
+  const isNotDoneList = filters.status === 'not_done';
+  const tasksDoneToday = useTasksDoneToday(filters.assigneeId);
+  // A finished task stays in view for the day, so that its change is seen and a wrong tick can be undone.
+  const tasks = mapLoadState(useTasks(filters), (matchingTasks) =>
+    isNotDoneList ? unionBy(matchingTasks, tasksDoneToday, ({ id }) => id) : matchingTasks,
+  );
   const clock = useAirportClock();
   const canWrite = usePermission('task:write');
   const memberOptions = useMemberOptions();
   const getMemberName = useMemberNames();
 
-  const isFiltered = filters.assigneeId !== null || filters.status !== 'not_done';
+  const isFiltered = filters.assigneeId !== null || !isNotDoneList;
+
+  function getSectionTitle(task: Task): string {
+    if (isTaskActive(task)) return getDuePeriodLabel(task, clock);
+    return isNotDoneList ? 'Done today' : '';
+  }
   const emptyState = isFiltered ? (
     <NoMatches
-      filterLabels={[getMemberName(filters.assigneeId), STATUS_FILTER_LABELS[filters.status]]}
+      filterLabels={[
+        getMemberName(filters.assigneeId),
+        !isNotDoneList && STATUS_FILTER_LABELS[filters.status],
+      ]}
       onClear={() => setFilters(DEFAULT_FILTERS)}
     />
   ) : (
@@ -71,7 +86,7 @@ export function TaskListScreen(): ReactElement {
       <RecordList
         state={tasks}
         renderRow={(task) => <TaskRow task={task} />}
-        getSectionTitle={(task) => (isTaskActive(task) ? getDuePeriodLabel(task, clock) : '')}
+        getSectionTitle={getSectionTitle}
         empty={emptyState}
       />
     </Screen>

@@ -1,24 +1,26 @@
 import { isTaskActive, isTaskOverdue } from '@airfield/domain/tasks/rules';
 import type { Task } from '@airfield/domain/tasks/schemas';
-import { capitalizeText, joinDetails } from '@airfield/domain/text/format';
-import { formatDay, formatDayAndTime, formatTime } from '@airfield/domain/time/format';
+import { joinDetails } from '@airfield/domain/text/format';
+import { formatDayAndTime } from '@airfield/domain/time/format';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
-import { useAirportClock } from '../../sync/airportContext.ts';
+import { useAirportClock, usePermission } from '../../sync/airportContext.ts';
 import { Badge } from '../../ui/Badge.tsx';
 import { BottomBar } from '../../ui/BottomBar.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { Card } from '../../ui/Card.tsx';
-import { DetailRow } from '../../ui/DetailRow.tsx';
+import { Column } from '../../ui/layout.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { ScrollContent } from '../../ui/ScrollContent.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { CommentSection } from '../comments/CommentSection.tsx';
 import { MediaSection } from '../media/MediaSection.tsx';
 import { useMemberNames } from '../members/queries.ts';
+import { AssigneeRow } from '../records/AssigneeRow.tsx';
 import { PriorityBadge } from '../records/PriorityBadge.tsx';
 import { RecordHeading } from '../records/RecordHeading.tsx';
 import { RouteRecord } from '../records/RouteRecord.tsx';
+import { AssignTaskButton } from './AssignTaskButton.tsx';
 import { useTaskMutations } from './mutations.ts';
 import { taskCollection } from './queries.ts';
 import { TaskMenu } from './TaskMenu.tsx';
@@ -42,6 +44,7 @@ function TaskActions({ task }: { task: Task }): ReactElement {
 
 export function TaskScreen(): ReactElement {
   const clock = useAirportClock();
+  const canAssign = usePermission('task:write');
   const getMemberName = useMemberNames();
   return (
     <RouteRecord collection={taskCollection}>
@@ -53,25 +56,21 @@ export function TaskScreen(): ReactElement {
               <PriorityBadge priority={task.priority} />
               {isTaskOverdue(task, clock.now) && <Badge label="Overdue" tone="danger" />}
             </RecordHeading>
-            {task.description ? (
-              <Card isPadded>
-                <Text selectable>{task.description}</Text>
-              </Card>
-            ) : null}
             <Card>
-              <DetailRow label="Assignee" value={getMemberName(task.assigneeId) ?? 'Unassigned'} />
-              <DetailRow
-                label="Due"
-                value={
-                  task.dueAt
-                    ? `${capitalizeText(formatDay(task.dueAt, clock))}, ${formatTime(task.dueAt, clock.timezone)}`
-                    : 'No due date'
-                }
+              <AssigneeRow
+                assigneeId={task.assigneeId}
+                dueAt={task.dueAt}
+                action={canAssign && isTaskActive(task) && <AssignTaskButton task={task} />}
               />
-              <DetailRow
-                label="Created"
-                value={joinDetails(getMemberName(task.createdBy), formatDayAndTime(task.createdAt, clock))}
-              />
+              <Column gap="sm" padding="lg">
+                {task.description ? <Text selectable>{task.description}</Text> : null}
+                <Text variant="caption">
+                  {joinDetails(
+                    `Added by ${getMemberName(task.createdBy) ?? 'a supervisor'}`,
+                    formatDayAndTime(task.createdAt, clock),
+                  )}
+                </Text>
+              </Column>
             </Card>
             <MediaSection entity="task" record={task} recordTitle={task.title} />
             <CommentSection

@@ -10,6 +10,7 @@ import { taskCollection } from './queries.ts';
 interface TaskMutations {
   createTask: (id: string, fields: TaskFields) => boolean;
   editTask: (task: Task, fields: TaskFields) => boolean;
+  assignTask: (task: Task, assigneeId: string) => boolean;
   setTaskStatus: (task: Task, status: TaskStatus) => boolean;
 }
 
@@ -23,6 +24,12 @@ export function useTaskMutations(): TaskMutations {
         { isUrgent: fields.priority === 'urgent' },
       ),
     editTask: updateRecord,
+    assignTask: (task, assigneeId) =>
+      updateRecord(
+        task,
+        { assigneeId },
+        { confirmation: 'Task assigned', isUrgent: task.priority === 'urgent' },
+      ),
     setTaskStatus: (task, status) =>
       updateRecord(
         task,

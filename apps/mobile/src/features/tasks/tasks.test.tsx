@@ -32,6 +32,41 @@ it('filters by assignee', async () => {
   expect(screen.getByText(/^Task for/)).toHaveTextContent('Task for Sam');
 });
 
+it('lists a task under "Done today" when its assignee finishes it', async () => {
+  const airport = await createAirport();
+  const { id, version } = await createTask(airport, { assigneeId: airport.field.userId });
+  await renderApp(airport.supervisor, '/tasks');
+
+  await airport.field.patch(`tasks/${id}`, { version, status: 'done' });
+
+  expect(await screen.findByText('Done today')).toBeOnTheScreen();
+});
+
+it('reopens a task when its checkbox is pressed again', async () => {
+  const airport = await createAirport();
+  await createTask(airport, { title: 'Sweep' });
+  const phone = await renderApp(airport.supervisor, '/tasks');
+  await press('Done: Sweep');
+  await waitUntilSynced(phone);
+
+  await press('Done: Sweep');
+  await waitUntilSynced(phone);
+
+  expect(await airport.manager.list('tasks')).toMatchObject([{ status: 'open', version: 3 }]);
+});
+
+it('assigns a task from its screen', async () => {
+  const airport = await createAirport();
+  const { id } = await createTask(airport, { assigneeId: null });
+  const phone = await renderApp(airport.supervisor, `/tasks/${id}`);
+
+  await press('Assign');
+  await press('Dana Ortiz');
+  await waitUntilSynced(phone);
+
+  expect(await airport.field.list('tasks')).toMatchObject([{ id }]);
+});
+
 it('adds a comment', async () => {
   const airport = await createAirport();
   const task = await createTask(airport);

@@ -35,6 +35,7 @@ export async function listTasks(context: MemberContext, query: TaskQuery): Promi
   if (query.status) tasks = tasks.where(isAnyOf('status', query.status));
   if (query.search) tasks = tasks.where(matchesSearch(query.search, 'title', 'description'));
   if (query.assigneeId) tasks = tasks.where('assigneeId', '=', query.assigneeId);
+  if (query.updatedSince) tasks = tasks.where('updatedAt', '>=', query.updatedSince);
 
   const page = await fetchPage(tasks, query, { columns: ['createdAt', 'id'], direction: 'desc' });
   return { ...page, items: await buildTasks(context, page.items) };

@@ -40,6 +40,19 @@ it('filters by status', async ({ airport }) => {
   expect(await airport.manager.list('tasks?status=done,cancelled')).toMatchObject([{ id }]);
 });
 
+it.for([
+  { offsetMs: 0, expectedCount: 1 },
+  { offsetMs: 1000, expectedCount: 0 },
+])(
+  'lists $expectedCount with updatedSince $offsetMs ms after the last change',
+  async ({ offsetMs, expectedCount }, { airport }) => {
+    const { updatedAt } = await createTask(airport);
+    const updatedSince = new Date(Date.parse(updatedAt) + offsetMs).toISOString();
+
+    expect(await airport.manager.list(`tasks?updatedSince=${updatedSince}`)).toHaveLength(expectedCount);
+  },
+);
+
 it("deletes a task's alerts with it", async ({ airport }) => {
   const task = await createTask(airport, { assigneeId: airport.field.userId });
 
