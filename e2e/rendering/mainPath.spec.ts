@@ -11,7 +11,7 @@ async function drawSignature(page: Page) {
   await page.mouse.up();
 }
 
-test('a live finding is carried to a work order that a drawn signature closes', async ({
+test('a live discrepancy is carried to a work order that a drawn signature closes', async ({
   app,
   page,
   airport,

@@ -1,5 +1,5 @@
 import { createAsset } from '@airfield/testing/factories/assets';
-import { reportDiscrepancy } from '@airfield/testing/factories/discrepancies';
+import { convertDiscrepancy, reportDiscrepancy } from '@airfield/testing/factories/discrepancies';
 import { signInAs, test } from '../support/fixtures.ts';
 
 test('an open discrepancy', async ({ app, page }) => {
@@ -13,6 +13,15 @@ test('an open discrepancy', async ({ app, page }) => {
   await app.captureScreen('discrepancy-dismiss', 'Dismiss discrepancy');
 
   await page.keyboard.press('Escape');
+  await app.press('Triage');
+  await app.captureScreen('discrepancy-triage', 'No NOTAM needed');
+
+  await page.keyboard.press('Escape');
+  await app.press('More actions');
+  await app.press('Edit discrepancy');
+  await app.captureScreen('discrepancy-edit', 'Save discrepancy');
+
+  await app.press('Close');
   await app.press('Convert to work order');
   await app.captureScreen('discrepancy-convert', 'Submit for approval');
 });
@@ -26,6 +35,13 @@ test('a corrected discrepancy', async ({ app }) => {
   await app.press('More actions');
   await app.press('Void discrepancy');
   await app.captureScreen('discrepancy-void', 'Void');
+});
+
+test('a discrepancy that a colleague has converted', async ({ app, airport }) => {
+  const discrepancy = await reportDiscrepancy(airport);
+  await convertDiscrepancy(airport, discrepancy);
+  await app.openPath(`/discrepancies/${discrepancy.id}/convert`, airport.manager);
+  await app.captureScreen('discrepancy-locked', 'Already converted');
 });
 
 test('a report beside an open discrepancy', async ({ app, airport }) => {

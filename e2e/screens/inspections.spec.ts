@@ -1,4 +1,5 @@
 import type { Inspection } from '@airfield/domain/inspections/schemas';
+import { createTemplate } from '@airfield/testing/factories/inspections';
 import { chooseFiles } from '../support/chooseFiles.ts';
 import { signInAs, test } from '../support/fixtures.ts';
 import type { PreviewDriver } from '../support/previewDriver.ts';
@@ -15,13 +16,16 @@ async function scrollToTop(app: PreviewDriver, text: string) {
 
 test('inspection review', async ({ app }) => {
   await app.openPath('/inspections', await signInAs('supervisor'));
-  await app.captureScreen('inspections', '3 findings');
+  await app.captureScreen('inspections', '3 discrepancies');
 
-  await app.press('3 findings');
+  await app.press('3 discrepancies');
   await app.captureScreen('inspection-review', 'Mark reviewed');
 
   await app.press('Answers 52');
   await app.captureScreen('inspection-answers', 'Holes');
+
+  await app.press('Unsatisfactory 3');
+  await app.captureScreen('inspection-unsatisfactory', 'Holes');
 
   await app.press('Media 5');
   await app.captureScreen('inspection-media', 'Inspection photos and files');
@@ -46,6 +50,14 @@ test('missed and scheduled inspections', async ({ app }) => {
 
   await app.press('Night lighting check');
   await app.captureScreen('inspection-missed', 'Start inspection');
+
+  await openInspection(app, 'status=scheduled');
+  await app.captureScreen('inspection-scheduled', 'Start early');
+});
+
+test('running and reviewed inspections', async ({ app }) => {
+  await openInspection(app, 'status=reviewed&search=daily');
+  await app.captureScreen('inspection-reviewed', /^Reviewed by/);
 
   await openInspection(app, 'status=in_progress');
   await app.captureScreen('inspection-in-progress', 'Answered so far');
@@ -94,8 +106,12 @@ test('forms and inspections on Home', async ({ app }) => {
 
 test('no inspections', async ({ app, airport }) => {
   await app.openPath('/inspections', airport.manager);
-  await app.captureScreen('inspections-empty', 'No inspections due');
+  await app.captureScreen('inspections-no-templates', 'No templates yet');
 
   await app.press('New inspection');
-  await app.captureScreen('inspection-new-empty', 'No templates yet');
+  await app.captureScreen('inspection-new-empty', 'Close');
+
+  await app.press('Close');
+  await createTemplate(airport);
+  await app.captureScreen('inspections-empty', 'No inspections due');
 });

@@ -27,6 +27,21 @@ test('a work order awaiting approval', async ({ app }) => {
   await app.captureScreen('work-order-edit', 'Save work order');
 });
 
+test('a work order in progress', async ({ app }) => {
+  await app.openPath('/work-orders?status=in_progress', await signInAs('supervisor'));
+  await app.press('Grade ruts in the 10R safety area');
+  await app.captureScreen('work-order-in-progress', 'Reassign');
+
+  await app.press('Submit for review');
+  await app.captureScreen('work-order-submit', 'Work finished');
+});
+
+test('a rejected work order', async ({ app }) => {
+  await app.openPath('/work-orders?status=rejected', await signInAs('supervisor'));
+  await app.press('Repaint the whole west apron');
+  await app.captureScreen('work-order-rejected', 'Reason for rejection');
+});
+
 test('a work order in review', async ({ app }) => {
   await app.openPath('/work-orders?status=in_review', await signInAs('supervisor'));
   await app.press('Replace torn windsock');

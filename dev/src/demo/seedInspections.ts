@@ -77,23 +77,27 @@ async function runDailyInspection(
   dayOffset: number,
 ): Promise<Inspection> {
   const client = dayOffset % 3 === -1 ? demo.main.technician : demo.main.inspector;
-  const findings = Object.values(DEMO_DISCREPANCIES).filter((finding) => finding.dayOffset === dayOffset);
+  const discrepancies = Object.values(DEMO_DISCREPANCIES).filter(
+    (discrepancy) => discrepancy.dayOffset === dayOffset,
+  );
   await demo.runAsSystem(demo.main, createOccurrences);
   const inspection = await startOccurrence(client, schedule, demo.getDate(dayOffset));
 
-  demo.advanceMinutes(42 - 8 * findings.length);
-  for (const finding of findings) {
+  demo.advanceMinutes(42 - 8 * discrepancies.length);
+  for (const discrepancy of discrepancies) {
     const asset =
-      'asset' in finding ? await findDemoAsset(demo.main, finding.asset.layer, finding.asset.title) : null;
+      'asset' in discrepancy
+        ? await findDemoAsset(demo.main, discrepancy.asset.layer, discrepancy.asset.title)
+        : null;
     await client.post('discrepancies', {
-      ...finding,
-      ...toLatLng(finding.point),
+      ...discrepancy,
+      ...toLatLng(discrepancy.point),
       inspectionId: inspection.id,
       assetId: asset?.id,
     });
     demo.advanceMinutes(8);
   }
-  const unsatisfactoryKeys = findings.map(({ fieldKey }) => fieldKey);
+  const unsatisfactoryKeys = discrepancies.map(({ fieldKey }) => fieldKey);
   return submitAnswers(client, inspection, fillConditions(inspection.fields, unsatisfactoryKeys));
 }
 

@@ -5,7 +5,7 @@ import type { DemoContext } from './demoContext.ts';
 import { findDemoDiscrepancy, type DemoDiscrepancyKey } from './findDemoDiscrepancy.ts';
 import { DEMO_WORK_ORDERS, type DemoWorkOrder } from './workOrders.ts';
 
-/** Performs a supervisor's action on a finding shortly after it was reported. */
+/** Performs a supervisor's action on a discrepancy shortly after it was reported. */
 async function decideDiscrepancy(
   demo: DemoContext,
   key: DemoDiscrepancyKey,

@@ -3,7 +3,7 @@ import type { DemoDiscrepancyKey } from './findDemoDiscrepancy.ts';
 
 export interface DemoWorkOrder extends Partial<NewWorkOrder> {
   status: WorkOrderStatus;
-  /** The finding that it is converted from, or else the day on which it is raised. */
+  /** The discrepancy that it is converted from, or else the day on which it is raised. */
   source: DemoDiscrepancyKey | number;
   dueDayOffset?: number;
   completionNote?: string;

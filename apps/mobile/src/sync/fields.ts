@@ -1,7 +1,8 @@
 import { isEqual } from 'es-toolkit/predicate';
 import type { Fields } from './queuedMutation.ts';
 
-// A field path is a field's name, or "answers.<key>" for one entry of a keyed field.
+// A field path is a field's name, or "answers.<key>" for one entry of a keyed field. The API takes `lat` and
+// `lng` only together, so the path "lat" stands for both.
 
 /** The API merges these objects by key, and null clears a key. */
 const KEYED_FIELD_NAMES = ['answers', 'custom'];
@@ -15,7 +16,7 @@ export function splitFieldPath(fieldPath: string): [name: string, key?: string] 
 
 export function listFieldPaths(fields: Fields): string[] {
   return Object.entries(fields)
-    .filter(([, value]) => value !== undefined)
+    .filter(([name, value]) => value !== undefined && name !== 'lng')
     .flatMap(([name, value]) =>
       KEYED_FIELD_NAMES.includes(name) ? Object.keys(value as Fields).map((key) => `${name}.${key}`) : name,
     );
@@ -24,6 +25,7 @@ export function listFieldPaths(fields: Fields): string[] {
 /** An absent value reads as null. */
 export function getFieldValue(fields: Fields, fieldPath: string): unknown {
   const [name, key] = splitFieldPath(fieldPath);
+  if (name === 'lat' && typeof fields.lat === 'number') return { lat: fields.lat, lng: fields.lng };
   return (key === undefined ? fields[name] : (fields[name] as Fields | undefined)?.[key]) ?? null;
 }
 
@@ -42,6 +44,7 @@ export function mergeFields(fields: Fields, changes: Fields): Fields {
 export function pickFields(fields: Fields, fieldPaths: string[]): Fields {
   const singleFields = fieldPaths.map((fieldPath): Fields => {
     const [name, key] = splitFieldPath(fieldPath);
+    if (name === 'lat') return { lat: fields.lat, lng: fields.lng };
     const value = getFieldValue(fields, fieldPath);
     return { [name]: key === undefined ? value : { [key]: value } };
   });

@@ -54,7 +54,9 @@ export function StatTile({
           </Text>
           {icon && <Icon icon={icon} size={22} color={activeAccent ?? 'textSecondary'} />}
         </Row>
-        <Text variant={icon ? 'control' : 'caption'}>{label}</Text>
+        <Text variant={icon ? 'control' : 'caption'} style={styles.label}>
+          {label}
+        </Text>
       </>
     ),
   };
@@ -67,4 +69,6 @@ export function StatTile({
 
 const styles = StyleSheet.create({
   tile: { flex: 1, padding: SPACING.md, borderWidth: 1, borderRadius: RADIUS.card },
+  // A label may use most of the right padding, so that two words fit a third of a narrow screen.
+  label: { marginRight: -SPACING.sm },
 });

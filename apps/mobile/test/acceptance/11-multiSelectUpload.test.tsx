@@ -3,7 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { createAirport, renderApp, waitUntilSynced } from '../renderApp.tsx';
 import { press } from '../userActions.ts';
 
-it('attaches 3 photos and 1 video chosen at once, and plays the video', async () => {
+it('acceptance check 11: 3 photos and 1 video chosen at once are all attached, and the video plays', async () => {
   const airport = await createAirport();
   const task = await createTask(airport);
   const phone = await renderApp(airport.supervisor, `/tasks/${task.id}`);

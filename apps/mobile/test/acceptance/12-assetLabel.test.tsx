@@ -5,7 +5,7 @@ import { createAirport, renderApp } from '../renderApp.tsx';
 import { press } from '../userActions.ts';
 
 /** Renders the printed label at 3 × 1 in, in black and white as a thermal printer does, and decodes it. */
-async function decodeLabel(html, dotsPerInch) {
+async function decodeLabel(html: string, dotsPerInch: number) {
   const [svg] = /<svg.*<\/svg>/s.exec(html);
   const [width, height] = [3 * dotsPerInch, dotsPerInch];
   const pixels = await sharp(Buffer.from(svg))

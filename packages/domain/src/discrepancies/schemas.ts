@@ -90,8 +90,15 @@ export const newDiscrepancySchema = discrepancyFieldsSchema
   });
 export type NewDiscrepancy = z.infer<typeof newDiscrepancySchema>;
 
-export const discrepancyPatchSchema = discrepancyFieldsSchema
-  .pick({ description: true, severity: true, lat: true, lng: true, notamRequired: true })
+export const discrepancyEditSchema = discrepancyFieldsSchema.pick({
+  description: true,
+  severity: true,
+  lat: true,
+  lng: true,
+  notamRequired: true,
+});
+
+export const discrepancyPatchSchema = discrepancyEditSchema
   .partial()
   .extend({ version: versionSchema })
   .refine(({ lat, lng }) => typeof lat === typeof lng, INCOMPLETE_POSITION_ISSUE);

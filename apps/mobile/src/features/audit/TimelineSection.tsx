@@ -5,6 +5,7 @@ import { formatDate, formatDayAndTime } from '@airfield/domain/time/format';
 import Archive from 'lucide-react-native/icons/archive';
 import Check from 'lucide-react-native/icons/check';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Package from 'lucide-react-native/icons/package';
 import Paperclip from 'lucide-react-native/icons/paperclip';
@@ -27,6 +28,7 @@ import type { IconComponent } from '../../ui/Icon.tsx';
 import { IconTile } from '../../ui/IconTile.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
 import { LoadFallback } from '../../ui/LoadFallback.tsx';
+import type { UnavailableState } from '../../ui/loadState.ts';
 import { Section } from '../../ui/Section.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { TextButton } from '../../ui/TextButton.tsx';
@@ -71,6 +73,14 @@ function EventRow({ event, isLast }: { event: TimelineEvent; isLast: boolean }):
   );
 }
 
+function TimelineFallback({ state }: { state: UnavailableState }): ReactElement {
+  return state.status === 'offline' ? (
+    <Banner icon={CloudOff} message="The timeline loads once you are connected." />
+  ) : (
+    <LoadFallback state={state} />
+  );
+}
+
 interface TimelineSectionProps {
   entity: Entity;
   recordId: string;
@@ -109,7 +119,7 @@ export function TimelineSection({
           </Column>
         </Card>
       ) : (
-        <LoadFallback state={timeline} />
+        <TimelineFallback state={timeline} />
       )}
       {retentionEndDate ? (
         <Banner

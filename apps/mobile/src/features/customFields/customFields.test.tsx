@@ -2,7 +2,7 @@ import type { TestAirport } from '@airfield/testing/airports';
 import { createCustomFieldSet } from '@airfield/testing/factories/customFields';
 import { reportHazard } from '@airfield/testing/factories/hazards';
 import { screen } from '@testing-library/react-native';
-import { createAirport, reconnectPhone, renderApp } from '../../../test/renderApp.tsx';
+import { createAirport, reconnectPhone, renderApp, waitUntilSynced } from '../../../test/renderApp.tsx';
 import { fillField, press } from '../../../test/userActions.ts';
 
 async function reportHazardWithWeather(airport: TestAirport) {
@@ -11,6 +11,23 @@ async function reportHazardWithWeather(airport: TestAirport) {
   ]);
   return { fieldSet, hazard: await reportHazard(airport, { custom: { weather: 'Gusty' } }) };
 }
+
+it('defines a custom field for hazards', async () => {
+  const airport = await createAirport();
+  const phone = await renderApp(airport.manager, '/custom-field-sets');
+
+  await press('Hazards');
+  await press('Add field');
+  await press('Yes or no');
+  await fillField('Label', 'Tower told');
+  await press('Done');
+  await press('Save fields');
+  await waitUntilSynced(phone);
+
+  expect(await airport.manager.list('custom-field-sets')).toMatchObject([
+    { module: 'hazard', fields: [{ type: 'yes_no', label: 'Tower told' }] },
+  ]);
+});
 
 it("uploads a custom field's photo that was added offline", async () => {
   const airport = await createAirport();

@@ -1,11 +1,13 @@
+import type { FormField } from '@airfield/domain/forms/schemas';
 import { createCustomFieldSet } from '@airfield/testing/factories/customFields';
 import { reportHazard } from '@airfield/testing/factories/hazards';
 import { screen } from '@testing-library/react-native';
 import { createAirport, reconnectPhone, renderApp } from '../../../test/renderApp.tsx';
 import { tapMap } from '../../../test/testMap.tsx';
+import type { TestPhone } from '../../../test/testPhone.tsx';
 import { fillField, press } from '../../../test/userActions.ts';
 
-const FIELDS = [
+const FIELDS: FormField[] = [
   { key: 'weather', type: 'text', label: 'Weather' },
   { key: 'wind', type: 'number', label: 'Wind' },
   { key: 'injury', type: 'yes_no', label: 'Injury' },
@@ -19,13 +21,13 @@ const FIELDS = [
   { key: 'route', type: 'line_drawing', label: 'Route' },
 ];
 
-async function addPhoto(phone, buttonLabel, fileName) {
+async function addPhoto(phone: TestPhone, buttonLabel: string, fileName: string) {
   phone.media.selectFiles([{ fileName }]);
   await press(buttonLabel);
   await press('Choose from library');
 }
 
-async function answerEveryField(phone) {
+async function answerEveryField(phone: TestPhone) {
   await fillField('Weather', 'Gusty');
   await fillField('Wind', '32');
   await press('Injury: No');

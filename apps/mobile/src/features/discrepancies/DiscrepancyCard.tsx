@@ -12,6 +12,7 @@ import { SPACING } from '../../ui/theme.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
 import { MediaStrip } from '../media/MediaStrip.tsx';
 import { RecordThumbnail } from '../media/RecordThumbnail.tsx';
+import { DiscrepancyNotams } from '../notams/DiscrepancyNotams.tsx';
 import { SyncBadge } from '../sync/SyncBadge.tsx';
 import { DiscrepancyStatusBadge, SEVERITY_TONES, SeverityBadge } from './DiscrepancyBadges.tsx';
 import { DiscrepancyMap } from './DiscrepancyMap.tsx';
@@ -29,6 +30,7 @@ export function DiscrepancyCard({
   hasMap: boolean;
 }): ReactElement {
   const needsDecision = isUnresolved(discrepancy);
+  const severityBadge = <SeverityBadge severity={discrepancy.severity} />;
   return (
     <Card>
       {hasMap && <DiscrepancyMap discrepancy={discrepancy} height={MAP_HEIGHT} isInCard />}
@@ -51,10 +53,11 @@ export function DiscrepancyCard({
               <Text variant="heading" numberOfLines={4}>
                 {discrepancy.description}
               </Text>
-              <SeverityBadge severity={discrepancy.severity} />
+              {needsDecision && severityBadge}
             </Row>
             <Row wrap>
               <LocationBadge locationName={discrepancy.locationName} />
+              {!needsDecision && severityBadge}
               {discrepancy.status === 'triaged' && <DiscrepancyStatusBadge status="triaged" />}
               <SyncBadge recordId={discrepancy.id} />
               <Text variant="caption">{discrepancy.fieldLabel}</Text>
@@ -62,6 +65,7 @@ export function DiscrepancyCard({
           </Column>
         </Touchable>
         {needsDecision && <MediaStrip record={discrepancy} />}
+        {discrepancy.notamRequired && <DiscrepancyNotams discrepancy={discrepancy} />}
         {needsDecision && (
           <ButtonRow>
             <TriageButtons discrepancy={discrepancy} convertVariant="tinted" />

@@ -2,15 +2,10 @@ import { getLayerKind } from '@airfield/domain/assets/layers';
 import type { AssetSummary } from '@airfield/domain/assets/schemas';
 import { suggestTitle } from '@airfield/domain/discrepancies/conversion';
 import { getPin } from '@airfield/domain/discrepancies/rules';
-import {
-  discrepancyFieldsSchema,
-  SEVERITIES,
-  type Discrepancy,
-} from '@airfield/domain/discrepancies/schemas';
+import { discrepancyFieldsSchema, type Discrepancy } from '@airfield/domain/discrepancies/schemas';
 import { getFieldPath } from '@airfield/domain/forms/fieldPath';
 import { toLatLng, toPoint, type LatLng } from '@airfield/domain/geometry/positions';
 import { mediaFilesSchema } from '@airfield/domain/media/schemas';
-import { PRIORITY_LABELS } from '@airfield/domain/records/priority';
 import { joinDetails } from '@airfield/domain/text/format';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import type { ReactElement } from 'react';
@@ -20,28 +15,23 @@ import { useDraftForm } from '../../sync/useDraftForm.ts';
 import { useRecord } from '../../sync/useRecord.ts';
 import { useReplacementId } from '../../sync/useReplacementId.ts';
 import { Banner } from '../../ui/Banner.tsx';
-import { FieldFrame } from '../../ui/form/FieldFrame.tsx';
 import { FormScreen } from '../../ui/form/FormScreen.tsx';
-import { SegmentedField } from '../../ui/form/SegmentedField.tsx';
 import { SwitchField } from '../../ui/form/SwitchField.tsx';
-import { TextField } from '../../ui/form/TextField.tsx';
 import { goBack } from '../../ui/navigation.ts';
 import { showToast } from '../../ui/toast.ts';
 import { AssetField } from '../assets/AssetFields.tsx';
 import { useAssetLookup } from '../assets/catalog.ts';
 import { useAddComment } from '../comments/mutations.ts';
 import { inspectionCollection } from '../inspections/queries.ts';
-import { PinInput } from '../map/ShapeInput.tsx';
 import { useLocator } from '../map/useLocator.ts';
 import { MediaField } from '../media/MediaField.tsx';
 import { useEnqueueUploads } from '../media/mutations.ts';
+import { DescriptionField, NotamRequiredField, PinField, SeverityField } from './DiscrepancyFormFields.tsx';
 import { NearbyDiscrepancies } from './NearbyDiscrepancies.tsx';
 import { useReportDiscrepancy } from './useReportDiscrepancy.ts';
 
 const formSchema = discrepancyFieldsSchema.extend({ files: mediaFilesSchema });
 type FormValues = z.infer<typeof formSchema>;
-
-const SEVERITY_OPTIONS = SEVERITIES.map((value) => ({ value, label: PRIORITY_LABELS[value] }));
 
 interface DiscrepancyFormProps {
   inspectionId: string | null;
@@ -120,23 +110,9 @@ export function DiscrepancyForm({ asset, ...source }: DiscrepancyFormProps): Rea
           message={joinDetails(inspection.name, fieldKey && getFieldPath(inspection.fields, fieldKey))}
         />
       )}
-      <TextField
-        control={control}
-        name="description"
-        label="Description"
-        placeholder="What is wrong, and how large"
-        multiline
-      />
-      <SegmentedField
-        control={control}
-        name="severity"
-        label="Severity"
-        options={SEVERITY_OPTIONS}
-        hint={severity === 'high' ? 'Supervisors and managers are also e-mailed at once.' : undefined}
-      />
-      <FieldFrame label="Location" isOptional onClear={pin ? () => movePin(null) : undefined}>
-        <PinInput label="Location" value={pin} onChange={movePin} />
-      </FieldFrame>
+      <DescriptionField control={control} name="description" />
+      <SeverityField control={control} name="severity" sendsUrgentAlert={severity === 'high'} />
+      <PinField pin={pin} onChange={movePin} />
       <AssetField
         control={control}
         name="assetId"
@@ -157,12 +133,7 @@ export function DiscrepancyForm({ asset, ...source }: DiscrepancyFormProps): Rea
         onSelect={(discrepancy) => submitWith((values) => addToDiscrepancy(discrepancy, values), goBack)()}
       />
       <MediaField control={control} name="files" label="Photos and files" isOptional />
-      <SwitchField
-        control={control}
-        name="notamRequired"
-        label="Needs a NOTAM"
-        hint="Air carriers must be told of this condition."
-      />
+      <NotamRequiredField control={control} name="notamRequired" />
     </FormScreen>
   );
 }

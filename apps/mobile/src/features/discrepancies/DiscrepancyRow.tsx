@@ -14,8 +14,10 @@ import { SEVERITY_TONES, SeverityBadge } from './DiscrepancyBadges.tsx';
 
 export const DiscrepancyRow = memo(function DiscrepancyRow({
   discrepancy,
+  isPressable = true,
 }: {
   discrepancy: Discrepancy;
+  isPressable?: boolean;
 }): ReactElement {
   const clock = useAirportClock();
   return (
@@ -28,7 +30,7 @@ export const DiscrepancyRow = memo(function DiscrepancyRow({
           tone={SEVERITY_TONES[discrepancy.severity]}
         />
       }
-      onPress={() => router.push(`/discrepancies/${discrepancy.id}`)}
+      onPress={isPressable ? () => router.push(`/discrepancies/${discrepancy.id}`) : undefined}
     >
       <Row wrap>
         <LocationBadge locationName={discrepancy.locationName} />

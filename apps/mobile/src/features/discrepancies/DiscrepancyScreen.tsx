@@ -7,6 +7,7 @@ import type { Discrepancy } from '@airfield/domain/discrepancies/schemas';
 import { formatDayAndTime } from '@airfield/domain/time/format';
 import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactElement } from 'react';
 import { useAirportClock, usePermission } from '../../sync/airportContext.ts';
 import { Avatar } from '../../ui/Avatar.tsx';
@@ -19,6 +20,7 @@ import { LocationBadge } from '../../ui/LocationBadge.tsx';
 import { OverflowMenu } from '../../ui/OverflowMenu.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { ScrollContent } from '../../ui/ScrollContent.tsx';
+import { Text } from '../../ui/Text.tsx';
 import { AssetRow } from '../assets/AssetRow.tsx';
 import { useAssetLookup } from '../assets/catalog.ts';
 import { TimelineSection } from '../audit/TimelineSection.tsx';
@@ -68,24 +70,40 @@ function DiscrepancyDetail({
   const deleteItem = useDeleteMenuItem(discrepancyCollection, discrepancy, retentionEndDate);
   const asset = useAssetLookup()(discrepancy.assetId);
   const title = discrepancyCollection.getTitle(discrepancy);
+  const [firstLine = '', ...otherLines] = discrepancy.description.split('\n');
   const canDecide = canManage && isUnresolved(discrepancy);
 
   return (
     <Screen
       title="Discrepancy"
       actions={
-        <OverflowMenu title={title} items={[canManage && discrepancy.status !== 'converted' && deleteItem]} />
+        <OverflowMenu
+          title={title}
+          items={[
+            canDecide && {
+              label: 'Edit discrepancy',
+              icon: Pencil,
+              onPress: () => router.push(`/discrepancies/${discrepancy.id}/edit`),
+            },
+            canManage && discrepancy.status !== 'converted' && deleteItem,
+          ]}
+        />
       }
     >
       <ScrollContent onRefresh={onRefresh}>
-        <RecordHeading recordId={discrepancy.id} title={discrepancy.description}>
+        <RecordHeading recordId={discrepancy.id} title={firstLine}>
           <LocationBadge locationName={discrepancy.locationName} />
           <SeverityBadge severity={discrepancy.severity} />
           <DiscrepancyStatusBadge status={discrepancy.status} />
           {discrepancy.part139 && <Badge label="Part 139" />}
         </RecordHeading>
-        <DiscrepancyNotams discrepancy={discrepancy} />
         <DiscrepancyMap discrepancy={discrepancy} />
+        <DiscrepancyNotams discrepancy={discrepancy} />
+        {otherLines.length > 0 && (
+          <Card isPadded>
+            <Text selectable>{otherLines.join('\n').trim()}</Text>
+          </Card>
+        )}
         {!isUnresolved(discrepancy) && (
           <Card>
             {isResolved(discrepancy) && <ResolutionNote discrepancy={discrepancy} />}

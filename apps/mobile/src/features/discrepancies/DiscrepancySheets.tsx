@@ -49,6 +49,7 @@ export function DismissalSheet({ discrepancy, onClose }: DiscrepancySheetProps):
       title="Dismiss this discrepancy?"
       message={discrepancy.description}
       label="Reason"
+      suggestions={['Within limits', 'Not found', 'Duplicate']}
       submitLabel="Dismiss discrepancy"
       isDestructive
       schema={reasonSchema}

@@ -1,5 +1,5 @@
 import { createAsset } from '@airfield/testing/factories/assets';
-import { reportDiscrepancy } from '@airfield/testing/factories/discrepancies';
+import { convertDiscrepancy, reportDiscrepancy } from '@airfield/testing/factories/discrepancies';
 import { startInspection } from '@airfield/testing/factories/inspections';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createAirport, renderApp, waitUntilSynced } from '../../../test/renderApp.tsx';
@@ -20,7 +20,7 @@ it('asks in triage whether air carriers must be told', async () => {
   ]);
 });
 
-it('takes a light out of service from its finding', async () => {
+it('takes a light out of service from its discrepancy', async () => {
   const airport = await createAirport();
   const light = await createAsset(airport, { layer: 'Runway edge lights' });
   const phone = await renderApp(airport.supervisor, `/discrepancies/new?assetId=${light.id}`);
@@ -47,6 +47,59 @@ it.each([
   await waitUntilSynced(phone);
 
   expect(await airport.manager.list('discrepancies')).toMatchObject([expected]);
+});
+
+it('dismisses with a suggested reason', async () => {
+  const airport = await createAirport();
+  const { id } = await reportDiscrepancy(airport);
+  const phone = await renderApp(airport.supervisor, `/discrepancies/${id}`);
+
+  await press('Dismiss');
+  await press('Within limits');
+  await press('Dismiss discrepancy');
+  await waitUntilSynced(phone);
+
+  expect(await airport.manager.get(`discrepancies/${id}`)).toMatchObject({
+    dismissalReason: 'Within limits',
+  });
+});
+
+it('raises the severity in the edit form', async () => {
+  const airport = await createAirport();
+  const { id } = await reportDiscrepancy(airport, { severity: 'low' });
+  const phone = await renderApp(airport.supervisor, `/discrepancies/${id}`);
+
+  await press('More actions');
+  await press('Edit discrepancy');
+  await press('High');
+  await press('Save discrepancy');
+  await waitUntilSynced(phone);
+
+  expect(await airport.manager.get(`discrepancies/${id}`)).toMatchObject({ severity: 'high' });
+});
+
+it('saves a pin of which only the longitude changed', async () => {
+  const airport = await createAirport();
+  const { id } = await reportDiscrepancy(airport, { lat: 40, lng: -105 });
+  const phone = await renderApp(airport.supervisor, `/discrepancies/${id}/edit`);
+
+  await press('Location: Change on the map');
+  await tapMap([-105.001, 40]);
+  await press('Use this pin');
+  await press('Save discrepancy');
+  await waitUntilSynced(phone);
+
+  expect(await airport.manager.get(`discrepancies/${id}`)).toMatchObject({ lat: 40, lng: -105.001 });
+});
+
+it('replaces the conversion form once a colleague has converted the discrepancy', async () => {
+  const airport = await createAirport();
+  const discrepancy = await reportDiscrepancy(airport);
+  await renderApp(airport.manager, `/discrepancies/${discrepancy.id}/convert`);
+
+  await convertDiscrepancy(airport, discrepancy);
+
+  expect(await screen.findByText('Already converted')).toBeOnTheScreen();
 });
 
 it('voids a Part 139 discrepancy with a reason', async () => {

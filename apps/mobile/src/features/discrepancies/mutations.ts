@@ -2,6 +2,7 @@ import { getInheritedFields } from '@airfield/domain/discrepancies/conversion';
 import type { ConversionInput, Discrepancy } from '@airfield/domain/discrepancies/schemas';
 import { useMembership } from '../../sync/airportContext.ts';
 import { useRecordMutations } from '../../sync/useRecordMutations.ts';
+import { useReviewSteps } from '../reviewPolicies/queries.ts';
 import { buildUnsentWorkOrder } from '../workOrders/buildUnsentWorkOrder.ts';
 import { discrepancyCollection } from './queries.ts';
 
@@ -15,6 +16,7 @@ interface DiscrepancyMutations {
 export function useDiscrepancyMutations(discrepancy: Discrepancy): DiscrepancyMutations {
   const { userId } = useMembership();
   const { performAction } = useRecordMutations(discrepancyCollection);
+  const getReviewSteps = useReviewSteps();
 
   return {
     triageDiscrepancy: (notamRequired) =>
@@ -54,6 +56,7 @@ export function useDiscrepancyMutations(discrepancy: Discrepancy): DiscrepancyMu
         ...getInheritedFields(discrepancy, input),
         locationName: discrepancy.locationName,
         discrepancyMedia: discrepancy.media,
+        reviewSteps: getReviewSteps(input.scope),
       });
       return performAction(discrepancy, 'convert', {
         label: 'Convert to work order',

@@ -21,6 +21,7 @@ export const discrepancyCollection: Collection<Discrepancy> = {
     description: { label: 'Description' },
     severity: { label: 'Severity', format: PRIORITY_LABELS },
     status: { label: 'Status', format: DISCREPANCY_STATUS_LABELS },
+    lat: { label: 'Pin on the map' },
     notamRequired: { label: 'Needs a NOTAM' },
     marksOutOfService: { label: 'This light is out' },
     reason: { label: 'Reason' },

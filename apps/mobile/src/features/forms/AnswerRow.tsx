@@ -10,7 +10,6 @@ import type { Shape } from '@airfield/domain/geometry/sketch';
 import { formatCount } from '@airfield/domain/text/format';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { Badge } from '../../ui/Badge.tsx';
-import { DetailRow } from '../../ui/DetailRow.tsx';
 import { Column } from '../../ui/layout.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { Text } from '../../ui/Text.tsx';
@@ -19,7 +18,22 @@ import { ShapeSummary } from '../map/ShapeSummary.tsx';
 import { MediaGrid } from '../media/MediaGrid.tsx';
 import { AnnotationView } from './annotation/AnnotationView.tsx';
 import { useAnswerFiles } from './answerFiles.ts';
-import { CONDITION_TONES } from './inputs/ChoiceInputs.tsx';
+import { CONDITION_TONES } from './conditions.ts';
+
+function ShortAnswer({ label, text }: { label: string; text: string | null }): ReactElement {
+  const value = (
+    <Text
+      variant={text === null ? 'body' : 'bodyStrong'}
+      color={text === null ? 'textSecondary' : 'text'}
+      align="right"
+      selectable
+      style={{ maxWidth: '55%' }}
+    >
+      {text ?? 'Not answered'}
+    </Text>
+  );
+  return <ListRow title={label} titleVariant="body" trailing={value} />;
+}
 
 function AnswerBlock({ label, children }: { label: string; children: ReactNode }): ReactElement {
   return (
@@ -54,7 +68,7 @@ export const AnswerRow = memo(function AnswerRow({
   answer: Answer | undefined;
 }): ReactElement {
   const { label } = field;
-  if (!isAnswered(answer)) return <DetailRow label={label} value="Not answered" />;
+  if (!isAnswered(answer)) return <ShortAnswer label={label} text={null} />;
 
   switch (field.type) {
     case 'condition':
@@ -97,6 +111,6 @@ export const AnswerRow = memo(function AnswerRow({
         </AnswerBlock>
       );
     default:
-      return <DetailRow label={label} value={formatAnswer(field, answer)} />;
+      return <ShortAnswer label={label} text={formatAnswer(field, answer)} />;
   }
 });

@@ -3,10 +3,9 @@ import type { Inspection } from '@airfield/domain/inspections/schemas';
 import { union } from 'es-toolkit/array';
 import { useState, type ReactElement } from 'react';
 import { SegmentedControl } from '../../ui/SegmentedControl.tsx';
-import { AnswerList } from '../forms/AnswerList.tsx';
 import { useRecordFiles } from '../media/queries.ts';
+import { InspectionAnswers } from './InspectionAnswers.tsx';
 import { InspectionDiscrepancies } from './InspectionDiscrepancies.tsx';
-import { InspectionFacts } from './InspectionFacts.tsx';
 import { InspectionMedia } from './InspectionMedia.tsx';
 import { useInspectionDiscrepancies } from './useInspectionDiscrepancies.ts';
 
@@ -28,12 +27,7 @@ export function InspectionResults({ inspection }: { inspection: Inspection }): R
     <>
       <SegmentedControl label="Show" options={tabs} value={tab} onChange={setTab} />
       {tab === 'discrepancies' && <InspectionDiscrepancies inspection={inspection} />}
-      {tab === 'answers' && (
-        <>
-          <InspectionFacts inspection={inspection} />
-          <AnswerList fields={inspection.fields} answers={inspection.answers} record={inspection} />
-        </>
-      )}
+      {tab === 'answers' && <InspectionAnswers inspection={inspection} />}
       {tab === 'media' && <InspectionMedia inspection={inspection} discrepancies={discrepancies} />}
     </>
   );

@@ -56,7 +56,9 @@ export const InspectionRow = memo(function InspectionRow({
       {(isInspectionOverdue || inspection.status !== 'scheduled') && (
         <Row wrap>
           <InspectionBadges inspection={inspection} />
-          {discrepancyCount > 0 && <Badge label={formatCount(discrepancyCount, 'finding')} tone="warning" />}
+          {discrepancyCount > 0 && (
+            <Badge label={formatCount(discrepancyCount, 'discrepancy', 'discrepancies')} tone="warning" />
+          )}
         </Row>
       )}
     </ListRow>

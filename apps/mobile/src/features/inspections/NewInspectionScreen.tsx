@@ -12,7 +12,7 @@ import { FormScreen } from '../../ui/form/FormScreen.tsx';
 import { SwitchField } from '../../ui/form/SwitchField.tsx';
 import { useField } from '../../ui/form/useField.ts';
 import { AssetField } from '../assets/AssetFields.tsx';
-import { AvailableTemplates } from '../templates/AvailableTemplates.tsx';
+import { AvailableTemplates, getOnlyTemplateId } from '../templates/AvailableTemplates.tsx';
 import { toTemplateOption } from '../templates/describeTemplate.ts';
 import { useInspectionMutations } from './mutations.ts';
 import { useCurrentInspections, useIsDueByToday } from './queries.ts';
@@ -34,7 +34,7 @@ function NewInspectionForm({ templates }: { templates: Template[] }): ReactEleme
       claimsOccurrence: z.boolean(),
     }),
     defaultValues: {
-      templateId: parameters.templateId ?? '',
+      templateId: parameters.templateId ?? getOnlyTemplateId(templates) ?? '',
       assetId: parameters.assetId ?? null,
       claimsOccurrence: true,
     },

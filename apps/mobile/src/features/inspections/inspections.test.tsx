@@ -2,6 +2,7 @@ import type { FormField } from '@airfield/domain/forms/schemas';
 import type { Inspection } from '@airfield/domain/inspections/schemas';
 import type { TestAirport } from '@airfield/testing/airports';
 import { createAsset } from '@airfield/testing/factories/assets';
+import { reportDiscrepancy } from '@airfield/testing/factories/discrepancies';
 import {
   createSubmittedInspection,
   createTemplate,
@@ -21,13 +22,15 @@ import { fillField, press } from '../../../test/userActions.ts';
 
 const HOLES: FormField = { key: 'holes', type: 'condition', label: 'Holes', required: true };
 const NOTE: FormField = { key: 'note', type: 'text', label: 'Note' };
+const DEPTH: FormField = { key: 'depth', type: 'number', label: 'Depth' };
+const OTHER_SECTION: FormField = { key: 'other', type: 'section', label: 'Other' };
 const OVERVIEW: FormField = { key: 'overview', type: 'photo', label: 'Overview' };
 
 async function openForm(airport: TestAirport, fields: FormField[]) {
   const template = await createTemplate(airport, { fields });
   const { id } = await airport.supervisor.post<Inspection>('inspections', { templateId: template.id });
   const route = `/inspections/${id}/edit`;
-  return { route, phone: await renderApp(airport.supervisor, route) };
+  return { id, route, phone: await renderApp(airport.supervisor, route) };
 }
 
 async function addPhoto(phone: TestPhone) {
@@ -123,12 +126,76 @@ it('continues an open form on the unscheduled inspection', async () => {
 
 it('names a missing required answer in its own section', async () => {
   const airport = await createAirport();
-  await openForm(airport, [HOLES, { key: 'other', type: 'section', label: 'Other' }, NOTE]);
+  await openForm(airport, [HOLES, OTHER_SECTION, NOTE]);
 
   await press('Next section');
   await press('Submit inspection');
 
   expect(await screen.findByText('Answer “Holes” to continue.')).toBeOnTheScreen();
+});
+
+it.each([
+  ['Submit inspection', [DEPTH]],
+  ['Next section', [DEPTH, OTHER_SECTION, NOTE]],
+])('"%s" stays on an optional answer that is not a number', async (buttonLabel, fields) => {
+  const { phone } = await openForm(await createAirport(), fields);
+  await fillField('Depth', '3 in');
+
+  await press(buttonLabel);
+  await waitUntilSynced(phone);
+
+  expect(screen.getByLabelText('Depth')).toHaveDisplayValue('3 in');
+});
+
+it('keeps a discrepancy under its question after it is fixed on the spot', async () => {
+  const { phone } = await openForm(await createAirport(), [HOLES]);
+  await press('Holes: Unsatisfactory');
+  await fillField('Description', 'Loose stone');
+  await press('Report discrepancy');
+
+  await press('Loose stone');
+  await press('Fixed on the spot?');
+  await fillField('What was done', 'Swept up');
+  await press('Mark corrected');
+  await waitUntilSynced(phone);
+  await press('Back');
+
+  expect(await screen.findByText('Report another')).toBeOnTheScreen();
+});
+
+it("keeps today's inspection in the list once it is reviewed", async () => {
+  const airport = await createAirport();
+  const { id, version } = await createSubmittedInspection(airport);
+  await renderApp(airport.supervisor, '/inspections');
+
+  await airport.manager.post(`inspections/${id}/review`, { version });
+
+  expect(await screen.findByText('Reviewed')).toBeOnTheScreen();
+});
+
+it('prompts for the NOTAM in the review, after a triage that requires one', async () => {
+  const airport = await createAirport();
+  const { id } = await createSubmittedInspection(airport);
+  await reportDiscrepancy(airport, { inspectionId: id });
+  await renderApp(airport.supervisor, `/inspections/${id}`);
+
+  await press('Triage');
+  await press('Yes, it needs a NOTAM');
+
+  expect(await screen.findByText('Air carriers must be told')).toBeOnTheScreen();
+});
+
+it('filters the answers to the unsatisfactory ones', async () => {
+  const airport = await createAirport();
+  const { id } = await createSubmittedInspection(airport, {
+    fields: [HOLES, { key: 'ruts', type: 'condition', label: 'Ruts' }],
+    answers: { holes: 'satisfactory', ruts: 'unsatisfactory' },
+  });
+  await renderApp(airport.supervisor, `/inspections/${id}`);
+
+  await press('Unsatisfactory 1');
+
+  expect(screen.getByText(/^(Holes|Ruts)$/)).toHaveTextContent('Ruts');
 });
 
 it('keeps typed text through a restart', async () => {

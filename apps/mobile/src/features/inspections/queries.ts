@@ -31,14 +31,26 @@ export interface InspectionFilters {
   status: InspectionStatus | null;
 }
 
-const STATUS_ORDER: InspectionStatus[] = ['in_progress', 'submitted', 'scheduled'];
+const STATUS_RANKS: Record<InspectionStatus, number> = {
+  in_progress: 0,
+  submitted: 1,
+  scheduled: 2,
+  reviewed: 2,
+  missed: 2,
+};
 
-/** Returns the active set: in progress, then submitted, then scheduled, each earliest first. */
+/** Returns those in progress, then the submitted ones, then the rest, each earliest first. */
+export function sortInspections(inspections: Inspection[]): Inspection[] {
+  return [...inspections].sort(
+    (first, second) =>
+      STATUS_RANKS[first.status] - STATUS_RANKS[second.status] || compareByDueAt(first, second),
+  );
+}
+
+/** Returns the active set, sorted. */
 export function useCurrentInspections(): LoadState<Inspection[]> {
   return mapLoadState(useActiveRecords(inspectionCollection), (inspections) =>
-    STATUS_ORDER.flatMap((status) =>
-      inspections.filter((inspection) => inspection.status === status).sort(compareByDueAt),
-    ),
+    sortInspections(inspections.filter(({ status }) => ACTIVE_INSPECTION_STATUSES.includes(status))),
   );
 }
 

@@ -9,7 +9,7 @@ import type { LoadState } from '../../ui/loadState.ts';
 import { discrepancyCollection } from '../discrepancies/queries.ts';
 
 /** Open discrepancies come from the phone at once; resolved ones follow from the server, through `history`. */
-export function useInspectionDiscrepancies(inspection: Inspection): {
+export function useInspectionDiscrepancies(inspection: Pick<Inspection, 'id' | 'discrepancyIds'>): {
   discrepancies: Discrepancy[];
   history: LoadState<Discrepancy[]>;
 } {

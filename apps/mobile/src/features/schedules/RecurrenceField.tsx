@@ -3,8 +3,6 @@ import {
   FREQUENCY_UNITS,
   LAST_MONTH_DAY,
   parseRecurrence,
-  WEEKDAY_LABELS,
-  WEEKDAYS,
   type Recurrence,
   type Weekday,
 } from '@airfield/domain/schedules/recurrence';
@@ -14,7 +12,6 @@ import { xor } from 'es-toolkit/array';
 import { range } from 'es-toolkit/math';
 import type { ReactElement } from 'react';
 import type { Control } from 'react-hook-form';
-import { Chip } from '../../ui/Chip.tsx';
 import { FieldFrame } from '../../ui/form/FieldFrame.tsx';
 import { useField } from '../../ui/form/useField.ts';
 import { Row } from '../../ui/layout.tsx';
@@ -23,7 +20,7 @@ import { SegmentedControl } from '../../ui/SegmentedControl.tsx';
 import { SelectChip } from '../../ui/SelectChip.tsx';
 import { Stepper } from '../../ui/Stepper.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { SPACING } from '../../ui/theme.ts';
+import { WeekdayPicker } from './WeekdayPicker.tsx';
 
 const FREQUENCY_OPTIONS = toOptions<Recurrence['frequency']>({
   DAILY: 'Daily',
@@ -69,20 +66,7 @@ function RecurrenceDetails({
           onChange={(value) => changeRecurrence({ interval: value })}
         />
       </Row>
-      {frequency === 'WEEKLY' && (
-        <Row wrap gap="xs" style={{ rowGap: SPACING.md }}>
-          {WEEKDAYS.map((weekday) => (
-            <Chip
-              key={weekday}
-              role="checkbox"
-              label={WEEKDAY_LABELS[weekday].slice(0, 2)}
-              accessibilityLabel={WEEKDAY_LABELS[weekday]}
-              isSelected={weekdays.includes(weekday)}
-              onPress={() => toggleWeekday(weekday)}
-            />
-          ))}
-        </Row>
-      )}
+      {frequency === 'WEEKLY' && <WeekdayPicker selectedWeekdays={weekdays} onPress={toggleWeekday} />}
       {frequency === 'MONTHLY' && (
         <Row justify="space-between">
           <Text>Day of the month</Text>
@@ -112,6 +96,11 @@ export function RecurrenceField({
     frameProps,
   } = useField<ScheduleFields, string>({ control, name: 'rrule', label: 'Repeats' });
   const recurrence = parseRecurrence(rrule, startDate);
+
+  function changeFrequency(frequency: Recurrence['frequency']): void {
+    if (frequency !== recurrence?.frequency) setValue(`FREQ=${frequency}`);
+  }
+
   return (
     <FieldFrame
       {...frameProps}
@@ -121,7 +110,7 @@ export function RecurrenceField({
         label="Repeats"
         options={FREQUENCY_OPTIONS}
         value={recurrence?.frequency ?? null}
-        onChange={(frequency) => setValue(`FREQ=${frequency}`)}
+        onChange={changeFrequency}
       />
       {recurrence && <RecurrenceDetails recurrence={recurrence} onChange={setValue} />}
     </FieldFrame>

@@ -1,4 +1,3 @@
-import { compareByDueAt, PENDING_STATUSES } from '@airfield/domain/inspections/rules';
 import { describeSchedule } from '@airfield/domain/schedules/describeSchedule';
 import type { Schedule } from '@airfield/domain/schedules/schemas';
 import { formatDate } from '@airfield/domain/time/format';
@@ -6,7 +5,6 @@ import { router } from 'expo-router';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
-import { useActiveRecords } from '../../sync/useActiveRecords.ts';
 import { Badge } from '../../ui/Badge.tsx';
 import { BottomBar } from '../../ui/BottomBar.tsx';
 import { Button } from '../../ui/Button.tsx';
@@ -17,14 +15,12 @@ import { goBack } from '../../ui/navigation.ts';
 import { OverflowMenu } from '../../ui/OverflowMenu.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { ScrollContent } from '../../ui/ScrollContent.tsx';
-import { Section } from '../../ui/Section.tsx';
-import { InspectionRow } from '../inspections/InspectionRow.tsx';
-import { inspectionCollection } from '../inspections/queries.ts';
 import { RecordHeading } from '../records/RecordHeading.tsx';
 import { RouteRecord } from '../records/RouteRecord.tsx';
 import { useScheduleMutations } from './mutations.ts';
 import { NextDates } from './NextDates.tsx';
 import { scheduleCollection, useAssigneeNames } from './queries.ts';
+import { ScheduleInspections } from './ScheduleInspections.tsx';
 
 function ScheduleMenu({ schedule }: { schedule: Schedule }): ReactElement {
   const { deleteSchedule } = useScheduleMutations();
@@ -61,10 +57,6 @@ function ScheduleDetail({
 }): ReactElement {
   const { setSchedulePaused } = useScheduleMutations();
   const assigneeNames = useAssigneeNames(schedule.assigneeIds);
-  const { data: inspections = [] } = useActiveRecords(inspectionCollection);
-  const occurrences = inspections
-    .filter(({ scheduleId, status }) => scheduleId === schedule.id && PENDING_STATUSES.includes(status))
-    .sort(compareByDueAt);
 
   return (
     <Screen title="Schedule" actions={<ScheduleMenu schedule={schedule} />}>
@@ -82,15 +74,7 @@ function ScheduleDetail({
           <DetailRow label="Assignees" value={assigneeNames} />
           <DetailRow label="Start date" value={formatDate(schedule.startDate, 'utc')} />
         </Card>
-        {occurrences.length > 0 && (
-          <Section title="Coming up">
-            <Card>
-              {occurrences.map((occurrence) => (
-                <InspectionRow key={occurrence.id} inspection={occurrence} />
-              ))}
-            </Card>
-          </Section>
-        )}
+        <ScheduleInspections scheduleId={schedule.id} />
       </ScrollContent>
       <BottomBar>
         <Button

@@ -28,6 +28,10 @@ export function useSchedules(): LoadState<Schedule[]> {
   );
 }
 
+export function useTemplateSchedules(templateId: string): Schedule[] {
+  return useSchedules().data?.filter((schedule) => schedule.templateId === templateId) ?? [];
+}
+
 export function useAssigneeNames(assigneeIds: string[]): string {
   const getMemberName = useMemberNames();
   return assigneeIds.length === 0

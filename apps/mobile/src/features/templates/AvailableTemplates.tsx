@@ -1,4 +1,5 @@
 import type { Template } from '@airfield/domain/templates/schemas';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { FallbackScreen } from '../../ui/LoadFallback.tsx';
 import { Screen } from '../../ui/Screen.tsx';
@@ -11,6 +12,11 @@ interface AvailableTemplatesProps {
   children: (templates: Template[]) => ReactElement;
 }
 
+/** Returns the id to preselect when there is nothing else to choose. */
+export function getOnlyTemplateId(templates: Template[]): string | undefined {
+  return templates.length === 1 ? templates[0]?.id : undefined;
+}
+
 /** Renders a screen that needs at least one template, or explains why it cannot. */
 export function AvailableTemplates({ title, children }: AvailableTemplatesProps): ReactElement {
   const state = useAvailableTemplates();
@@ -19,7 +25,8 @@ export function AvailableTemplates({ title, children }: AvailableTemplatesProps)
   return (
     <Screen title={title} variant="form">
       <ScrollContent>
-        <NoTemplates />
+        {/* The new template's screen offers to schedule and start it, so this screen leaves the stack. */}
+        <NoTemplates openRoute={router.replace} />
       </ScrollContent>
     </Screen>
   );

@@ -1,10 +1,15 @@
+import { router } from 'expo-router';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import { useState, type ReactElement } from 'react';
 import { usePermission } from '../../sync/airportContext.ts';
 import { EmptyState } from '../../ui/EmptyState.tsx';
 import { StarterSheet } from './StarterSheet.tsx';
 
-export function NoTemplates(): ReactElement {
+export function NoTemplates({
+  openRoute = router.push,
+}: {
+  openRoute?: (route: string) => void;
+}): ReactElement {
   const canWrite = usePermission('template:write');
   const [isChoosing, setIsChoosing] = useState(false);
   return (
@@ -14,12 +19,12 @@ export function NoTemplates(): ReactElement {
         title="No templates yet"
         message={
           canWrite
-            ? 'Every inspection follows a template. Start from the daily self-inspection, or build your own.'
+            ? 'Every inspection follows a template. Pick a ready-made one, or build your own.'
             : 'Every inspection follows a template. Ask a manager to add one.'
         }
         action={canWrite && { label: 'Add a template', onPress: () => setIsChoosing(true) }}
       />
-      {isChoosing && <StarterSheet onClose={() => setIsChoosing(false)} />}
+      {isChoosing && <StarterSheet openRoute={openRoute} onClose={() => setIsChoosing(false)} />}
     </>
   );
 }

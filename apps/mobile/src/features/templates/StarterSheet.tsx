@@ -1,5 +1,4 @@
 import { STARTER_TEMPLATES } from '@airfield/domain/templates/starterTemplates';
-import { router } from 'expo-router';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
@@ -21,13 +20,12 @@ const ROUTE_OPTIONS = [
   })),
 ];
 
-export function StarterSheet({ onClose }: { onClose: () => void }): ReactElement {
-  return (
-    <OptionSheet
-      title="Start from"
-      options={ROUTE_OPTIONS}
-      onSelect={(route) => router.push(route)}
-      onClose={onClose}
-    />
-  );
+interface StarterSheetProps {
+  /** Called with the route of the chosen starter's form. */
+  openRoute: (route: string) => void;
+  onClose: () => void;
+}
+
+export function StarterSheet({ openRoute, onClose }: StarterSheetProps): ReactElement {
+  return <OptionSheet title="Start from" options={ROUTE_OPTIONS} onSelect={openRoute} onClose={onClose} />;
 }

@@ -1,14 +1,19 @@
+import { describeSchedule } from '@airfield/domain/schedules/describeSchedule';
 import type { Template } from '@airfield/domain/templates/schemas';
 import { router } from 'expo-router';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Plus from 'lucide-react-native/icons/plus';
 import { memo, useState, type ReactElement } from 'react';
 import { usePermission } from '../../sync/airportContext.ts';
+import { Badge } from '../../ui/Badge.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
 import { IconTile } from '../../ui/IconTile.tsx';
+import { Row } from '../../ui/layout.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { RecordList } from '../../ui/RecordList.tsx';
 import { Screen } from '../../ui/Screen.tsx';
+import { useTemplateSchedules } from '../schedules/queries.ts';
 import { SyncBadgeOrChevron } from '../sync/SyncBadge.tsx';
 import { describeTemplate } from './describeTemplate.ts';
 import { NoTemplates } from './NoTemplates.tsx';
@@ -16,6 +21,7 @@ import { useAllTemplates } from './queries.ts';
 import { StarterSheet } from './StarterSheet.tsx';
 
 const TemplateRow = memo(function TemplateRow({ template }: { template: Template }): ReactElement {
+  const activeSchedules = useTemplateSchedules(template.id).filter(({ isPaused }) => !isPaused);
   return (
     <ListRow
       title={template.name}
@@ -23,7 +29,15 @@ const TemplateRow = memo(function TemplateRow({ template }: { template: Template
       leading={<IconTile icon={ClipboardList} tone={template.isArchived ? 'neutral' : 'primary'} />}
       trailing={<SyncBadgeOrChevron recordId={template.id} />}
       onPress={() => router.push(`/templates/${template.id}`)}
-    />
+    >
+      {activeSchedules.length > 0 && (
+        <Row wrap>
+          {activeSchedules.map((schedule) => (
+            <Badge key={schedule.id} icon={CalendarClock} label={describeSchedule(schedule)} />
+          ))}
+        </Row>
+      )}
+    </ListRow>
   );
 });
 
@@ -43,7 +57,7 @@ export function TemplateListScreen(): ReactElement {
         getSectionTitle={(template) => (template.isArchived ? 'Archived' : '')}
         empty={<NoTemplates />}
       />
-      {isChoosing && <StarterSheet onClose={() => setIsChoosing(false)} />}
+      {isChoosing && <StarterSheet openRoute={router.push} onClose={() => setIsChoosing(false)} />}
     </Screen>
   );
 }

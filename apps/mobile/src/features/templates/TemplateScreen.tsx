@@ -15,7 +15,7 @@ import { FieldOutline } from '../forms/editor/FieldOutline.tsx';
 import { PreviewButton } from '../forms/editor/PreviewButton.tsx';
 import { RecordHeading } from '../records/RecordHeading.tsx';
 import { RouteRecord } from '../records/RouteRecord.tsx';
-import { useSchedules } from '../schedules/queries.ts';
+import { useTemplateSchedules } from '../schedules/queries.ts';
 import { ScheduleLinkRow } from '../schedules/ScheduleRows.tsx';
 import { templateCollection } from './queries.ts';
 import { TemplateMenu } from './TemplateMenu.tsx';
@@ -28,7 +28,7 @@ function TemplateDetail({
   onRefresh: () => Promise<unknown>;
 }): ReactElement {
   const canWrite = usePermission('template:write');
-  const schedules = useSchedules().data?.filter(({ templateId }) => templateId === template.id) ?? [];
+  const schedules = useTemplateSchedules(template.id);
   return (
     <Screen title="Template" actions={canWrite && <TemplateMenu template={template} schedules={schedules} />}>
       <ScrollContent onRefresh={onRefresh}>

@@ -22,6 +22,29 @@ it('builds a template with a dropdown', async () => {
   ]);
 });
 
+it('adds a field at the end of its section', async () => {
+  const airport = await createAirport();
+  const { id } = await createTemplate(airport, {
+    fields: [
+      { key: 'pavement', type: 'section', label: 'Pavement' },
+      { key: 'holes', type: 'condition', label: 'Holes' },
+      { key: 'signs', type: 'section', label: 'Signs' },
+    ],
+  });
+  const phone = await renderApp(airport.manager, `/templates/${id}/edit`);
+
+  await press('Add a field to Pavement');
+  await press('Yes or no');
+  await fillField('Label', 'Swept');
+  await press('Done');
+  await press('Save template');
+  await waitUntilSynced(phone);
+
+  expect(await airport.manager.get(`templates/${id}`)).toMatchObject({
+    fields: [{ label: 'Pavement' }, { label: 'Holes' }, { label: 'Swept' }, { label: 'Signs' }],
+  });
+});
+
 it('duplicates a template', async () => {
   const airport = await createAirport();
   const { id, fields } = await createTemplate(airport, { name: 'Gate check' });
@@ -78,19 +101,25 @@ it('schedules a template in plain words', async () => {
   ]);
 });
 
-it('defines a custom field for hazards', async () => {
+it("keeps a schedule's weekdays when its frequency is pressed again", async () => {
   const airport = await createAirport();
-  const phone = await renderApp(airport.manager, '/custom-field-sets');
+  const { id } = await createSchedule(airport, { rrule: 'FREQ=WEEKLY;BYDAY=MO,FR' });
+  await renderApp(airport.supervisor, `/schedules/${id}/edit`);
 
-  await press('Hazards');
-  await press('Add field');
-  await press('Yes or no');
-  await fillField('Label', 'Tower told');
-  await press('Done');
-  await press('Save fields');
-  await waitUntilSynced(phone);
+  await press('Weekly');
 
-  expect(await airport.manager.list('custom-field-sets')).toMatchObject([
-    { module: 'hazard', fields: [{ type: 'yes_no', label: 'Tower told' }] },
-  ]);
+  expect(screen.getByLabelText('Monday')).toBeChecked();
+});
+
+it('returns to Home after the first template was added from the set-up step', async () => {
+  await renderApp((await createAirport()).manager);
+  await press('Schedule the daily inspection');
+  await press('Add a template');
+  await press('Asset check');
+  await press('Save template');
+  await screen.findByText('Add a schedule');
+
+  await press('Back');
+
+  expect(await screen.findByText('Set up this airport')).toBeOnTheScreen();
 });

@@ -29,7 +29,7 @@ function ReviewStepRow({ workOrder, step }: { workOrder: WorkOrder; step: Review
 
   if (step.signature && step.signedAt) {
     const signatureImage = (
-      <View role="img" aria-label={`Signed by ${signerName}`} style={{ width: 88, height: 44 }}>
+      <View accessible role="img" aria-label={`Signed by ${signerName}`} style={{ width: 88, height: 44 }}>
         <SignatureImage signature={step.signature} strokeWidth={6} />
       </View>
     );

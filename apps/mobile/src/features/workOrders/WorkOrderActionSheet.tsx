@@ -3,10 +3,10 @@ import type { WorkOrderAction } from '@airfield/domain/workOrders/rules';
 import { submissionSchema, type WorkOrder } from '@airfield/domain/workOrders/schemas';
 import type { ReactElement } from 'react';
 import { OptionSheet } from '../../ui/OptionSheet.tsx';
-import { useMemberOptions } from '../members/useMemberOptions.tsx';
 import { TextPromptSheet } from '../records/TextPromptSheet.tsx';
 import { useWorkOrderMutations } from './mutations.ts';
 import { SignatureSheet } from './SignatureSheet.tsx';
+import { useAssigneeOptions } from './useAssigneeOptions.ts';
 
 export type ActionWithInput = Exclude<WorkOrderAction, 'approve'>;
 
@@ -22,7 +22,7 @@ export function WorkOrderActionSheet({
   onClose,
 }: WorkOrderActionSheetProps): ReactElement {
   const mutations = useWorkOrderMutations(workOrder);
-  const memberOptions = useMemberOptions(workOrder.scope);
+  const assigneeOptions = useAssigneeOptions(workOrder.scope);
   const promptProps = { draftKey: `${action}:${workOrder.id}`, onClose };
 
   switch (action) {
@@ -30,7 +30,7 @@ export function WorkOrderActionSheet({
       return (
         <OptionSheet
           title="Assign to"
-          options={memberOptions}
+          options={assigneeOptions}
           value={workOrder.assigneeId}
           onSelect={mutations.assignWorkOrder}
           onClose={onClose}
@@ -43,6 +43,7 @@ export function WorkOrderActionSheet({
           title={`Reject “${workOrder.title}”?`}
           message="The person who raised it is told why."
           label="Reason"
+          suggestions={['Not needed', 'Already planned', 'Duplicate']}
           submitLabel="Reject work order"
           isDestructive
           schema={reasonSchema}
@@ -56,6 +57,7 @@ export function WorkOrderActionSheet({
           title="Work finished"
           message="This note is the record of the repair, and cannot change once it is signed."
           label="What was done"
+          initialText={workOrder.completionNote ?? ''}
           submitLabel="Submit"
           schema={submissionSchema.shape.completionNote}
           onSubmit={mutations.submitWorkOrder}

@@ -1,6 +1,7 @@
 import { SCOPE_LABELS } from '@airfield/domain/members/schemas';
 import { joinDetails } from '@airfield/domain/text/format';
 import { formatDateTime, formatDayAndTime } from '@airfield/domain/time/format';
+import { isWorkOrderUnfinished } from '@airfield/domain/workOrders/rules';
 import type { WorkOrder } from '@airfield/domain/workOrders/schemas';
 import type { ReactElement } from 'react';
 import { useAirportClock } from '../../sync/airportContext.ts';
@@ -13,11 +14,14 @@ export function WorkOrderFacts({ workOrder }: { workOrder: WorkOrder }): ReactEl
   const clock = useAirportClock();
   const getMemberName = useMemberNames();
   const { dueAt, approvedAt } = workOrder;
+  const assigneeName = getMemberName(workOrder.assigneeId);
+  // WorkOrderSummary shows the assignee and the due time of unfinished work.
+  const isFinished = !isWorkOrderUnfinished(workOrder);
   return (
     <Section title="Details">
       <Card>
-        <DetailRow label="Assignee" value={getMemberName(workOrder.assigneeId) ?? 'Unassigned'} />
-        {dueAt ? <DetailRow label="Due" value={formatDateTime(dueAt, clock.timezone)} /> : null}
+        {isFinished && assigneeName ? <DetailRow label="Assignee" value={assigneeName} /> : null}
+        {isFinished && dueAt ? <DetailRow label="Due" value={formatDateTime(dueAt, clock.timezone)} /> : null}
         <DetailRow label="Category" value={joinDetails(workOrder.category, SCOPE_LABELS[workOrder.scope])} />
         <DetailRow
           label="Raised"

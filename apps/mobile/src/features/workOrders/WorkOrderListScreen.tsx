@@ -8,30 +8,21 @@ import { omit } from 'es-toolkit/object';
 import { router, useLocalSearchParams } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
-import Wrench from 'lucide-react-native/icons/wrench';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
-import { EmptyState, NoMatches } from '../../ui/EmptyState.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
 import { RecordList } from '../../ui/RecordList.tsx';
 import { Screen, Toolbar } from '../../ui/Screen.tsx';
 import { SearchField } from '../../ui/SearchField.tsx';
 import { useDebouncedSearch } from '../search/useDebouncedSearch.ts';
-import { useFilterLabels, type ListFilters } from './list/listFilters.ts';
+import { EmptyTab } from './list/EmptyTab.tsx';
+import type { ListFilters } from './list/listFilters.ts';
+import { useTabCounts } from './list/useTabCounts.ts';
 import { WorkOrderFilterBar } from './list/WorkOrderFilterBar.tsx';
 import { WorkOrderTabs } from './list/WorkOrderTabs.tsx';
 import { WorkOrderTiles } from './list/WorkOrderTiles.tsx';
 import { useWorkOrders } from './queries.ts';
 import { WorkOrderRow } from './WorkOrderRow.tsx';
-
-const EMPTY_MESSAGES: Record<WorkOrderStatus, string> = {
-  pending_approval: 'New work orders wait here for a supervisor’s approval.',
-  open: 'Approved work orders wait here until they are assigned.',
-  in_progress: 'Assigned work orders stay here until the work is submitted.',
-  in_review: 'Finished work waits here for its signatures.',
-  closed: 'Signed-off work orders are kept here.',
-  rejected: 'Work orders that were not approved are kept here with their reason.',
-};
 
 function openNewWorkOrder(): void {
   router.push('/work-orders/new');
@@ -51,7 +42,7 @@ export function WorkOrderListScreen(): ReactElement {
   const isActiveTab = ACTIVE_WORK_ORDER_STATUSES.includes(status);
   const appliedSort = sort ?? (isActiveTab ? 'priority' : 'newest');
   const filters = { ...chipFilters, search: useDebouncedSearch(search ?? '') || undefined };
-  const filterLabels = useFilterLabels(filters);
+  const tabCounts = useTabCounts(filters);
   const workOrders = useWorkOrders({ ...filters, status: [status] }, appliedSort);
 
   function applyTile(newFilters: ListFilters, matchingStatuses: WorkOrderStatus[]): void {
@@ -80,17 +71,15 @@ export function WorkOrderListScreen(): ReactElement {
       <IconButton icon={Plus} label="New work order" isFilled onPress={openNewWorkOrder} />
     </>
   );
-  const emptyState =
-    filterLabels.length > 0 ? (
-      <NoMatches filterLabels={filterLabels} onClear={clearFilters} />
-    ) : (
-      <EmptyState
-        icon={Wrench}
-        title="No work orders here"
-        message={EMPTY_MESSAGES[status]}
-        action={status === 'pending_approval' && { label: 'Add a work order', onPress: openNewWorkOrder }}
-      />
-    );
+  const emptyState = (
+    <EmptyTab
+      status={status}
+      filters={filters}
+      counts={tabCounts}
+      onShowTab={showTab}
+      onClearFilters={clearFilters}
+    />
+  );
 
   return (
     <Screen title="Work orders" variant="tab" actions={actions}>
@@ -101,7 +90,7 @@ export function WorkOrderListScreen(): ReactElement {
           <SearchField label="Number, title or location" value={search} onChange={setSearch} autoFocus />
         )}
       </Toolbar>
-      <WorkOrderTabs filters={filters} value={status} onChange={showTab} />
+      <WorkOrderTabs counts={tabCounts} value={status} onChange={showTab} />
       <WorkOrderFilterBar
         filters={chipFilters}
         onChange={setChipFilters}

@@ -3,14 +3,15 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Column, Row } from '../../ui/layout.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { RADIUS, SPACING, useColors } from '../../ui/theme.ts';
+import { FONTS, RADIUS, SPACING, useColors } from '../../ui/theme.ts';
 import { WORK_ORDER_STATUS_TONES } from './WorkOrderStatusBadge.tsx';
+
+type StagedStatus = Exclude<WorkOrderStatus, 'rejected'>;
 
 const STAGE_LABELS = ['Approved', 'Assigned', 'Signed', 'Closed'];
 
-const STAGE_INDEXES: Record<WorkOrderStatus, number> = {
+const STAGE_INDEXES: Record<StagedStatus, number> = {
   pending_approval: 0,
-  rejected: 0,
   open: 1,
   in_progress: 1,
   in_review: 2,
@@ -18,7 +19,7 @@ const STAGE_INDEXES: Record<WorkOrderStatus, number> = {
 };
 
 /** Four stages; the current one carries the work order's status. */
-export function WorkOrderProgress({ status }: { status: WorkOrderStatus }): ReactElement {
+export function WorkOrderProgress({ status }: { status: StagedStatus }): ReactElement {
   const colors = useColors();
   const currentIndex = STAGE_INDEXES[status];
   const tone = WORK_ORDER_STATUS_TONES[status];
@@ -43,7 +44,12 @@ export function WorkOrderProgress({ status }: { status: WorkOrderStatus }): Reac
               }}
             />
             {isCurrent ? (
-              <Text variant="badge" color={tone} maxFontSizeMultiplier={1.1} style={{ lineHeight: 18 }}>
+              <Text
+                variant="caption"
+                color={tone}
+                maxFontSizeMultiplier={1.1}
+                style={{ fontFamily: FONTS.semibold }}
+              >
                 {WORK_ORDER_STATUS_LABELS[status]}
               </Text>
             ) : (

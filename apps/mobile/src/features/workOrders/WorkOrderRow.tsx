@@ -9,7 +9,7 @@ import type { WorkOrder } from '@airfield/domain/workOrders/schemas';
 import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useAirportClock, useMembership } from '../../sync/airportContext.ts';
 import { Badge } from '../../ui/Badge.tsx';
 import { Button } from '../../ui/Button.tsx';
@@ -23,6 +23,9 @@ import { PriorityBadge } from '../records/PriorityBadge.tsx';
 import { SyncBadge } from '../sync/SyncBadge.tsx';
 import { useWorkOrderMutations } from './mutations.ts';
 
+/** The room that the badges leave for the Approve button, at the default text size. */
+const APPROVE_BUTTON_WIDTH = 108;
+
 export const WorkOrderRow = memo(function WorkOrderRow({
   workOrder,
 }: {
@@ -32,6 +35,7 @@ export const WorkOrderRow = memo(function WorkOrderRow({
   const assigneeName = useMemberNames()(workOrder.assigneeId);
   const canApprove = canPerformAction(useMembership(), workOrder, 'approve');
   const { approveWorkOrder } = useWorkOrderMutations(workOrder);
+  const buttonMargin = { marginRight: APPROVE_BUTTON_WIDTH * useWindowDimensions().fontScale };
   const { closedAt, dueAt } = workOrder;
   const dateText = closedAt
     ? `closed ${formatDay(closedAt, clock)}`
@@ -46,7 +50,7 @@ export const WorkOrderRow = memo(function WorkOrderRow({
         <Text variant="caption">
           {joinDetails(formatWorkOrderNumber(workOrder), workOrder.category, dateText, assigneeName)}
         </Text>
-        <Row wrap style={[styles.badges, canApprove && styles.badgesBesideButton]}>
+        <Row wrap style={[styles.badges, canApprove && [styles.badgesBesideButton, buttonMargin]]}>
           <LocationBadge locationName={workOrder.locationName} />
           <PriorityBadge priority={workOrder.priority} />
           {isWorkOrderOverdue(workOrder, clock.now) && <Badge label="Overdue" tone="danger" />}
@@ -73,6 +77,6 @@ export const WorkOrderRow = memo(function WorkOrderRow({
 const styles = StyleSheet.create({
   content: { gap: SPACING.xxs, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
   badges: { marginTop: SPACING.sm },
-  badgesBesideButton: { minHeight: 40, marginTop: SPACING.xs, marginRight: 124, alignContent: 'center' },
+  badgesBesideButton: { minHeight: 40, marginTop: SPACING.xs, alignContent: 'center' },
   approveButton: { position: 'absolute', right: SPACING.md, bottom: SPACING.md },
 });

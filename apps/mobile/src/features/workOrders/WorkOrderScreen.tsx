@@ -28,6 +28,7 @@ import { WorkOrderFacts } from './WorkOrderFacts.tsx';
 import { WorkOrderLocation } from './WorkOrderLocation.tsx';
 import { WorkOrderMenu } from './WorkOrderMenu.tsx';
 import { WorkOrderProgress } from './WorkOrderProgress.tsx';
+import { WorkOrderStatusBadge } from './WorkOrderStatusBadge.tsx';
 import { WorkOrderSummary } from './WorkOrderSummary.tsx';
 
 export function WorkOrderScreen(): ReactElement {
@@ -40,10 +41,11 @@ export function WorkOrderScreen(): ReactElement {
             <RecordHeading recordId={workOrder.id} title={workOrder.title}>
               <LocationBadge locationName={workOrder.locationName} />
               <PriorityBadge priority={workOrder.priority} />
+              {workOrder.status === 'rejected' && <WorkOrderStatusBadge status="rejected" />}
               {workOrder.part139 && <Badge label="Part 139" />}
               {isWorkOrderOverdue(workOrder, now) && <Badge label="Overdue" tone="danger" />}
             </RecordHeading>
-            <WorkOrderProgress status={workOrder.status} />
+            {workOrder.status !== 'rejected' && <WorkOrderProgress status={workOrder.status} />}
             {workOrder.rejectionReason ? (
               <Banner
                 icon={CircleX}
@@ -77,7 +79,8 @@ export function WorkOrderScreen(): ReactElement {
               retentionEndDate={getWorkOrderRetentionEndDate(workOrder, timezone)}
             />
           </ScrollContent>
-          <WorkOrderActions workOrder={workOrder} />
+          {/* The key closes an open sheet when a colleague's action changes the status. */}
+          <WorkOrderActions key={workOrder.status} workOrder={workOrder} />
         </Screen>
       )}
     </RouteRecord>

@@ -1,16 +1,16 @@
-import type { Media } from '@airfield/domain/media/schemas';
-import { formatDay } from '@airfield/domain/time/format';
+import type { Media, MediaFile } from '@airfield/domain/media/schemas';
+import { isWorkOrderUnfinished } from '@airfield/domain/workOrders/rules';
 import type { WorkOrder } from '@airfield/domain/workOrders/schemas';
 import { router } from 'expo-router';
-import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
-import { useState, type ReactElement } from 'react';
-import { useAirportClock, usePermission } from '../../sync/airportContext.ts';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { usePermission } from '../../sync/airportContext.ts';
 import { useRecord } from '../../sync/useRecord.ts';
 import { Card } from '../../ui/Card.tsx';
 import { Icon } from '../../ui/Icon.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
-import { ListRow } from '../../ui/ListRow.tsx';
 import { Text } from '../../ui/Text.tsx';
+import { Touchable } from '../../ui/Touchable.tsx';
 import { discrepancyCollection } from '../discrepancies/queries.ts';
 import { InspectionLinkRow } from '../inspections/InspectionLinkRow.tsx';
 import { MediaGrid } from '../media/MediaGrid.tsx';
@@ -18,11 +18,27 @@ import { MediaTile } from '../media/MediaTile.tsx';
 import { useRecordFiles } from '../media/queries.ts';
 import { MediaViewer } from '../media/viewer/MediaViewer.tsx';
 import { Byline } from '../members/Byline.tsx';
-import { useMemberNames } from '../members/queries.ts';
 import { NotamRow } from '../notams/NotamRow.tsx';
 import { useDiscrepancyNotams } from '../notams/queries.ts';
+import { AssigneeRow } from '../records/AssigneeRow.tsx';
 
 const PHOTO_SIZE = 76;
+
+/** Shows the first of `photos` beside its children. A tap opens them all. */
+function PhotoRow({ photos, children }: { photos: MediaFile[]; children: ReactNode }): ReactElement {
+  const [isViewerOpen, setIsViewerOpen] = useState(false);
+  return (
+    <Row align="flex-start" gap="md" padding="lg">
+      {photos[0] && (
+        <Column style={{ width: PHOTO_SIZE, height: PHOTO_SIZE }}>
+          <MediaTile file={photos[0]} onPress={() => setIsViewerOpen(true)} />
+        </Column>
+      )}
+      <Column fill>{children}</Column>
+      {isViewerOpen && <MediaViewer files={photos} initialIndex={0} onClose={() => setIsViewerOpen(false)} />}
+    </Row>
+  );
+}
 
 function SourceDiscrepancy({
   discrepancyId,
@@ -31,22 +47,26 @@ function SourceDiscrepancy({
   discrepancyId: string;
   media: Media[];
 }): ReactElement {
-  const clock = useAirportClock();
-  const getMemberName = useMemberNames();
   const { data: discrepancy } = useRecord(discrepancyCollection, discrepancyId);
-  const title = discrepancy
-    ? `Found by ${getMemberName(discrepancy.createdBy) ?? 'field staff'}, ${formatDay(discrepancy.reportedAt, clock)}`
-    : 'Raised from a finding';
   const files = useRecordFiles({ id: discrepancyId, media });
+  const hasSinglePhoto = files.length === 1 && files[0]?.kind === 'photo';
   return (
     <>
-      <ListRow
-        title={title}
-        titleVariant="body"
-        leading={<Icon icon={ClipboardCheck} color="textSecondary" />}
-        onPress={() => router.push(`/discrepancies/${discrepancyId}`)}
-      />
-      {files.length > 0 && (
+      <PhotoRow photos={hasSinglePhoto ? files : []}>
+        <Touchable onPress={() => router.push(`/discrepancies/${discrepancyId}`)}>
+          <Row>
+            <Column fill gap="xs">
+              <Text variant="label" color="textSecondary">
+                Discrepancy
+              </Text>
+              <Text numberOfLines={3}>{discrepancy?.description ?? 'See what was reported'}</Text>
+              {discrepancy && <Byline userId={discrepancy.createdBy} instant={discrepancy.reportedAt} />}
+            </Column>
+            <Icon icon={ChevronRight} size={18} color="textSecondary" />
+          </Row>
+        </Touchable>
+      </PhotoRow>
+      {!hasSinglePhoto && files.length > 0 && (
         <Column padding="lg" style={{ paddingTop: 0 }}>
           <MediaGrid files={files} maxTileCount={3} />
         </Column>
@@ -57,48 +77,43 @@ function SourceDiscrepancy({
 
 /** The note, beside the latest photo of the work. */
 function CompletionNote({ workOrder }: { workOrder: WorkOrder }): ReactElement {
-  const [isViewerOpen, setIsViewerOpen] = useState(false);
-  const photos = workOrder.media.filter(
+  const photos = useRecordFiles(workOrder).filter(
     ({ id, kind }) => kind === 'photo' && workOrder.invoices.every(({ mediaId }) => mediaId !== id),
   );
-  const latestPhoto = photos.at(-1);
   return (
-    <Row align="flex-start" gap="md" padding="lg">
-      {latestPhoto && (
-        <Column style={{ width: PHOTO_SIZE, height: PHOTO_SIZE }}>
-          <MediaTile file={latestPhoto} onPress={() => setIsViewerOpen(true)} />
-        </Column>
-      )}
-      <Column fill gap="sm">
+    <PhotoRow photos={photos.reverse()}>
+      <Column gap="xs">
+        <Text variant="label" color="textSecondary">
+          What was done
+        </Text>
         <Text selectable>{workOrder.completionNote}</Text>
         <Byline userId={workOrder.submittedBy} instant={workOrder.submittedAt} />
       </Column>
-      {isViewerOpen && (
-        <MediaViewer files={photos} initialIndex={photos.length - 1} onClose={() => setIsViewerOpen(false)} />
-      )}
-    </Row>
+    </PhotoRow>
   );
 }
 
-/** What was asked for, what was done, and where it came from. */
+/** What was found, what was asked for, what was done, and who has the work while it is unfinished. */
 export function WorkOrderSummary({ workOrder }: { workOrder: WorkOrder }): ReactElement | null {
   const { description, completionNote, discrepancyId } = workOrder;
   const { data: notams = [] } = useDiscrepancyNotams(discrepancyId);
-  // A finding's page links to its own inspection.
+  // A discrepancy's screen links to its own inspection.
   const inspectionId = usePermission('inspection:run') && !discrepancyId ? workOrder.inspectionId : null;
-  if (!description && !completionNote && !discrepancyId && !inspectionId) return null;
+  const isUnfinished = isWorkOrderUnfinished(workOrder);
+  if (!isUnfinished && !description && !completionNote && !discrepancyId && !inspectionId) return null;
 
   return (
     <Card>
+      {discrepancyId ? (
+        <SourceDiscrepancy discrepancyId={discrepancyId} media={workOrder.discrepancyMedia} />
+      ) : null}
       {description ? (
         <Column padding="lg">
           <Text selectable>{description}</Text>
         </Column>
       ) : null}
       {completionNote ? <CompletionNote workOrder={workOrder} /> : null}
-      {discrepancyId ? (
-        <SourceDiscrepancy discrepancyId={discrepancyId} media={workOrder.discrepancyMedia} />
-      ) : null}
+      {isUnfinished && <AssigneeRow assigneeId={workOrder.assigneeId} dueAt={workOrder.dueAt} />}
       {notams.map((notam) => (
         <NotamRow key={notam.id} notam={notam} />
       ))}

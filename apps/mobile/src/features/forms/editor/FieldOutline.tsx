@@ -1,4 +1,5 @@
-import type { FormField } from '@airfield/domain/forms/schemas';
+import { hasOptions, type FormField } from '@airfield/domain/forms/schemas';
+import { formatCount, joinDetails } from '@airfield/domain/text/format';
 import type { ReactElement } from 'react';
 import { Icon } from '../../../ui/Icon.tsx';
 import { ListRow } from '../../../ui/ListRow.tsx';
@@ -14,7 +15,10 @@ export function FieldOutline({ fields }: { fields: FormField[] }): ReactElement 
         <ListRow
           title={field.label}
           titleVariant="body"
-          subtitle={describeField(field)}
+          subtitle={joinDetails(
+            describeField(field),
+            hasOptions(field.type) && formatCount(field.options?.length ?? 0, 'option'),
+          )}
           leading={<Icon icon={FIELD_TYPES[field.type].icon} color="textSecondary" />}
         />
       )}

@@ -1,10 +1,5 @@
-import {
-  FIELD_TYPE_LABELS,
-  hasOptions,
-  type FieldType,
-  type FormField,
-} from '@airfield/domain/forms/schemas';
-import { formatCount, joinDetails } from '@airfield/domain/text/format';
+import { FIELD_TYPE_LABELS, type FieldType, type FormField } from '@airfield/domain/forms/schemas';
+import { joinDetails } from '@airfield/domain/text/format';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Camera from 'lucide-react-native/icons/camera';
 import Hash from 'lucide-react-native/icons/hash';
@@ -34,11 +29,7 @@ export const FIELD_TYPES: Record<FieldType, { icon: IconComponent; description: 
   section: { icon: Heading, description: 'Groups the fields under it' },
 };
 
-/** "Dropdown · Required · 3 options" */
-export function describeField({ type, options = [], required }: FormField): string {
-  return joinDetails(
-    FIELD_TYPE_LABELS[type],
-    required && 'Required',
-    hasOptions(type) && formatCount(options.length, 'option'),
-  );
+/** "Dropdown · Required" */
+export function describeField({ type, required }: FormField): string {
+  return joinDetails(FIELD_TYPE_LABELS[type], required && 'Required');
 }

@@ -1,9 +1,4 @@
-import {
-  CONDITION_LABELS,
-  conditionSchema,
-  type Answer,
-  type Condition,
-} from '@airfield/domain/forms/schemas';
+import { CONDITION_LABELS, conditionSchema, type Answer } from '@airfield/domain/forms/schemas';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -13,13 +8,8 @@ import { OptionSheet } from '../../../ui/OptionSheet.tsx';
 import { Text } from '../../../ui/Text.tsx';
 import { RADIUS, TOUCH_TARGET_SIZE, useColors, type Tone } from '../../../ui/theme.ts';
 import { Touchable } from '../../../ui/Touchable.tsx';
+import { CONDITION_TONES } from '../conditions.ts';
 import type { InputProps } from './inputProps.ts';
-
-export const CONDITION_TONES: Record<Condition, Tone> = {
-  satisfactory: 'success',
-  unsatisfactory: 'danger',
-  not_applicable: 'neutral',
-};
 
 interface Choice {
   value: Answer;

@@ -4,10 +4,11 @@ import {
   getCompletionRatio,
   getQuestions,
 } from '@airfield/domain/forms/answers';
+import type { FormField } from '@airfield/domain/forms/schemas';
 import { splitIntoSections } from '@airfield/domain/forms/sections';
 import type { Inspection } from '@airfield/domain/inspections/schemas';
 import Info from 'lucide-react-native/icons/info';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { Banner } from '../../../ui/Banner.tsx';
 import { BottomBar } from '../../../ui/BottomBar.tsx';
 import { Button } from '../../../ui/Button.tsx';
@@ -53,25 +54,41 @@ export function InspectionForm({ inspection, isReplacement }: InspectionFormProp
       ? 0
       : findSectionIndex(fields.find(({ key }) => key in missingMessages)?.key),
   );
-  const [refusalCount, setRefusalCount] = useState(0);
-  const [focusedKey, setFocusedKey] = useState<string | null>(null);
+  const [wasSubmitted, setWasSubmitted] = useState(false);
+  const [scrollRequest, setScrollRequest] = useState<{ fieldKey: string; count: number } | null>(null);
+  // Invalid input is not saved, so leaving its section would lose it.
+  const invalidKeysRef = useRef(new Set<string>());
+  const registerInvalidKey = useCallback((fieldKey: string) => {
+    invalidKeysRef.current.add(fieldKey);
+    return () => void invalidKeysRef.current.delete(fieldKey);
+  }, []);
 
-  function showSection(index: number, fieldKey: string | null = null): void {
+  function findInvalidField(): FormField | undefined {
+    return fields.find(({ key }) => invalidKeysRef.current.has(key));
+  }
+
+  function showField({ key }: FormField): void {
+    setSectionIndex(findSectionIndex(key));
+    setScrollRequest({ fieldKey: key, count: (scrollRequest?.count ?? 0) + 1 });
+  }
+
+  function showSection(index: number): void {
     flushAnswers();
+    const invalidField = findInvalidField();
+    if (invalidField) return showField(invalidField);
     setSectionIndex(index);
-    setFocusedKey(fieldKey);
+    setScrollRequest(null);
   }
 
   function submitAnswers(): void {
     const errors = findMissingAnswers(fields, flushAnswers());
-    const missingField = fields.find(({ key }) => key in errors);
-    if (missingField) {
-      setRefusalCount(refusalCount + 1);
-      showSection(findSectionIndex(missingField.key), missingField.key);
-    } else if (submitInspection(inspection)) goBack();
+    const errorField = findInvalidField() ?? fields.find(({ key }) => key in errors);
+    setWasSubmitted(true);
+    if (errorField) showField(errorField);
+    else if (submitInspection(inspection)) goBack();
   }
 
-  const isCorrected = refusalCount > 0 && Object.keys(missingMessages).length === 0;
+  const isCorrected = wasSubmitted && Object.keys(missingMessages).length === 0;
   const tabs = sections.map(({ title, questions }, index) => ({
     value: String(index),
     label: `${title ?? 'General'} ${countAnswers(questions, answers)}/${questions.length}`,
@@ -116,9 +133,10 @@ export function InspectionForm({ inspection, isReplacement }: InspectionFormProp
                 inspectionId={inspection.id}
                 field={field}
                 savedAnswer={answers[field.key] ?? null}
-                missingMessage={refusalCount > 0 ? missingMessages[field.key] : undefined}
-                scrollRequestCount={field.key === focusedKey ? refusalCount : 0}
+                missingMessage={wasSubmitted ? missingMessages[field.key] : undefined}
+                scrollRequestCount={field.key === scrollRequest?.fieldKey ? scrollRequest.count : 0}
                 onChange={changeAnswer}
+                onInvalid={registerInvalidKey}
               />
             ))}
           </Card>

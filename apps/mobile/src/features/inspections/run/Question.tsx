@@ -4,13 +4,15 @@ import type { MediaFile } from '@airfield/domain/media/schemas';
 import { router } from 'expo-router';
 import Flag from 'lucide-react-native/icons/flag';
 import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
-import { useActiveRecords } from '../../../sync/useActiveRecords.ts';
+import { useRecord } from '../../../sync/useRecord.ts';
 import { Button, ButtonRow } from '../../../ui/Button.tsx';
 import { Card } from '../../../ui/Card.tsx';
 import { Column } from '../../../ui/layout.tsx';
 import { DiscrepancyRow } from '../../discrepancies/DiscrepancyRow.tsx';
-import { discrepancyCollection } from '../../discrepancies/queries.ts';
 import { AnswerField } from '../../forms/AnswerField.tsx';
+import { isUnsatisfactory } from '../../forms/conditions.ts';
+import { inspectionCollection } from '../queries.ts';
+import { useInspectionDiscrepancies } from '../useInspectionDiscrepancies.ts';
 import type { ChangeAnswer } from './useAutosave.ts';
 
 type DiscrepancySource = { inspectionId: string; fieldKey: string };
@@ -20,9 +22,12 @@ function openDiscrepancyForm(source: DiscrepancySource): void {
 }
 
 function QuestionDiscrepancies(source: DiscrepancySource): ReactElement {
-  const { data: openDiscrepancies = [] } = useActiveRecords(discrepancyCollection);
-  const discrepancies = openDiscrepancies.filter(
-    ({ inspectionId, fieldKey }) => inspectionId === source.inspectionId && fieldKey === source.fieldKey,
+  const { data: inspection = { id: source.inspectionId, discrepancyIds: [] } } = useRecord(
+    inspectionCollection,
+    source.inspectionId,
+  );
+  const discrepancies = useInspectionDiscrepancies(inspection).discrepancies.filter(
+    ({ fieldKey }) => fieldKey === source.fieldKey,
   );
   return (
     <>
@@ -63,6 +68,8 @@ interface QuestionProps {
   /** Each new value above 0 scrolls the question into view. */
   scrollRequestCount: number;
   onChange: ChangeAnswer;
+  /** Called when the input becomes invalid. It returns the function to call when that ends. */
+  onInvalid: (fieldKey: string) => () => void;
 }
 
 /** Holds its own input, so that typing renders no other question. */
@@ -73,6 +80,7 @@ export const Question = memo(function Question({
   missingMessage,
   scrollRequestCount,
   onChange,
+  onInvalid,
 }: QuestionProps): ReactElement {
   const focusRef = useRef<{ focus: () => void }>(null);
   const [input, setInput] = useState(savedAnswer);
@@ -82,8 +90,9 @@ export const Question = memo(function Question({
     if (toSavedAnswer(field, input) !== savedAnswer) setInput(savedAnswer);
   }
   const source = { inspectionId, fieldKey: field.key };
-  const isUnsatisfactory = (answer: Answer | null): boolean =>
-    field.type === 'condition' && answer === 'unsatisfactory';
+  const inputError = findInputError(field, input);
+
+  useEffect(() => (inputError ? onInvalid(field.key) : undefined), [inputError, field.key, onInvalid]);
 
   useEffect(() => {
     if (scrollRequestCount === 0) return;
@@ -95,7 +104,7 @@ export const Question = memo(function Question({
   function changeInput(newInput: Answer | null, pickedFiles?: MediaFile[]): void {
     setInput(newInput);
     onChange(field, toSavedAnswer(field, newInput), pickedFiles);
-    if (isUnsatisfactory(newInput) && !isUnsatisfactory(input)) openDiscrepancyForm(source);
+    if (isUnsatisfactory(field, newInput) && !isUnsatisfactory(field, input)) openDiscrepancyForm(source);
   }
 
   return (
@@ -104,10 +113,10 @@ export const Question = memo(function Question({
         field={field}
         answer={input}
         onChange={changeInput}
-        errorMessage={isAnswered(input) ? findInputError(field, input) : missingMessage}
+        errorMessage={isAnswered(input) ? inputError : missingMessage}
         focusRef={focusRef}
       />
-      {isUnsatisfactory(input) && <QuestionDiscrepancies {...source} />}
+      {isUnsatisfactory(field, input) && <QuestionDiscrepancies {...source} />}
     </Column>
   );
 });

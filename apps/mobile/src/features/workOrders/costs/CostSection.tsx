@@ -27,14 +27,15 @@ export function CostSection({ workOrder }: { workOrder: WorkOrder }): ReactEleme
   const hasRows = parts.length + invoices.length > 0;
   const closeSheet = (): void => setSelectedId(null);
 
-  const total = formatMoney(getTotalCostCents(workOrder), currency);
+  const totalCents = getTotalCostCents(workOrder);
+  const total = formatMoney(totalCents, currency);
   const totalText = (
     <Text variant="bodyStrong" color="primary" aria-label={`Total cost: ${total}`}>
       {total}
     </Text>
   );
   return (
-    <Section title="Parts and invoices" action={hasRows && totalText}>
+    <Section title="Parts and invoices" action={totalCents > 0 && totalText}>
       {hasRows && (
         <Card>
           {parts.map((part) => (

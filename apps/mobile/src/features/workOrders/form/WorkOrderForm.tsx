@@ -1,6 +1,4 @@
-import { hasPermission, hasScope } from '@airfield/domain/members/permissions';
-import { SCOPE_LABELS } from '@airfield/domain/members/schemas';
-import { PRIORITY_LABELS } from '@airfield/domain/records/priority';
+import { hasPermission } from '@airfield/domain/members/permissions';
 import { isPartInScope } from '@airfield/domain/warehouse/rules';
 import type { WorkOrder, WorkOrderFields } from '@airfield/domain/workOrders/schemas';
 import { router } from 'expo-router';
@@ -10,14 +8,10 @@ import { useActiveRecords } from '../../../sync/useActiveRecords.ts';
 import { useDraftForm } from '../../../sync/useDraftForm.ts';
 import { InstantField } from '../../../ui/form/DateFields.tsx';
 import { FormScreen } from '../../../ui/form/FormScreen.tsx';
-import { SegmentedField } from '../../../ui/form/SegmentedField.tsx';
-import { SelectField } from '../../../ui/form/SelectField.tsx';
 import { SwitchField } from '../../../ui/form/SwitchField.tsx';
 import { TextField } from '../../../ui/form/TextField.tsx';
 import { goBack } from '../../../ui/navigation.ts';
-import { toOptions } from '../../../ui/OptionSheet.tsx';
 import { MultiAssetField } from '../../assets/AssetFields.tsx';
-import { useCategoryNames } from '../../categories/queries.ts';
 import { MediaField } from '../../media/MediaField.tsx';
 import { useEnqueueUploads } from '../../media/mutations.ts';
 import { partCollection } from '../../warehouse/queries.ts';
@@ -25,6 +19,7 @@ import { useWorkOrderEdits } from '../useWorkOrderEdits.ts';
 import { LinkedInspectionField } from './LinkedInspectionField.tsx';
 import { LocationField } from './LocationField.tsx';
 import { NeededPartsField } from './NeededPartsField.tsx';
+import { WorkOrderBasicFields } from './WorkOrderBasicFields.tsx';
 import { workOrderFormSchema, type WorkOrderFormValues } from './workOrderFormSchema.ts';
 
 interface WorkOrderFormProps {
@@ -37,7 +32,6 @@ interface WorkOrderFormProps {
 export function WorkOrderForm({ draftKey, initialFields, workOrder }: WorkOrderFormProps): ReactElement {
   const clock = useAirportClock();
   const membership = useMembership();
-  const categoryOptions = useCategoryNames().map((name) => ({ value: name, label: name }));
   const { data: parts = [] } = useActiveRecords(partCollection);
   const { createWorkOrder, editWorkOrder } = useWorkOrderEdits();
   const enqueueUploads = useEnqueueUploads();
@@ -77,26 +71,7 @@ export function WorkOrderForm({ draftKey, initialFields, workOrder }: WorkOrderF
       )}
       onDiscardDraft={discardDraft}
     >
-      <SegmentedField
-        control={control}
-        name="scope"
-        label="Scope"
-        options={toOptions(SCOPE_LABELS).filter(({ value }) => hasScope(membership, value))}
-      />
-      <TextField control={control} name="title" label="Title" placeholder="What needs doing" />
-      <SelectField
-        control={control}
-        name="category"
-        label="Category"
-        placeholder="Choose a category"
-        options={categoryOptions}
-      />
-      <SegmentedField
-        control={control}
-        name="priority"
-        label="Priority"
-        options={toOptions(PRIORITY_LABELS)}
-      />
+      <WorkOrderBasicFields control={control} />
       <MultiAssetField control={control} name="assetIds" label="Assets" isOptional />
       <NeededPartsField control={control} />
       <LocationField control={control} />

@@ -1,0 +1,1 @@
+export { EditDiscrepancyScreen as default } from '../../../../features/discrepancies/EditDiscrepancyScreen.tsx';
