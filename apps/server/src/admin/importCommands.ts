@@ -68,6 +68,8 @@ async function importFile(kind: ImportKind, filePath: string, commandOptions: Co
   if (isPreview) printPreview(report);
   const verb = isPreview ? 'Would import' : 'Imported';
   console.log(`${verb} ${formatRecordCount(kind, countChanges(report))}: ${formatOutcomeCounts(report)}.`);
+  for (const { name, assetCount } of report.layers)
+    console.log(`  ${name}: ${formatRecordCount(kind, assetCount)}`);
   for (const note of report.notes) console.log(`  ${note}`);
 }
 

@@ -59,5 +59,8 @@ export const importReportSchema = z.object({
   counts: z.record(importOutcomeSchema, z.int()),
   rows: z.array(rowResultSchema).describe('The first 100 rows of each outcome'),
   notes: z.array(z.string()),
+  layers: z
+    .array(z.object({ name: z.string(), assetCount: z.int() }))
+    .describe('For assets, the 40 largest layers of the file, the largest first'),
 });
 export type ImportReport = z.infer<typeof importReportSchema>;

@@ -1,4 +1,4 @@
-import type { ImportOptions, RowResult } from '@airfield/domain/imports/schemas';
+import type { ImportOptions, ImportReport, RowResult } from '@airfield/domain/imports/schemas';
 import type { z } from 'zod';
 import type { AirportContext } from '../../database/context.ts';
 import type { FieldDefinitions } from './tables/matchColumns.ts';
@@ -9,6 +9,7 @@ export interface ImportPlan {
   results: RowResult[];
   /** Sentences for users about effects that belong to no single row. */
   notes: string[];
+  layers?: ImportReport['layers'];
   /** Must run in the transaction that made the plan. */
   writeRecords: () => Promise<void>;
 }
@@ -39,7 +40,7 @@ export function convertRows<Field extends string, Values>(
       if (!(error instanceof RowError)) throw error;
       refusals.push({
         rowNumber,
-        name: row.getText(nameField) ?? '',
+        name: row.getRawText(nameField),
         outcome: 'refused',
         reason: error.message,
       });

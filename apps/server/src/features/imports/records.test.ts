@@ -203,6 +203,20 @@ describe('assets', () => {
     ]);
   });
 
+  it('counts the assets of each layer, the largest first', async ({ airport }) => {
+    const { layers } = await previewImport(airport, 'assets', [
+      'Name,Layer,Lat,Lon',
+      'Gate 14,Gates,40,-105',
+      'Drain 7,Drains,40,-105',
+      'Drain 8,Drains,40,-105',
+    ]);
+
+    expect(layers).toEqual([
+      { name: 'Drains', assetCount: 2 },
+      { name: 'Gates', assetCount: 1 },
+    ]);
+  });
+
   it('matches a standard layer in any letter case', async ({ airport }) => {
     await importFile(airport, 'assets', ['Name,Layer,Lat,Lon', 'Light 1,RUNWAY EDGE LIGHTS,40,-105']);
 

@@ -102,6 +102,7 @@ export async function runImport(context: AirportContext, job: ImportJob): Promis
     ...analysis,
     ...summarizeResults(plan?.results ?? []),
     notes: [...fileNotes, ...(plan?.notes ?? [])],
+    layers: plan?.layers ?? [],
   };
   if (!job.isPreview && !isImportBlocked(report) && countChanges(report) > 0)
     await plan?.writeRecords().catch(translateDatabaseError);

@@ -5,11 +5,11 @@ import { getErrorMessage } from '../../../exitWithError.ts';
 import type { SourceFeature } from '../../assets/convertFeatures.ts';
 import type { FieldDefinitions } from '../tables/matchColumns.ts';
 import type { SheetRow } from '../tables/table.ts';
+import { readXlsx } from '../workbooks/readXlsx.ts';
 import { decodeText } from './decodeText.ts';
 import { parseFeatureCollection } from './parseFeatureCollection.ts';
 import { readCsv } from './readCsv.ts';
 import { readKml } from './readKml.ts';
-import { readXlsx } from './readXlsx.ts';
 
 type FileContent =
   { features: SourceFeature[]; attribution?: string } | { rows: SheetRow[]; notes: string[] };

@@ -1,6 +1,6 @@
 import { STANDARD_LAYERS } from '@airfield/domain/assets/layers';
-import type { ImportOptions, RowResult } from '@airfield/domain/imports/schemas';
-import { formatCount } from '@airfield/domain/text/format';
+import type { ImportOptions, ImportReport, RowResult } from '@airfield/domain/imports/schemas';
+import { orderBy } from 'es-toolkit/array';
 import type { AirportContext } from '../../../database/context.ts';
 import { convertFeatures, type SourceFeature } from '../../assets/convertFeatures.ts';
 import { buildAssetRows, upsertAssetRows } from '../../assets/importAssets.ts';
@@ -66,6 +66,14 @@ async function loadImportHashes({
   return new Map(assets.map((asset) => [asset.importKey, asset.importHash]));
 }
 
+function listLargestLayers(assets: { layer: string }[]): ImportReport['layers'] {
+  const layers = [...Map.groupBy(assets, (asset) => asset.layer)].map(([name, layerAssets]) => ({
+    name,
+    assetCount: layerAssets.length,
+  }));
+  return orderBy(layers, ['assetCount'], ['desc']).slice(0, MAX_LISTED_LAYER_COUNT);
+}
+
 export async function planFeatures(
   context: AirportContext,
   features: ConvertedRow<SourceFeature>[],
@@ -99,9 +107,8 @@ export async function planFeatures(
 
   return {
     results: [...assetResults, ...copyResults, ...refusalResults],
-    notes: [...Map.groupBy(assets, (asset) => asset.layer)]
-      .slice(0, MAX_LISTED_LAYER_COUNT)
-      .map(([layer, layerAssets]) => `${layer}: ${formatCount(layerAssets.length, 'asset')}`),
+    notes: [],
+    layers: listLargestLayers(assets),
     writeRecords: () => upsertAssetRows(context, assetRows),
   };
 }

@@ -9,90 +9,17 @@ import { giveLeaseNotices } from '../../directory/timeBasedRules.ts';
 import { convertRows, validateRow, type ImportPlan, type TableImporter } from '../importPlan.ts';
 import { describeMatch, matchRecords, selectValues } from '../matchRecords.ts';
 import { createNameRegistry, describeNewRecords, type NameRegistry } from '../nameRegistry.ts';
-import type { FieldDefinitions } from '../tables/matchColumns.ts';
 import { createChoiceParser, type RowReader } from '../tables/RowReader.ts';
-
-const FIELDS = {
-  property: {
-    label: 'Property',
-    isRequired: true,
-    names: [
-      'Property',
-      'Property name',
-      'Real property asset name',
-      'Premises',
-      'Facility',
-      'Building',
-      'Hangar',
-      'Space',
-    ],
-  },
-  startDate: {
-    label: 'First day',
-    isRequired: true,
-    type: 'date',
-    names: [
-      'Start date',
-      'Start',
-      'Lease start',
-      'Lease start date',
-      'Effective date',
-      'Lease effective date',
-      'Commencement date',
-      'Commencement',
-      'First day',
-      'From',
-    ],
-  },
-  endDate: {
-    label: 'Last day',
-    isRequired: true,
-    type: 'date',
-    names: [
-      'End date',
-      'End',
-      'Lease end',
-      'Lease end date',
-      'Expiration date',
-      'Lease expiration date',
-      'Expiration',
-      'Expiry date',
-      'Expiry',
-      'Expires',
-      'Last day',
-      'To',
-    ],
-  },
-  number: {
-    label: 'Lease number',
-    names: ['Lease number', 'Lease ID', 'Agreement number', 'Contract number', 'Number', 'Lease'],
-  },
-  tenant: { label: 'Tenant', names: ['Tenant', 'Tenant name', 'Lessee', 'Company'] },
-  rentCents: {
-    label: 'Rent',
-    type: 'number',
-    names: [
-      'Rent',
-      'Rent amount',
-      'Monthly rent',
-      'Quarterly rent',
-      'Annual rent',
-      'Yearly rent',
-      'Rent per month',
-      'Rent per year',
-      'Base rent',
-    ],
-  },
-  rentPeriod: {
-    label: 'Rent period',
-    names: ['Rent period', 'Billing period', 'Billing frequency', 'Frequency', 'Period'],
-  },
-} satisfies FieldDefinitions;
+import { LEASE_FIELDS } from './leaseColumns.ts';
 
 /** Labels the ids that a lease stores in place of the file's names. */
-const STORED_FIELDS = { ...FIELDS, propertyId: FIELDS.property, tenantContactId: FIELDS.tenant };
+const STORED_FIELDS = {
+  ...LEASE_FIELDS,
+  propertyId: LEASE_FIELDS.property,
+  tenantContactId: LEASE_FIELDS.tenant,
+};
 
-type LeaseRow = RowReader<keyof typeof FIELDS>;
+type LeaseRow = RowReader<keyof typeof LEASE_FIELDS>;
 type LeaseValues = Partial<LeaseFields> & Pick<LeaseFields, 'propertyId' | 'startDate' | 'endDate'>;
 
 interface Registries {
@@ -199,7 +126,7 @@ async function planLeases(context: AirportContext, rows: LeaseRow[]): Promise<Im
     (lease) => (lease.number ? [lease.propertyId, lease.number] : null),
   ]);
   const namesByRowNumber = new Map(
-    rows.map((row) => [row.rowNumber, joinDetails(row.getText('property'), row.getText('number'))]),
+    rows.map((row) => [row.rowNumber, joinDetails(row.getRawText('property'), row.getRawText('number'))]),
   );
 
   return {
@@ -227,4 +154,4 @@ async function planLeases(context: AirportContext, rows: LeaseRow[]): Promise<Im
   };
 }
 
-export const LEASE_IMPORTER: TableImporter = { fields: FIELDS, planRows: planLeases };
+export const LEASE_IMPORTER: TableImporter = { fields: LEASE_FIELDS, planRows: planLeases };

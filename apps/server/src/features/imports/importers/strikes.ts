@@ -12,16 +12,16 @@ import { STRIKE_FIELDS } from './strikeColumns.ts';
 
 /** The FAA names some airports by their domestic code, which lacks the leading K. */
 function isAtAirport(row: RowReader, icao: string): boolean {
-  const code = normalizeName(row.getText('airport') ?? '').toUpperCase();
+  const code = normalizeName(row.getRawText('airport')).toUpperCase();
   return code === icao || `K${code}` === icao;
 }
 
 function describeOtherAirportRow(row: RowReader, icao: string): RowResult {
   return {
     rowNumber: row.rowNumber,
-    name: getSpeciesLabel(row.getText('species') ?? null),
+    name: getSpeciesLabel(row.getRawText('species') || null),
     outcome: 'skipped',
-    reason: `Reported at ${row.getText('airport') ?? 'an unknown airport'}, not at ${icao}.`,
+    reason: `Reported at ${row.getRawText('airport') || 'an unknown airport'}, not at ${icao}.`,
   };
 }
 

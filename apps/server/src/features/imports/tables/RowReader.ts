@@ -3,10 +3,10 @@ import { normalizeName, type ColumnIndexes } from './matchColumns.ts';
 import { listValues } from './notation.ts';
 import { parseDate } from './parseDate.ts';
 import { parseNumber } from './parseNumber.ts';
-import type { Cell, SheetRow } from './table.ts';
+import { FORMULA_ERRORS, type Cell, type SheetRow } from './table.ts';
 
 /** What people type in a date, number or choice cell that has no value. */
-const PLACEHOLDER_PATTERN = /^(#?n\/?a|null|[-–—]+)$/i;
+const PLACEHOLDER_PATTERN = /^(n\/?a|null|[-–—]+)$/i;
 const MAX_QUOTED_LENGTH = 60;
 
 export interface TableLayout {
@@ -42,6 +42,11 @@ export class RowReader<Field extends string = string> {
   getHeader(field: Field): string | undefined {
     const columnIndex = this.#layout.columnIndexes.get(field);
     return columnIndex === undefined ? undefined : this.#layout.headers[columnIndex];
+  }
+
+  /** Returns the cell as the file has it, to name the row in a report. It never throws. */
+  getRawText(field: Field): string {
+    return String(this.#getRawCell(field));
   }
 
   getText(field: Field): string | undefined {
@@ -82,18 +87,22 @@ export class RowReader<Field extends string = string> {
     return this.getValue(field, () => values[0] ?? null, 'a date, such as 2026-03-31');
   }
 
-  /** Returns the non-empty cells that no field is matched to, by header. */
+  /** Returns the values of the columns that no field is matched to, by header. */
   getUnmatchedCells(): Record<string, Cell> {
     const matchedIndexes = new Set(this.#layout.columnIndexes.values());
     const entries = this.#layout.headers.map((header, index): [string, Cell] => [
       header,
       this.#cells[index] ?? '',
     ]);
-    return Object.fromEntries(entries.filter(([, cell], index) => cell !== '' && !matchedIndexes.has(index)));
+    return Object.fromEntries(
+      entries.filter(
+        ([, cell], index) => cell !== '' && !FORMULA_ERRORS.has(cell) && !matchedIndexes.has(index),
+      ),
+    );
   }
 
   refuseCell(field: Field, problem: string): never {
-    const text = String(this.#getCell(field)).slice(0, MAX_QUOTED_LENGTH);
+    const text = this.getRawText(field).slice(0, MAX_QUOTED_LENGTH);
     throw new RowError(`${this.getHeader(field)}: “${text}” ${problem}.`);
   }
 
@@ -102,6 +111,14 @@ export class RowReader<Field extends string = string> {
   }
 
   #getCell(field: Field): Cell {
+    const cell = this.#getRawCell(field);
+    if (!FORMULA_ERRORS.has(cell)) return cell;
+    throw new RowError(
+      `${this.getHeader(field)} has a formula without a result. Correct or recalculate it, and save the file.`,
+    );
+  }
+
+  #getRawCell(field: Field): Cell {
     const columnIndex = this.#layout.columnIndexes.get(field);
     return columnIndex === undefined ? '' : (this.#cells[columnIndex] ?? '');
   }

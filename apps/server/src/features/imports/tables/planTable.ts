@@ -14,13 +14,14 @@ import {
   type FieldDefinition,
   type FieldDefinitions,
 } from './matchColumns.ts';
-import { inferNotation } from './notation.ts';
+import { inferNotation, listValues } from './notation.ts';
 import { parseDate } from './parseDate.ts';
 import { parseNumber } from './parseNumber.ts';
 import { RowReader } from './RowReader.ts';
 import type { SheetRow, Table } from './table.ts';
 
 const MAX_EXAMPLE_LENGTH = 60;
+const TOTAL_LABEL_PATTERN = /^(grand |sub-?)?totals?:?$/i;
 
 export type TableAnalysis = Pick<
   ImportReport,
@@ -44,7 +45,16 @@ function listColumnMatches(
   );
 }
 
-/** Separates copies of an earlier row or of the header, and rows that no importer could read. */
+/** A label such as "Total", followed by numbers only. */
+function isTotalRow({ cells }: SheetRow): boolean {
+  const [label = '', ...amounts] = cells.filter((cell) => cell !== '');
+  return (
+    TOTAL_LABEL_PATTERN.test(String(label)) &&
+    amounts.every((cell) => listValues(parseNumber(String(cell))).length > 0)
+  );
+}
+
+/** Separates totals, copies of an earlier row or of the header, and rows that no importer could read. */
 function filterRows({ headerRow, rows }: Table): { acceptedRows: SheetRow[]; results: RowResult[] } {
   const rowNumbersByContent = new Map([[headerRow.cells.join('\0'), headerRow.rowNumber]]);
   const acceptedRows: SheetRow[] = [];
@@ -56,6 +66,8 @@ function filterRows({ headerRow, rows }: Table): { acceptedRows: SheetRow[]; res
     const originalRowNumber = rowNumbersByContent.get(content);
     if (originalRowNumber) {
       results.push({ rowNumber, name, outcome: 'skipped', reason: `A copy of row ${originalRowNumber}.` });
+    } else if (isTotalRow(row)) {
+      results.push({ rowNumber, name, outcome: 'skipped', reason: 'A row of totals.' });
     } else if (cells.slice(headerRow.cells.length).some((cell) => cell !== '')) {
       results.push({ rowNumber, name, outcome: 'refused', reason: 'It has more cells than the header row.' });
     } else if (cells.join('').includes('\0')) {

@@ -7,6 +7,22 @@ const MAX_COLUMN_COUNT = 16_384;
 /** A workbook's cell that has only a time falls on day zero of its calendar. */
 const TIME_ONLY_YEAR = '1899';
 
+/** What a lookup formula gives for a missing value. It counts as an empty cell. */
+const FAILED_LOOKUP = '#N/A';
+/** Stands for a formula that was saved without its result. */
+export const UNCALCULATED_FORMULA = '#CALC!';
+export const FORMULA_ERRORS = new Set<Cell>([
+  UNCALCULATED_FORMULA,
+  '#DIV/0!',
+  '#ERROR!',
+  '#NAME?',
+  '#NULL!',
+  '#NUM!',
+  '#REF!',
+  '#SPILL!',
+  '#VALUE!',
+]);
+
 /** Only a workbook has number cells. An empty cell is an empty string. */
 export type Cell = string | number;
 
@@ -35,6 +51,7 @@ function toCell(value: unknown): Cell {
   if (value instanceof Date) return formatDateCell(value);
 
   const text = String(value ?? '').trim();
+  if (text === FAILED_LOOKUP) return '';
   // Exports write ="007" so that a spreadsheet keeps the leading zeros.
   return text.startsWith('="') && text.endsWith('"') ? text.slice(2, -1) : text;
 }

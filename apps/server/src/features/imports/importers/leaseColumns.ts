@@ -1,0 +1,78 @@
+import type { FieldDefinitions } from '../tables/matchColumns.ts';
+
+export const LEASE_FIELDS = {
+  property: {
+    label: 'Property',
+    isRequired: true,
+    names: [
+      'Property',
+      'Property name',
+      'Real property asset name',
+      'Premises',
+      'Facility',
+      'Building',
+      'Hangar',
+      'Space',
+    ],
+  },
+  startDate: {
+    label: 'First day',
+    isRequired: true,
+    type: 'date',
+    names: [
+      'Start date',
+      'Start',
+      'Lease start',
+      'Lease start date',
+      'Effective date',
+      'Lease effective date',
+      'Commencement date',
+      'Commencement',
+      'First day',
+      'From',
+    ],
+  },
+  endDate: {
+    label: 'Last day',
+    isRequired: true,
+    type: 'date',
+    names: [
+      'End date',
+      'End',
+      'Lease end',
+      'Lease end date',
+      'Expiration date',
+      'Lease expiration date',
+      'Expiration',
+      'Expiry date',
+      'Expiry',
+      'Expires',
+      'Last day',
+      'To',
+    ],
+  },
+  number: {
+    label: 'Lease number',
+    names: ['Lease number', 'Lease ID', 'Agreement number', 'Contract number', 'Number', 'Lease'],
+  },
+  tenant: { label: 'Tenant', names: ['Tenant', 'Tenant name', 'Lessee', 'Company'] },
+  rentCents: {
+    label: 'Rent',
+    type: 'number',
+    names: [
+      'Rent',
+      'Rent amount',
+      'Monthly rent',
+      'Quarterly rent',
+      'Annual rent',
+      'Yearly rent',
+      'Rent per month',
+      'Rent per year',
+      'Base rent',
+    ],
+  },
+  rentPeriod: {
+    label: 'Rent period',
+    names: ['Rent period', 'Billing period', 'Billing frequency', 'Frequency', 'Period'],
+  },
+} satisfies FieldDefinitions;
