@@ -47,15 +47,21 @@ describe('every import', () => {
     expect(await airport.manager.list('contacts')).toHaveLength(1);
   });
 
-  it('audits a record as the API does', async ({ server, airport }) => {
+  it.for(['insert', 'update'])('audits an %s as the API does', async (operation, { server, airport }) => {
     await importFile(airport, 'contacts', CONTACT_LINES);
-    await airport.manager.post('contacts', { name: 'Kim Lund', org: 'Skyline Fuel', phone: '555-0101' });
+    await importFile(airport, 'contacts', [CONTACT_LINES[0], 'Kim Lund,Skyline Fuel,555-0199']);
+    const { id } = await airport.manager.post('contacts', {
+      name: 'Kim Lund',
+      org: 'Skyline Fuel',
+      phone: '555-0101',
+    });
+    await airport.manager.patch(`contacts/${id}`, { version: 1, phone: '555-0199' });
 
     const { rows } = await server.services.pool.query(
       `select count(*) from audit_events join records on records.id = record_id
-       where records.airport_id = $1 and entity = 'contact'
-       group by table_name, operation, new_values - 'id', actor_id, scope, owner_ids`,
-      [airport.id],
+       where records.airport_id = $1 and entity = 'contact' and operation = $2
+       group by table_name, old_values, new_values - 'id', actor_id, scope, owner_ids`,
+      [airport.id, operation],
     );
 
     expect(rows).toEqual([{ count: 2 }]);
