@@ -62,8 +62,12 @@ export function createTestMedia(network: TestNetwork): TestMedia {
     return Buffer.from(bytes);
   }
 
-  async function openPicker(picker: TestMedia['openedPickers'][number]): Promise<PickedFile[]> {
+  function openPicker(picker: TestMedia['openedPickers'][number]): Promise<PickedFile[]> {
     openedPickers.push(picker);
+    return takeSelectedFiles();
+  }
+
+  async function takeSelectedFiles(): Promise<PickedFile[]> {
     return selectedFiles.splice(0).map(({ bytes = PHOTO_BYTES, mime = 'image/png', ...file }) => ({
       uri: writeBytes(bytes),
       mime,
@@ -85,7 +89,7 @@ export function createTestMedia(network: TestNetwork): TestMedia {
       await sleep(settings.transferDurationMs / PROGRESS_STEP_COUNT);
       onProgress(step / PROGRESS_STEP_COUNT);
     }
-    const response = await network.services.fetch(url, { ...init, body: readBytes(uri) });
+    const response = await network.services.fetch(url, { ...init, method: 'PUT', body: readBytes(uri) });
     return { status: response.status, body: await response.text() };
   }
 
@@ -107,6 +111,7 @@ export function createTestMedia(network: TestNetwork): TestMedia {
       requestCameraPermission: async () => settings.isCameraAllowed,
       captureWithCamera: () => openPicker('camera'),
       pickDocuments: () => openPicker('documents'),
+      takePendingFiles: takeSelectedFiles,
     },
     fileStore: {
       saveFile: async (name, sourceUri) => void storedUris.set(name, sourceUri),

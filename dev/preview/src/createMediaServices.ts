@@ -11,7 +11,6 @@ import { BrowserVideoPlayer } from './media/BrowserVideoPlayer.tsx';
 async function transferFile({
   uri,
   url,
-  method,
   headers,
   signal,
   onProgress,
@@ -19,11 +18,11 @@ async function transferFile({
   const body = await (await fetch(uri, { signal })).blob();
   return new Promise((resolve, reject) => {
     const request = new XMLHttpRequest();
-    request.open(method, url);
+    request.open('PUT', url);
     for (const [name, value] of Object.entries(headers)) request.setRequestHeader(name, value);
     request.upload.onprogress = ({ loaded, total }) => onProgress(loaded / total);
     request.onload = () => resolve({ status: request.status, body: request.responseText });
-    request.onerror = request.onabort = () => reject(new Error(`${method} ${url} failed`));
+    request.onerror = request.onabort = () => reject(new Error(`PUT ${url} failed`));
     signal.addEventListener('abort', () => request.abort());
     request.send(body);
   });

@@ -6,7 +6,6 @@ import { formatQueryString, parseResponse, type QueryParameters } from './sendRe
 const STALL_TIMEOUT_MS = 60_000;
 
 export interface FileUpload {
-  method: 'PUT' | 'POST';
   path: string;
   query?: QueryParameters;
   file: { uri: string; mime: string };
@@ -87,7 +86,6 @@ export function createFileClient({ fetch, transferFile, fileCache }: Services, a
         const { status, body } = await transferFile({
           uri: upload.file.uri,
           url: getUrl(upload),
-          method: upload.method,
           headers: { authorization, 'content-type': upload.file.mime },
           signal,
           onProgress(ratio) {

@@ -21,6 +21,8 @@ export interface MediaPicker {
   requestCameraPermission: () => Promise<boolean>;
   captureWithCamera: (options: { kind: 'photo' | 'video'; allowsCropping: boolean }) => Promise<PickedFile[]>;
   pickDocuments: (options: { allowsMultiple: boolean }) => Promise<PickedFile[]>;
+  /** Returns, once, what the camera or the library delivered after Android had killed the app. */
+  takePendingFiles: () => Promise<PickedFile[]>;
 }
 
 /** Holds the files that exist only on this phone. URIs change with an app update, so callers keep names. */
@@ -42,7 +44,6 @@ export interface FileCache {
 export interface FileTransfer {
   uri: string;
   url: string;
-  method: 'PUT' | 'POST';
   headers: Record<string, string>;
   signal: AbortSignal;
   /** `ratio` is from 0 to 1. */
@@ -61,7 +62,7 @@ export interface MediaServices {
   mediaPicker: MediaPicker;
   fileStore: FileStore;
   fileCache: FileCache;
-  /** Sends a file as a request's raw body. Resolves for any response status. */
+  /** Sends a file as the raw body of a PUT request. Resolves for any response status. */
   transferFile: (transfer: FileTransfer) => Promise<{ status: number; body: string }>;
   /** Opens the system's document viewer. */
   previewFile: (file: LocalDocument) => Promise<void>;

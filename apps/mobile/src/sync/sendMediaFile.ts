@@ -21,7 +21,6 @@ export async function sendMediaFile(
   if (!uri) throw new Error(`media ${id} is not in the file store`);
 
   const media = await fileClient.uploadFile<Media>({
-    method: 'PUT',
     path,
     query: { entity, entityId: recordId, fileName, durationMs },
     file: { uri, mime },
@@ -32,7 +31,6 @@ export async function sendMediaFile(
     media.kind === 'video' && !media.hasThumbnail && (await fileStore.findUri(getStoredImageName(id)));
   if (!frameUri) return media;
   return fileClient.uploadFile({
-    method: 'PUT',
     path: `${path}/thumbnail`,
     file: { uri: frameUri, mime: 'image/jpeg' },
     signal,

@@ -25,4 +25,5 @@ export const browserMediaPicker: MediaPicker = {
   requestCameraPermission: () => Promise.resolve(true),
   captureWithCamera: ({ kind }) => openFileDialog(kind === 'video' ? 'video/*' : 'image/*', false),
   pickDocuments: ({ allowsMultiple }) => openFileDialog('', allowsMultiple),
+  takePendingFiles: () => Promise.resolve([]),
 };

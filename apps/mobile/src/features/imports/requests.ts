@@ -47,7 +47,6 @@ export function useUploadImportFile(
       assertImportSize(file.sizeBytes);
       onProgress(0);
       return fileClient.uploadFile<Media>({
-        method: 'PUT',
         path: getMediaPath(airport.id, createId()),
         query: { fileName: file.fileName },
         file,

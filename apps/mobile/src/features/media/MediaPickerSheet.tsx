@@ -6,8 +6,9 @@ import Images from 'lucide-react-native/icons/images';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Video from 'lucide-react-native/icons/video';
 import { useState, type ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, Linking } from 'react-native';
 import { useServices } from '../../platform/services.ts';
+import { useAccount } from '../../sync/accountContext.ts';
 import { Banner } from '../../ui/Banner.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { Card } from '../../ui/Card.tsx';
@@ -19,6 +20,8 @@ import { ListRow } from '../../ui/ListRow.tsx';
 import { Sheet } from '../../ui/Sheet.tsx';
 import { SheetHost } from '../../ui/SheetHost.tsx';
 import { Text } from '../../ui/Text.tsx';
+import { TextButton } from '../../ui/TextButton.tsx';
+import { readRecoveredFiles, removeRecoveredFiles, useRecoverablePick } from './interruptedPick.ts';
 import { MediaGrid } from './MediaGrid.tsx';
 import { pickFiles, type PickOptions, type PickSource } from './pickFiles.ts';
 
@@ -47,11 +50,18 @@ export function MediaPickerSheet({
   ...options
 }: MediaPickerOptions & { onClose: () => void }): ReactElement {
   const services = useServices();
+  const { durableStorage } = useAccount();
+  const runRecoverablePick = useRecoverablePick();
+  const [recoveredFiles, setRecoveredFiles] = useState(() => readRecoveredFiles(durableStorage));
   const [files, setFiles] = useState<MediaFile[]>([]);
   const [notices, setNotices] = useState<string[]>([]);
   const [step, setStep] = useState<'source' | 'picking' | 'preview'>('source');
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const title = options.isPhotoOnly ? 'Add a photo' : 'Add photos or files';
+
+  const offeredFiles = recoveredFiles
+    .filter(({ kind }) => kind === 'photo' || !options.isPhotoOnly)
+    .slice(0, options.maxCount - files.length);
 
   function requestClose(): void {
     if (files.length === 0) onClose();
@@ -70,10 +80,14 @@ export function MediaPickerSheet({
     const cameraNotices = isCameraDenied ? [CAMERA_DENIED_MESSAGE] : [];
     setNotices(cameraNotices);
 
-    const result = await pickFiles(services, isCameraDenied ? 'library' : source, {
-      ...options,
-      maxCount: options.maxCount - files.length,
-    });
+    const result = await runRecoverablePick(
+      () =>
+        pickFiles(services, isCameraDenied ? 'library' : source, {
+          ...options,
+          maxCount: options.maxCount - files.length,
+        }),
+      files,
+    );
     const allFiles = [...files, ...result.files];
     const allNotices = [...cameraNotices, ...result.refusals];
     if (allFiles.length > 0 && allNotices.length === 0 && !needsConfirmation) return finishPicking(allFiles);
@@ -84,6 +98,11 @@ export function MediaPickerSheet({
   function showFiles(newFiles: MediaFile[]): void {
     setFiles(newFiles);
     setStep(newFiles.length > 0 ? 'preview' : 'source');
+  }
+
+  function takeRecoveredFiles(): void {
+    setRecoveredFiles(removeRecoveredFiles(durableStorage, offeredFiles));
+    showFiles([...files, ...offeredFiles]);
   }
 
   function showFailure(): void {
@@ -105,7 +124,27 @@ export function MediaPickerSheet({
         )
       }
     >
-      {notices.length > 0 && <Banner icon={TriangleAlert} tone="warning" message={notices.join('\n')} />}
+      {notices.length > 0 && (
+        <Banner
+          icon={TriangleAlert}
+          tone="warning"
+          message={notices.join('\n')}
+          action={
+            notices.includes(CAMERA_DENIED_MESSAGE) && (
+              <TextButton label="Settings" onPress={() => void Linking.openSettings()} />
+            )
+          }
+        />
+      )}
+      {step === 'source' && offeredFiles.length > 0 && (
+        <Banner
+          icon={Images}
+          tone="primary"
+          title={`Use the ${formatCount(offeredFiles.length, 'file')} that the app kept`}
+          message="From before the phone restarted it"
+          onPress={takeRecoveredFiles}
+        />
+      )}
       {step === 'source' && (
         <Card>
           {SOURCES.filter(({ offersPhotos }) => offersPhotos || !options.isPhotoOnly).map(

@@ -53,29 +53,31 @@ export function MediaTile({ file, hiddenCount = 0, onPress }: MediaTileProps): R
       style={[styles.tile, { backgroundColor: colors.muted }]}
     >
       {file.hasThumbnail && <MediaImage mediaId={file.id} style={StyleSheet.absoluteFill} />}
-      {file.kind === 'file' && (
-        <Column align="center" gap="xs" padding="sm" style={styles.document}>
-          <Icon icon={FileText} size={22} color="primary" />
-          <Text variant="tab" align="center" numberOfLines={2} maxFontSizeMultiplier={1.3}>
-            {file.fileName}
-          </Text>
-        </Column>
-      )}
-      {file.kind === 'video' && hiddenCount === 0 && (
-        <Row gap="xs" style={styles.duration}>
-          <Play size={14} color={OVERLAY_COLORS.text} />
-          <Text variant="badge" style={styles.overlayText}>
-            {file.durationMs === null ? 'Video' : formatVideoDuration(file.durationMs)}
-          </Text>
-        </Row>
-      )}
-      {hiddenCount > 0 && (
-        <Column align="center" justify="center" style={[StyleSheet.absoluteFill, styles.scrim]}>
-          <Text variant="heading" style={styles.overlayText}>
-            +{hiddenCount}
-          </Text>
-        </Column>
-      )}
+      <Column fill align="center" justify="center">
+        {file.kind === 'file' && (
+          <Column align="center" gap="xs" padding="sm" style={styles.document}>
+            <Icon icon={FileText} size={22} color="primary" />
+            <Text variant="tab" align="center" numberOfLines={2} maxFontSizeMultiplier={1.3}>
+              {file.fileName}
+            </Text>
+          </Column>
+        )}
+        {file.kind === 'video' && hiddenCount === 0 && (
+          <Row gap="xs" style={styles.duration}>
+            <Play size={14} color={OVERLAY_COLORS.text} />
+            <Text variant="badge" style={styles.overlayText}>
+              {file.durationMs === null ? 'Video' : formatVideoDuration(file.durationMs)}
+            </Text>
+          </Row>
+        )}
+        {hiddenCount > 0 && (
+          <Column align="center" justify="center" style={[StyleSheet.absoluteFill, styles.scrim]}>
+            <Text variant="heading" style={styles.overlayText}>
+              +{hiddenCount}
+            </Text>
+          </Column>
+        )}
+      </Column>
       <UploadStatus file={file} />
     </Touchable>
   );
@@ -84,8 +86,6 @@ export function MediaTile({ file, hiddenCount = 0, onPress }: MediaTileProps): R
 const styles = StyleSheet.create({
   tile: {
     flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
     borderRadius: RADIUS.control,
     overflow: 'hidden',
   },
@@ -98,5 +98,5 @@ const styles = StyleSheet.create({
   },
   scrim: { backgroundColor: OVERLAY_COLORS.scrim },
   overlayText: { color: OVERLAY_COLORS.text },
-  status: { position: 'absolute', left: SPACING.xs, right: SPACING.xs, bottom: SPACING.xs },
+  status: { padding: SPACING.xs, paddingTop: 0 },
 });

@@ -85,6 +85,23 @@ describe('picking', () => {
     await waitForMedia(airport, 'tasks', [PHOTO]);
   });
 
+  it('returns to the record with every photo when the app is killed behind the camera', async () => {
+    const { airport, phone } = await openTask();
+    jest.spyOn(phone.services.mediaPicker, 'captureWithCamera').mockReturnValue(new Promise(() => undefined));
+    await chooseFiles(phone, [PHOTO]);
+    await screen.findByText('Attach 1 file');
+    await press('Add photos or files');
+    await press('Take photo');
+
+    phone.media.selectFiles([{ fileName: 'latch.png' }]);
+    await restartApp(phone);
+    await press('Add photos or files');
+    await press('Use the 2 files that the app kept');
+    await press('Attach 2 files');
+
+    await waitForMedia(airport, 'tasks', [PHOTO, { fileName: 'latch.png' }]);
+  });
+
   it('asks before it drops a photo that is not attached yet', async () => {
     const { phone } = await openTask();
     await chooseFiles(phone, [PHOTO]);

@@ -33,20 +33,20 @@ function openPicker(
   return mediaPicker.captureWithCamera({ kind: source, allowsCropping });
 }
 
-/** Opens a system picker, and moves the chosen files that are within the limits to the file store. */
-export async function pickFiles(
+/** Moves to the file store the first `maxCount` of `pickedFiles` that have an allowed size. */
+export async function storeFilesWithinLimits(
   services: Services,
-  source: PickSource,
-  options: PickOptions,
+  pickedFiles: PickedFile[],
+  maxCount: number,
 ): Promise<PickResult> {
   const files: MediaFile[] = [];
   const refusals: string[] = [];
   let excessCount = 0;
 
-  for (const pickedFile of await openPicker(services.mediaPicker, source, options)) {
+  for (const pickedFile of pickedFiles) {
     const sizeError = getFileSizeError(pickedFile.sizeBytes);
     if (sizeError) refusals.push(`${pickedFile.fileName} was not added. ${MEDIA_ERRORS[sizeError].message}`);
-    else if (files.length >= options.maxCount) excessCount++;
+    else if (files.length >= maxCount) excessCount++;
     else files.push(await storePickedFile(services, pickedFile));
   }
   if (excessCount > 0)
@@ -54,4 +54,14 @@ export async function pickFiles(
       `${formatCount(excessCount, 'file was', 'files were')} not added. ${MEDIA_ERRORS.media_limit_reached.message}`,
     );
   return { files, refusals };
+}
+
+/** Opens a system picker, and stores the chosen files. */
+export async function pickFiles(
+  services: Services,
+  source: PickSource,
+  options: PickOptions,
+): Promise<PickResult> {
+  const pickedFiles = await openPicker(services.mediaPicker, source, options);
+  return storeFilesWithinLimits(services, pickedFiles, options.maxCount);
 }

@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { getErrorMessage } from '../../api/errors.ts';
 import type { QueryParameters } from '../../api/sendRequest.ts';
+import type { LocalDocument } from '../../platform/mediaServices.ts';
 import { useServices } from '../../platform/services.ts';
 import { useAccount } from '../../sync/accountContext.ts';
 import { useAirport } from '../../sync/airportContext.ts';
@@ -15,12 +16,11 @@ interface ServerFile {
   mime: string;
 }
 
-/** Downloads a report or an export and opens the share sheet. A failure is shown as a toast. */
-export function useShareServerFile(): {
-  shareServerFile: (file: ServerFile) => void;
+/** Downloads a report or an export and hands it to `open`. A failure is shown as a toast. */
+export function useOpenServerFile(open: (localDocument: LocalDocument) => Promise<void>): {
+  openServerFile: (file: ServerFile) => void;
   isDownloading: boolean;
 } {
-  const { shareFile } = useServices();
   const { fileClient } = useAccount();
   const airport = useAirport();
 
@@ -31,10 +31,18 @@ export function useShareServerFile(): {
         query,
         cacheKey: getFileCacheKey('exports', fileName),
       });
-      await shareFile({ uri, fileName, mime });
+      await open({ uri, fileName, mime });
     },
     onError: (error, { fileName }) =>
       showToast({ tone: 'danger', title: `Could not get ${fileName}`, body: getErrorMessage(error) }),
   });
-  return { shareServerFile: mutate, isDownloading: isPending };
+  return { openServerFile: mutate, isDownloading: isPending };
+}
+
+export function useShareServerFile(): {
+  shareServerFile: (file: ServerFile) => void;
+  isDownloading: boolean;
+} {
+  const { openServerFile, isDownloading } = useOpenServerFile(useServices().shareFile);
+  return { shareServerFile: openServerFile, isDownloading };
 }

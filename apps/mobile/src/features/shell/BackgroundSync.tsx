@@ -4,6 +4,8 @@ import { useActiveQuery } from '../../sync/useActiveRecords.ts';
 import { useLiveUpdates } from '../../sync/useLiveUpdates.ts';
 import { useAlerts } from '../alerts/queries.ts';
 import { useAlertToast } from '../alerts/useAlertToast.ts';
+import { usePmSchedules } from '../maintenance/queries.ts';
+import { useInterruptedPickRecovery } from '../media/interruptedPick.ts';
 import { useThumbnailPrefetch } from '../media/useThumbnailPrefetch.ts';
 import { useSpeciesPrefetch } from '../species/referencePhotos.ts';
 import { useFlags } from '../system/queries.ts';
@@ -19,7 +21,9 @@ export function BackgroundSync(): ReactElement[] {
   useLiveUpdates(useAlertToast());
   useFlags();
   useAlerts();
+  usePmSchedules({});
   useSpeciesPrefetch();
+  useInterruptedPickRecovery();
   return COLLECTIONS.map((collection) => (
     <CollectionObserver key={collection.entity} collection={collection} />
   ));

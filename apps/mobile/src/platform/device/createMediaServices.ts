@@ -21,9 +21,9 @@ export function createMediaServices(): MediaServices {
     mediaPicker: deviceMediaPicker,
     fileStore: createFileStore(),
     fileCache: createFileCache(),
-    transferFile: ({ uri, url, method, headers, signal, onProgress }) =>
+    transferFile: ({ uri, url, headers, signal, onProgress }) =>
       new File(uri).upload(url, {
-        httpMethod: method,
+        httpMethod: 'PUT',
         headers,
         signal,
         // A background session waits for a network instead of failing, and outlives a sign-out.

@@ -10,6 +10,7 @@ import { Column, Row } from '../../../ui/layout.tsx';
 import { SheetHost } from '../../../ui/SheetHost.tsx';
 import { Text } from '../../../ui/Text.tsx';
 import { OVERLAY_COLORS } from '../overlayColors.ts';
+import { Filmstrip } from './Filmstrip.tsx';
 import { MediaPager } from './MediaPager.tsx';
 import { ViewerButton } from './ViewerButton.tsx';
 import { ViewerHeader } from './ViewerHeader.tsx';
@@ -72,6 +73,7 @@ export function MediaViewer({
             onIndexChange={setSelectedIndex}
           />
         </Column>
+        {files.length > 1 && <Filmstrip files={files} index={index} onIndexChange={setSelectedIndex} />}
         {files.length > 1 && (
           <Row justify="center" gap="lg" padding="xs">
             <ViewerButton

@@ -8,7 +8,6 @@ import { useAirport } from '../../../sync/airportContext.ts';
 interface FileOpener {
   openFile: () => void;
   isOpening: boolean;
-  /** A toast would be hidden under the viewer's modal, so the caller shows this. */
   errorMessage: string | null;
 }
 

@@ -3,6 +3,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import {
+  getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
@@ -103,6 +104,11 @@ export const deviceMediaPicker: MediaPicker = {
       mediaTypes: kind === 'video' ? ['videos'] : ['images'],
       allowsEditing: allowsCropping,
     }).then(convertAssets),
+  async takePendingFiles() {
+    const result = await getPendingResultAsync();
+    return result && 'assets' in result ? convertAssets(result) : [];
+  },
+
   async pickDocuments({ allowsMultiple }) {
     const { assets } = await getDocumentAsync({ multiple: allowsMultiple, copyToCacheDirectory: true });
     await delay(PICKER_DISMISSAL_MS);
