@@ -34,6 +34,18 @@ test('importing parts', async ({ app, page, airport }) => {
   await app.captureScreen('import-done', '6 parts imported');
 });
 
+test('importing assets', async ({ app, page, airport }) => {
+  await app.openPath('/imports?kind=assets', airport.manager);
+  await chooseFile(page, 'Survey.csv', [
+    'Name,Layer,Latitude,Longitude',
+    'Edge light 1,Runway edge lights,40.001,-105',
+    'Edge light 2,Runway edge lights,40.002,-105',
+    'Windsock 1,Windsocks,40.003,-105',
+    'Drain 7,Drains,40.004,-105',
+  ]);
+  await app.captureScreen('import-layers', 'Layers');
+});
+
 test('files that need attention', async ({ app, page, airport }) => {
   await app.openPath('/imports?kind=leases', airport.manager);
   await chooseFile(page, 'Lease register.csv', [

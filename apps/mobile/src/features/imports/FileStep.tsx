@@ -12,7 +12,9 @@ import { useIsOffline } from '../../sync/accountContext.ts';
 import { Banner } from '../../ui/Banner.tsx';
 import { BottomBar } from '../../ui/BottomBar.tsx';
 import { Button } from '../../ui/Button.tsx';
+import { Card } from '../../ui/Card.tsx';
 import { ChoiceList } from '../../ui/ChoiceList.tsx';
+import { DetailRow } from '../../ui/DetailRow.tsx';
 import { EmptyState } from '../../ui/EmptyState.tsx';
 import { ProgressBar } from '../../ui/ProgressBar.tsx';
 import { Toolbar } from '../../ui/Screen.tsx';
@@ -76,11 +78,12 @@ export function FileStep({ kind, onChangeKind, onUpload }: FileStepProps): React
         <Section title="What is in the file?">
           <ChoiceList role="radio" options={KIND_OPTIONS} checkedValues={[kind]} onPress={changeKind} />
         </Section>
-        <Banner
-          icon={Info}
-          title={describeImportFormats(kind)}
-          message="Up to 50 MB and 100,000 rows. You see what changes before anything is imported."
-        />
+        <Card>
+          <DetailRow label="Format" value={describeImportFormats(kind)} />
+          <DetailRow label="Needs" value={IMPORT_KINDS[kind].requirement} />
+          <DetailRow label="Up to" value="50 MB and 100,000 rows" />
+        </Card>
+        <Banner icon={Info} tone="primary" message="You see what changes before anything is imported." />
       </ScrollContent>
       <BottomBar>
         <Button

@@ -1,4 +1,3 @@
-import { OUTCOME_LABELS } from '@airfield/domain/imports/format';
 import { countChanges, listMissingColumns } from '@airfield/domain/imports/rules';
 import type { ImportReport } from '@airfield/domain/imports/schemas';
 import { formatCount } from '@airfield/domain/text/format';
@@ -6,21 +5,17 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { Banner } from '../../ui/Banner.tsx';
-import { Row } from '../../ui/layout.tsx';
-import { StatTile } from '../../ui/StatTile.tsx';
 import { ColumnSection } from './ColumnSection.tsx';
+import { LayerSection } from './LayerSection.tsx';
 import { hasOpenQuestion, NotationQuestions, type ReportOptionsProps } from './NotationQuestions.tsx';
+import { OutcomeTiles } from './OutcomeTiles.tsx';
 import { RowSection } from './RowSection.tsx';
 
 function OutcomeSummary({ report }: { report: ImportReport }): ReactElement {
   const { counts, notes } = report;
   return (
     <>
-      <Row gap="sm" align="stretch">
-        <StatTile label={OUTCOME_LABELS.created} value={counts.created} accent="success" />
-        <StatTile label={OUTCOME_LABELS.updated} value={counts.updated} accent="primary" />
-        <StatTile label={OUTCOME_LABELS.refused} value={counts.refused} accent="danger" />
-      </Row>
+      <OutcomeTiles counts={counts} />
       {counts.refused > 0 && (
         <Banner
           icon={CircleAlert}
@@ -37,7 +32,7 @@ function OutcomeSummary({ report }: { report: ImportReport }): ReactElement {
           message="This file has nothing new for this airport."
         />
       )}
-      {counts.refused === 0 && notes.length > 0 && <Banner icon={Info} message={notes.join('\n')} />}
+      {notes.length > 0 && <Banner icon={Info} message={notes.join('\n')} />}
     </>
   );
 }
@@ -54,11 +49,12 @@ export function PreviewReport({ report, options, onChange }: ReportOptionsProps)
           icon={CircleAlert}
           tone="warning"
           title="Match the columns"
-          message={`Choose the column that holds the ${missingLabels.join(' and the ')}.`}
+          message={`Under Columns, choose the one that holds the ${missingLabels.join(' and the ')}.`}
         />
       )}
       <NotationQuestions report={report} options={options} onChange={onChange} />
       {hasOutcome && <OutcomeSummary report={report} />}
+      {hasOutcome && report.counts.refused === 0 && <LayerSection layers={report.layers} />}
       {hasOutcome && <RowSection report={report} />}
       {report.columnMatches.length > 0 && (
         <ColumnSection

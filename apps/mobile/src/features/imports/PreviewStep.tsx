@@ -42,11 +42,16 @@ export function PreviewStep({ kind, file, onRestart, onImport }: PreviewStepProp
     });
   }
 
+  function describeProgress(): string {
+    if (commit.isPending) return 'Importing. A large file takes half a minute.';
+    return isFetching ? 'Checking the rows…' : formatFileSize(file.sizeBytes);
+  }
+
   const fileCard = (
     <Card>
       <ListRow
         title={file.fileName}
-        subtitle={isFetching ? 'Checking the rows…' : formatFileSize(file.sizeBytes)}
+        subtitle={describeProgress()}
         leading={<IconTile icon={FileSpreadsheet} />}
         trailing={
           !commit.isPending && (

@@ -2,27 +2,25 @@ import { formatRowNumber, listOutcomes, OUTCOME_LABELS } from '@airfield/domain/
 import type { ImportOutcome, ImportReport } from '@airfield/domain/imports/schemas';
 import { formatNumber } from '@airfield/domain/text/format';
 import { useState, type ReactElement } from 'react';
-import { Card } from '../../ui/Card.tsx';
 import { Chip } from '../../ui/Chip.tsx';
 import { Row } from '../../ui/layout.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { Section } from '../../ui/Section.tsx';
 import { Text } from '../../ui/Text.tsx';
-
-const COLLAPSED_ROW_COUNT = 4;
+import { ExpandableCard } from './ExpandableCard.tsx';
 
 function OutcomeRows({ report, outcome }: { report: ImportReport; outcome: ImportOutcome }): ReactElement {
-  const [isExpanded, setIsExpanded] = useState(false);
   const rows = report.rows.filter((row) => row.outcome === outcome);
   const isComplete = rows.length === report.counts[outcome];
   const expandLabel = `Show ${isComplete ? 'all' : 'the first'} ${rows.length}`;
 
   return (
-    <Card>
-      {(isExpanded ? rows : rows.slice(0, COLLAPSED_ROW_COUNT)).map(({ rowNumber, name, reason }) => (
+    <ExpandableCard expandLabel={expandLabel}>
+      {rows.map(({ rowNumber, name, reason }) => (
         <ListRow
           key={rowNumber}
           title={name || 'No name'}
+          titleVariant="body"
           trailing={<Text variant="caption">{formatRowNumber(report, rowNumber)}</Text>}
         >
           {reason ? (
@@ -32,15 +30,7 @@ function OutcomeRows({ report, outcome }: { report: ImportReport; outcome: Impor
           ) : null}
         </ListRow>
       ))}
-      {rows.length > COLLAPSED_ROW_COUNT && (
-        <ListRow
-          title={isExpanded ? 'Show fewer' : expandLabel}
-          titleColor="primary"
-          trailing={null}
-          onPress={() => setIsExpanded(!isExpanded)}
-        />
-      )}
-    </Card>
+    </ExpandableCard>
   );
 }
 
