@@ -21,6 +21,12 @@ test('schedules and compliance', async ({ app }) => {
   await app.captureScreen('pm-occurrences', '$6,200.00');
 });
 
+test('an overdue schedule', async ({ app }) => {
+  await app.openPath('/pm-schedules?status=overdue', await signInAs('maintenance'));
+  await app.press('Regulator 1 output test');
+  await app.captureScreen('pm-schedule-overdue', 'Open work order');
+});
+
 test('meters', async ({ app, page }) => {
   await app.openPath('/pm-schedules', await signInAs('supervisor'));
   await app.press('Meters');
@@ -35,6 +41,10 @@ test('meters', async ({ app, page }) => {
   await app.captureScreen('meter-reading-lower', 'The meter was replaced');
 
   await page.keyboard.press('Escape');
+  await app.press('Undo latest');
+  await app.captureScreen('meter-reading-remove', 'Remove reading');
+
+  await app.press('Go back');
   await app.press('More actions');
   await app.press('Edit meter');
   await app.captureScreen('meter-edit', 'Save meter');

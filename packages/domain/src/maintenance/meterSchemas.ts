@@ -56,5 +56,7 @@ export const newReadingSchema = z.object({
 });
 export type NewReading = z.infer<typeof newReadingSchema>;
 
+export const readingRemovalSchema = z.object({ readingId: idSchema.describe("The meter's latest reading") });
+
 export const meterQuerySchema = pageQuerySchema.extend(categoryQuerySchema.shape);
 export type MeterQuery = z.infer<typeof meterQuerySchema>;

@@ -23,7 +23,6 @@ export function findTriggerErrors({
   meterId,
   meterThreshold,
 }: Triggers): Record<string, string> {
-  if (!intervalDays && !meterId) return { intervalDays: 'Enter an interval, choose a meter, or both.' };
   if (intervalDays && leadDays >= intervalDays)
     return { leadDays: 'The lead time must be shorter than the interval.' };
   if (meterId && !meterThreshold) return { meterThreshold: 'Enter the usage between services.' };
@@ -39,8 +38,9 @@ export function assertValidTriggers(triggers: Triggers): void {
     });
 }
 
-/** "Every 90 days or 250 hours" */
+/** "Every 90 days or 250 hours", or "Once" for a schedule with neither trigger. */
 export function describeTriggers({ intervalDays, meterThreshold }: Triggers, meterUnit = 'units'): string {
+  if (!intervalDays && !meterThreshold) return 'Once';
   const triggers = [
     intervalDays && formatCount(intervalDays, 'day'),
     meterThreshold && `${formatNumber(meterThreshold)} ${meterUnit}`,

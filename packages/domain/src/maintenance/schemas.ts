@@ -110,6 +110,7 @@ const complianceTotalsSchema = z.object({
   onTimeCount: z.int(),
   overdueCount: z.int(),
   overdueCostCents: z.int(),
+  maxOverdueDayCount: z.int().describe('Days since the due date of the oldest overdue item'),
 });
 export type ComplianceTotals = z.infer<typeof complianceTotalsSchema>;
 

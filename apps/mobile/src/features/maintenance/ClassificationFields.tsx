@@ -1,8 +1,12 @@
 import type { Classification } from '@airfield/domain/maintenance/classification';
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
 import { useEffect, type ReactElement } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
+import { Banner } from '../../ui/Banner.tsx';
 import { SelectField } from '../../ui/form/SelectField.tsx';
 import { AssetField } from '../assets/AssetFields.tsx';
+import { useAssetCatalog } from '../assets/catalog.ts';
 import { useCategoryOptions } from './useCategoryOptions.ts';
 
 /** The asset, category and sub-category of a schedule or a meter. */
@@ -17,6 +21,7 @@ export function ClassificationFields<Values extends Classification>({
     unknown,
     Classification
   >;
+  const hasNoAssets = useAssetCatalog().data?.length === 0;
   const { categoryOptions, subCategoryOptions } = useCategoryOptions(useWatch({ control, name: 'category' }));
 
   useEffect(
@@ -33,6 +38,15 @@ export function ClassificationFields<Values extends Classification>({
   return (
     <>
       <AssetField control={control} name="assetId" label="Asset" />
+      {hasNoAssets && (
+        <Banner
+          icon={Plus}
+          tone="primary"
+          title="Add your first asset"
+          message="What you typed here is kept."
+          onPress={() => router.push('/assets/new')}
+        />
+      )}
       <SelectField
         control={control}
         name="category"

@@ -17,6 +17,7 @@ import { CategoryChips, type CategoryFilterProps } from './CategoryChips.tsx';
 import { MeterRow } from './MeterRow.tsx';
 import { PmScheduleRow } from './PmScheduleRow.tsx';
 import { meterCollection, usePmSchedules } from './queries.ts';
+import { ReadingSheet } from './ReadingSheet.tsx';
 
 const STATUS_LABELS = { overdue: 'Overdue', paused: 'Paused' };
 
@@ -73,6 +74,8 @@ export function MeterList({ filter, onFilterChange }: CategoryFilterProps): Reac
       ['name'],
     ),
   );
+  const [readMeterId, setReadMeterId] = useState<string | null>(null);
+  const readMeter = meters.data?.find(({ id }) => id === readMeterId);
   const emptyState = filter.category ? (
     <NoMatches filterLabels={[filter.category, filter.subCategory]} onClear={() => onFilterChange({})} />
   ) : (
@@ -88,7 +91,13 @@ export function MeterList({ filter, onFilterChange }: CategoryFilterProps): Reac
       <ChipBar>
         <CategoryChips filter={filter} onFilterChange={onFilterChange} />
       </ChipBar>
-      <RecordList state={meters} renderRow={(meter) => <MeterRow meter={meter} />} empty={emptyState} />
+      <RecordList
+        state={meters}
+        hasSeparateCards
+        renderRow={(meter) => <MeterRow meter={meter} onAddReading={setReadMeterId} />}
+        empty={emptyState}
+      />
+      {readMeter && <ReadingSheet meter={readMeter} onClose={() => setReadMeterId(null)} />}
     </>
   );
 }

@@ -1,24 +1,19 @@
 import type { Meter } from '@airfield/domain/maintenance/meterSchemas';
 import { formatNumber, joinDetails } from '@airfield/domain/text/format';
-import { formatDayAndTime } from '@airfield/domain/time/format';
 import { router } from 'expo-router';
-import Gauge from 'lucide-react-native/icons/gauge';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
-import { useAirportClock, usePermission } from '../../sync/airportContext.ts';
+import { usePermission } from '../../sync/airportContext.ts';
 import { Badge } from '../../ui/Badge.tsx';
 import { BottomBar } from '../../ui/BottomBar.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { Card } from '../../ui/Card.tsx';
-import { EmptyState } from '../../ui/EmptyState.tsx';
-import { ListRow } from '../../ui/ListRow.tsx';
 import { OverflowMenu } from '../../ui/OverflowMenu.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { ScrollContent } from '../../ui/ScrollContent.tsx';
 import { Section } from '../../ui/Section.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { useMemberNames } from '../members/queries.ts';
 import { RecordHeading } from '../records/RecordHeading.tsx';
 import { RouteRecord } from '../records/RouteRecord.tsx';
 import { useDeleteMenuItem } from '../records/useDeleteMenuItem.tsx';
@@ -26,30 +21,8 @@ import { AssetCard } from './AssetCard.tsx';
 import { PmScheduleRow } from './PmScheduleRow.tsx';
 import { meterCollection, usePmSchedules } from './queries.ts';
 import { ReadingChart } from './ReadingChart.tsx';
+import { ReadingSection } from './ReadingSection.tsx';
 import { ReadingSheet } from './ReadingSheet.tsx';
-
-function ReadingSection({ meter }: { meter: Meter }): ReactElement {
-  const clock = useAirportClock();
-  const getMemberName = useMemberNames();
-  if (meter.readings.length === 0)
-    return (
-      <EmptyState icon={Gauge} title="No readings yet" message="Usage is counted from the first reading." />
-    );
-  return (
-    <Section title="Recent readings">
-      <Card>
-        {[...meter.readings].reverse().map(({ id, reading, readAt, readBy, isReplacement }) => (
-          <ListRow
-            key={id}
-            title={`${formatNumber(reading)} ${meter.unit}`}
-            subtitle={joinDetails(getMemberName(readBy), formatDayAndTime(readAt, clock))}
-            trailing={isReplacement && <Badge label="New meter" tone="warning" />}
-          />
-        ))}
-      </Card>
-    </Section>
-  );
-}
 
 function MeterDetail({
   meter,
@@ -62,7 +35,7 @@ function MeterDetail({
   const deleteItem = useDeleteMenuItem(meterCollection, meter);
   const { data: schedules = [] } = usePmSchedules({ meterId: meter.id });
   const [isAddingReading, setIsAddingReading] = useState(false);
-  const latest = meter.readings.at(-1);
+  const latestReading = meter.readings.at(-1);
   const editItem = {
     label: 'Edit meter',
     icon: Pencil,
@@ -78,10 +51,10 @@ function MeterDetail({
         <RecordHeading recordId={meter.id} title={meter.name}>
           <Badge label={joinDetails(meter.category, meter.subCategory)} />
         </RecordHeading>
-        {latest && (
+        {latestReading && (
           <Card isPadded>
             <Text variant="largeTitle">
-              {formatNumber(latest.reading)} <Text color="textSecondary">{meter.unit}</Text>
+              {formatNumber(latestReading.reading)} <Text color="textSecondary">{meter.unit}</Text>
             </Text>
             {meter.readings.length > 1 && <ReadingChart readings={meter.readings} />}
           </Card>

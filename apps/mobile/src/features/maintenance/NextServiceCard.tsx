@@ -1,9 +1,10 @@
-import { describeTriggers } from '@airfield/domain/maintenance/rules';
+import { describeTriggers, isScheduleOverdue } from '@airfield/domain/maintenance/rules';
 import { INTERVAL_BASIS_LABELS, type PmSchedule } from '@airfield/domain/maintenance/schemas';
 import { formatNumber } from '@airfield/domain/text/format';
 import { formatDate } from '@airfield/domain/time/format';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useAirportDate } from '../../sync/useAirportDate.ts';
 import { useRecord } from '../../sync/useRecord.ts';
 import { Card } from '../../ui/Card.tsx';
 import { Column } from '../../ui/layout.tsx';
@@ -17,6 +18,9 @@ export function NextServiceCard({ schedule }: { schedule: PmSchedule }): ReactEl
   const { nextDue, intervalDays, intervalBasis, meterThreshold, meterBaseline, dueOccurrence } = schedule;
   const { data: meter } = useRecord(meterCollection, schedule.meterId);
   const usage = meter && meterBaseline !== null ? meter.totalUsage - meterBaseline : 0;
+  const isOverdue = isScheduleOverdue(schedule, useAirportDate());
+  const dueDate = dueOccurrence?.dueDate ?? nextDue;
+  const undatedText = schedule.meterId ? 'By usage' : 'No date set';
   const basisText = intervalDays
     ? `, counted from ${INTERVAL_BASIS_LABELS[intervalBasis].toLowerCase()}`
     : '';
@@ -24,8 +28,10 @@ export function NextServiceCard({ schedule }: { schedule: PmSchedule }): ReactEl
   return (
     <Card>
       <Column gap="xxs" padding="lg">
-        <Text variant="caption">Next due</Text>
-        <Text variant="title">{nextDue ? formatDate(nextDue, 'utc') : 'By usage'}</Text>
+        <Text variant="caption">{isOverdue ? 'Was due' : 'Next due'}</Text>
+        <Text variant="title" color={isOverdue ? 'danger' : 'text'}>
+          {dueDate ? formatDate(dueDate, 'utc') : undatedText}
+        </Text>
         <Text color="textSecondary">{describeTriggers(schedule, meter?.unit) + basisText}</Text>
       </Column>
       {meter && meterThreshold !== null && (

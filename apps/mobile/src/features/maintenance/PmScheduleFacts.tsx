@@ -35,9 +35,9 @@ export function PmScheduleFacts({ schedule }: { schedule: PmSchedule }): ReactEl
           value={schedule.leadDays === 0 ? 'When due' : `${formatCount(schedule.leadDays, 'day')} ahead`}
         />
         {partLines.length > 0 && <DetailRow label="Parts" value={partLines.join('\n')} />}
-        {schedule.estimatedCostCents !== null && (
+        {schedule.estimatedCostCents ? (
           <DetailRow label="Estimated cost" value={formatMoney(schedule.estimatedCostCents, currency)} />
-        )}
+        ) : null}
       </Card>
     </Section>
   );

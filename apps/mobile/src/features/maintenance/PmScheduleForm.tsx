@@ -45,7 +45,7 @@ const NEW_SCHEDULE_FIELDS: Omit<PmScheduleFields, 'scope'> = {
 function clearUnusedTriggers(fields: PmScheduleFields): PmScheduleFields {
   return {
     ...fields,
-    ...(fields.intervalDays === null && { nextDue: null, leadDays: 0 }),
+    ...(fields.intervalDays === null && fields.nextDue === null && { leadDays: 0 }),
     ...(fields.meterId === null && { meterThreshold: null }),
   };
 }

@@ -1,7 +1,6 @@
 import { formatAssetTitle } from '@airfield/domain/assets/assetTitle';
 import { describeTriggers, isScheduleOverdue } from '@airfield/domain/maintenance/rules';
 import type { PmSchedule } from '@airfield/domain/maintenance/schemas';
-import { joinDetails } from '@airfield/domain/text/format';
 import { formatDay } from '@airfield/domain/time/format';
 import { router } from 'expo-router';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
@@ -15,23 +14,28 @@ import { Badge } from '../../ui/Badge.tsx';
 import { IconTile } from '../../ui/IconTile.tsx';
 import { Row } from '../../ui/layout.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
+import { Text } from '../../ui/Text.tsx';
 import { useAssetLookup } from '../assets/catalog.ts';
 import { SyncBadge } from '../sync/SyncBadge.tsx';
 import { OutcomeBadge } from './OutcomeBadge.tsx';
 import { meterCollection } from './queries.ts';
 
 export function PmScheduleBadges({
-  schedule: { dueOccurrence, isPaused, nextDue },
+  schedule: { dueOccurrence, isPaused, nextDue, meterId },
 }: {
   schedule: PmSchedule;
 }): ReactElement {
   const clock = useAirportClock();
+  const undatedLabel = meterId ? 'Due by usage' : 'Nothing due';
   return (
     <>
       {dueOccurrence && <OutcomeBadge occurrence={dueOccurrence} />}
       {isPaused && <Badge label="Paused" icon={Pause} />}
       {!dueOccurrence && !isPaused && (
-        <Badge label={nextDue ? `Due ${formatDay(nextDue, clock)}` : 'Due by usage'} tone="primary" />
+        <Badge
+          label={nextDue ? `Due ${formatDay(nextDue, clock)}` : undatedLabel}
+          tone={nextDue || meterId ? 'primary' : 'neutral'}
+        />
       )}
     </>
   );
@@ -48,7 +52,7 @@ export const PmScheduleRow = memo(function PmScheduleRow({
   return (
     <ListRow
       title={schedule.title}
-      subtitle={joinDetails(asset && formatAssetTitle(asset), describeTriggers(schedule, meter?.unit))}
+      subtitle={asset && formatAssetTitle(asset)}
       leading={
         <IconTile
           icon={schedule.meterId ? Gauge : CalendarClock}
@@ -60,7 +64,10 @@ export const PmScheduleRow = memo(function PmScheduleRow({
     >
       <Row wrap>
         <PmScheduleBadges schedule={schedule} />
-        <SyncBadge recordId={schedule.id} />
+        <SyncBadge
+          recordId={schedule.id}
+          fallback={<Text variant="caption">{describeTriggers(schedule, meter?.unit)}</Text>}
+        />
       </Row>
     </ListRow>
   );

@@ -57,7 +57,7 @@ function HistorySection({ schedule }: { schedule: PmSchedule }): ReactElement {
         state.nextPage && (
           <TextButton
             label="See all"
-            onPress={() => openOccurrences('History', { scheduleId: schedule.id })}
+            onPress={() => openOccurrences(schedule.title, { scheduleId: schedule.id })}
           />
         )
       }
@@ -106,34 +106,53 @@ function UnattendedActions({ schedule }: { schedule: PmSchedule }): ReactElement
   );
 }
 
-export function PmScheduleScreen(): ReactElement {
+function PmScheduleDetail({
+  schedule,
+  onRefresh,
+}: {
+  schedule: PmSchedule;
+  onRefresh: () => Promise<unknown>;
+}): ReactElement {
   const canWrite = usePermission('pm:write');
+  const workOrderId = schedule.dueOccurrence?.workOrderId;
+  const isUnattended = workOrderId === null;
+  return (
+    <Screen title="Maintenance" actions={canWrite && <PmScheduleMenu schedule={schedule} />}>
+      <ScrollContent onRefresh={onRefresh}>
+        <RecordHeading recordId={schedule.id} title={schedule.title}>
+          <PmScheduleBadges schedule={schedule} />
+        </RecordHeading>
+        {isUnattended && (
+          <Banner
+            icon={TriangleAlert}
+            tone="warning"
+            title="Still due, with no work order"
+            message={`It was rejected or deleted. ${canWrite ? 'You' : 'A manager'} can raise it again, or skip this time.`}
+          />
+        )}
+        <NextServiceCard schedule={schedule} />
+        <AssetCard assetId={schedule.assetId} />
+        <PmScheduleFacts schedule={schedule} />
+        <HistorySection schedule={schedule} />
+      </ScrollContent>
+      {isUnattended && canWrite && <UnattendedActions schedule={schedule} />}
+      {workOrderId ? (
+        <BottomBar>
+          <Button
+            label="Open work order"
+            icon={Wrench}
+            onPress={() => router.push(`/work-orders/${workOrderId}`)}
+          />
+        </BottomBar>
+      ) : null}
+    </Screen>
+  );
+}
+
+export function PmScheduleScreen(): ReactElement {
   return (
     <RouteRecord collection={pmScheduleCollection}>
-      {(schedule, refetch) => {
-        const isUnattended = schedule.dueOccurrence?.workOrderId === null;
-        return (
-          <Screen title="Maintenance" actions={canWrite && <PmScheduleMenu schedule={schedule} />}>
-            <ScrollContent onRefresh={refetch}>
-              <RecordHeading recordId={schedule.id} title={schedule.title}>
-                <PmScheduleBadges schedule={schedule} />
-              </RecordHeading>
-              {isUnattended && (
-                <Banner
-                  icon={TriangleAlert}
-                  tone="warning"
-                  message="Its work order was rejected or deleted, so this is still due. A manager can raise it again or skip it."
-                />
-              )}
-              <NextServiceCard schedule={schedule} />
-              <AssetCard assetId={schedule.assetId} />
-              <PmScheduleFacts schedule={schedule} />
-              <HistorySection schedule={schedule} />
-            </ScrollContent>
-            {isUnattended && canWrite && <UnattendedActions schedule={schedule} />}
-          </Screen>
-        );
-      }}
+      {(schedule, refetch) => <PmScheduleDetail schedule={schedule} onRefresh={refetch} />}
     </RouteRecord>
   );
 }

@@ -8,21 +8,28 @@ import { Button } from '../../ui/Button.tsx';
 import { NumberField } from '../../ui/form/NumberField.tsx';
 import { SwitchField } from '../../ui/form/SwitchField.tsx';
 import { Sheet } from '../../ui/Sheet.tsx';
-import { useAddReading } from './mutations.ts';
+import { useMeterMutations } from './mutations.ts';
 
 const readingFormSchema = z
   .object({ reading: newReadingSchema.shape.reading.nullable(), isReplacement: z.boolean() })
   .refine(({ reading }) => reading !== null, { path: ['reading'], error: 'Enter the reading.' });
 
+/** The usage since the last reading makes a mistyped digit stand out. */
+function describeUsage(lastReading: number, enteredReading: number | null, unit: string): string {
+  return enteredReading !== null && enteredReading > lastReading
+    ? `${formatNumber(enteredReading - lastReading)} ${unit} since the last reading, ${formatNumber(lastReading)}.`
+    : `The last reading was ${formatNumber(lastReading)}.`;
+}
+
 export function ReadingSheet({ meter, onClose }: { meter: Meter; onClose: () => void }): ReactElement {
-  const addReading = useAddReading(meter);
+  const { addReading } = useMeterMutations(meter);
   const lastReading = meter.readings.at(-1)?.reading;
   const isLower = (reading: number | null): boolean => reading !== null && reading < (lastReading ?? 0);
   const { control, formState, submitWith } = useDraftForm({
     draftKey: `reading:${meter.id}`,
     schema: readingFormSchema.refine(({ reading, isReplacement }) => isReplacement || !isLower(reading), {
       path: ['reading'],
-      error: 'This is lower than the last reading. Check it, or confirm that the meter was replaced.',
+      error: `This is lower than the last reading, ${formatNumber(lastReading ?? 0)}. Check it, or confirm that the meter was replaced.`,
     }),
     defaultValues: { reading: null, isReplacement: false },
   });
@@ -44,7 +51,7 @@ export function ReadingSheet({ meter, onClose }: { meter: Meter; onClose: () => 
         label="Reading"
         kind="decimal"
         unit={meter.unit}
-        hint={lastReading === undefined ? undefined : `The last reading was ${formatNumber(lastReading)}.`}
+        hint={lastReading === undefined ? undefined : describeUsage(lastReading, enteredReading, meter.unit)}
       />
       {(formState.isSubmitted || isConfirmed) && isLower(enteredReading) && (
         <SwitchField

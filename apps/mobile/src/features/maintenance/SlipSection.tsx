@@ -1,7 +1,7 @@
 import type { CategoryQuery } from '@airfield/domain/maintenance/classification';
 import { getCompliancePercent } from '@airfield/domain/maintenance/rules';
 import type { Compliance, ComplianceTotals } from '@airfield/domain/maintenance/schemas';
-import { formatRoundedMoney, joinDetails } from '@airfield/domain/text/format';
+import { formatCount, formatNumber, formatRoundedMoney, joinDetails } from '@airfield/domain/text/format';
 import { useState, type ReactElement } from 'react';
 import { useAirport } from '../../sync/airportContext.ts';
 import { BarRow } from '../../ui/BarRow.tsx';
@@ -23,6 +23,12 @@ export function getComplianceTone(percent: number | null): Tone {
   return percent !== null && percent < LOW_COMPLIANCE_PERCENT ? 'danger' : 'primary';
 }
 
+/** "1 overdue by 19 days", "3 overdue by up to 19 days" */
+function describeOverdueItems({ overdueCount, maxOverdueDayCount }: ComplianceTotals): string {
+  if (overdueCount === 0) return 'none overdue';
+  return `${formatNumber(overdueCount)} overdue by ${overdueCount > 1 ? 'up to ' : ''}${formatCount(maxOverdueDayCount, 'day')}`;
+}
+
 function SlipRow({
   group,
   filter,
@@ -42,7 +48,7 @@ function SlipRow({
       valueText={formatRoundedMoney(group.overdueCostCents, currency)}
       ratio={percent / 100}
       tone={getComplianceTone(percent)}
-      caption={joinDetails(`${percent}% on time`, `${group.overdueCount || 'none'} overdue`)}
+      caption={joinDetails(`${percent}% on time`, describeOverdueItems(group))}
       onPress={() =>
         openOccurrences(title, { category, subCategory, assetId, outcome: 'slipped', dueFrom: startDate })
       }

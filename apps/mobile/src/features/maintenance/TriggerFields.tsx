@@ -11,7 +11,7 @@ import { SelectField } from '../../ui/form/SelectField.tsx';
 import { toOptions } from '../../ui/OptionSheet.tsx';
 import { meterCollection } from './queries.ts';
 
-/** When a schedule falls due: by date, by meter, or by whichever comes first. */
+/** When a schedule falls due: by date, by meter, by whichever comes first, or once. */
 export function TriggerFields({
   control,
 }: {
@@ -19,9 +19,9 @@ export function TriggerFields({
 }): ReactElement {
   const clock = useAirportClock();
   const { data: meters = [] } = useActiveRecords(meterCollection);
-  const [intervalDays, meterId, assetId] = useWatch({
+  const [intervalDays, nextDue, meterId, assetId] = useWatch({
     control,
-    name: ['intervalDays', 'meterId', 'assetId'],
+    name: ['intervalDays', 'nextDue', 'meterId', 'assetId'],
   });
   const meterOptions = sortBy(meters, [(meter) => meter.assetId !== assetId, 'name']).map(({ id, name }) => ({
     value: id,
@@ -30,31 +30,46 @@ export function TriggerFields({
 
   return (
     <>
-      <NumberField control={control} name="intervalDays" label="Repeat every" unit="days" />
+      <NumberField
+        control={control}
+        name="intervalDays"
+        label="Repeat every"
+        unit="days"
+        isOptional
+        hint={
+          intervalDays === null && meterId === null
+            ? 'Without an interval or a meter, it is due once.'
+            : undefined
+        }
+      />
       {intervalDays !== null && (
-        <>
-          <SegmentedField
-            control={control}
-            name="intervalBasis"
-            label="Counted from"
-            options={toOptions(INTERVAL_BASIS_LABELS)}
-          />
-          <DateField
-            control={control}
-            name="nextDue"
-            label="Next due"
-            hint="Without a date, it is one interval from today."
-            isOptional
-            clock={clock}
-          />
-          <NumberField
-            control={control}
-            name="leadDays"
-            label="Lead time"
-            hint="The work order is raised this long before the due date."
-            unit="days"
-          />
-        </>
+        <SegmentedField
+          control={control}
+          name="intervalBasis"
+          label="Counted from"
+          options={toOptions(INTERVAL_BASIS_LABELS)}
+        />
+      )}
+      <DateField
+        control={control}
+        name="nextDue"
+        label="Next due"
+        hint={
+          intervalDays !== null && nextDue === null
+            ? 'Without a date, it is one interval from today.'
+            : undefined
+        }
+        isOptional
+        clock={clock}
+      />
+      {(intervalDays !== null || nextDue !== null) && (
+        <NumberField
+          control={control}
+          name="leadDays"
+          label="Lead time"
+          hint="The work order is raised this long before the due date."
+          unit="days"
+        />
       )}
       <SelectField
         control={control}

@@ -2,7 +2,7 @@ import { createAsset } from '@airfield/testing/factories/assets';
 import { advancePmWorkOrder, createMeter, createPmSchedule } from '@airfield/testing/factories/maintenance';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createAirport, reconnectPhone, renderApp, waitUntilSynced } from '../../../test/renderApp.tsx';
-import { fillField, press } from '../../../test/userActions.ts';
+import { fillField, openRoute, press } from '../../../test/userActions.ts';
 
 it('creates a schedule', async () => {
   const airport = await createAirport();
@@ -24,6 +24,17 @@ it('creates a schedule', async () => {
   expect(await airport.manager.list('pm-schedules')).toMatchObject([
     { title: 'Output test', subCategory: 'Regulators', intervalDays: 90 },
   ]);
+});
+
+it('lists the next schedules offline, although they were never viewed', async () => {
+  const airport = await createAirport();
+  await createPmSchedule(airport, { title: 'Output test' });
+  const phone = await renderApp(airport.maintenance);
+
+  phone.network.setOnline(false);
+  await openRoute('/pm-schedules');
+
+  expect(await screen.findByText('Output test')).toBeOnTheScreen();
 });
 
 it('drops the sub-category when the category changes', async () => {
@@ -57,6 +68,23 @@ it('saves a lower reading offline once the replacement is confirmed', async () =
   expect(await airport.manager.get(`meters/${meter.id}`)).toMatchObject({
     readings: [{ reading: 1000 }, { reading: 12, isReplacement: true }],
   });
+});
+
+it('takes back a mistyped reading offline', async () => {
+  const airport = await createAirport();
+  const meter = await createMeter(airport, { reading: 1000 });
+  const phone = await renderApp(airport.maintenance, `/meters/${meter.id}`);
+  phone.network.setOnline(false);
+  await press('Add reading');
+  await fillField('Reading', '10100');
+  await press('Save reading');
+  await screen.findByText('+9,100');
+
+  await press('Undo latest');
+  await press('Remove reading');
+  await reconnectPhone(phone);
+
+  expect(await airport.manager.get(`meters/${meter.id}`)).toMatchObject({ readings: [{ reading: 1000 }] });
 });
 
 it('skips an occurrence whose work order was rejected', async () => {

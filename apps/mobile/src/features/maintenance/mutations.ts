@@ -37,13 +37,19 @@ export function usePmScheduleMutations(schedule: PmSchedule): PmScheduleMutation
   };
 }
 
+interface MeterMutations {
+  addReading: (reading: number, isReplacement: boolean) => boolean;
+  removeReading: (readingId: string) => boolean;
+}
+
 /** A reading carries no version, so that it never conflicts with a colleague's. */
-export function useAddReading(meter: Meter): (reading: number, isReplacement: boolean) => boolean {
+export function useMeterMutations(meter: Meter): MeterMutations {
   const { createId } = useServices();
   const { userId } = useMembership();
   const enqueueMutation = useEnqueueMutation();
+  const target = { entity: 'meter', recordId: meter.id } as const;
 
-  return (reading, isReplacement) => {
+  function addReading(reading: number, isReplacement: boolean): boolean {
     const body = {
       id: createId(),
       reading,
@@ -51,7 +57,6 @@ export function useAddReading(meter: Meter): (reading: number, isReplacement: bo
       performedAt: new Date().toISOString(),
     } satisfies NewReading;
     const unsentReading: MeterReading = { ...body, readAt: body.performedAt, readBy: userId };
-    const target = { entity: 'meter', recordId: meter.id } as const;
     return enqueueMutation({
       ...target,
       method: 'POST',
@@ -62,5 +67,20 @@ export function useAddReading(meter: Meter): (reading: number, isReplacement: bo
       recordTitle: meter.name,
       confirmation: 'Reading saved',
     });
-  };
+  }
+
+  function removeReading(readingId: string): boolean {
+    return enqueueMutation({
+      ...target,
+      method: 'POST',
+      path: `/meters/${meter.id}/remove-reading`,
+      body: { readingId },
+      changes: [{ ...target, type: 'remove', fields: { readings: [{ id: readingId }] } }],
+      label: 'Remove meter reading',
+      recordTitle: meter.name,
+      confirmation: 'Reading removed',
+    });
+  }
+
+  return { addReading, removeReading };
 }

@@ -31,6 +31,12 @@ describe('2 items on time, 1 late and 1 overdue at $300', () => {
     });
   });
 
+  it('give the age of the overdue item', async ({ server, airport }) => {
+    await createFourItems(server, airport);
+
+    expect(await airport.manager.get('pm-compliance')).toMatchObject({ maxOverdueDayCount: 18 });
+  });
+
   it('are broken down by month, sub-category and asset', async ({ server, airport }) => {
     const { assetId } = await createFourItems(server, airport);
 

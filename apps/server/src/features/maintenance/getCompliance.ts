@@ -1,5 +1,5 @@
 import type { Compliance, ComplianceQuery, ComplianceTotals } from '@airfield/domain/maintenance/schemas';
-import { toAirportTime } from '@airfield/domain/time/airportTime';
+import { getAirportDate, toAirportTime } from '@airfield/domain/time/airportTime';
 import { orderBy, sumBy, uniq, uniqBy } from 'es-toolkit';
 import { sql, type RawBuilder } from 'kysely';
 import type { MemberContext } from '../../database/context.ts';
@@ -36,10 +36,12 @@ async function selectItems(
 }
 
 function selectTotals(context: MemberContext): RawBuilder<unknown> {
+  const today = getAirportDate(context.now, context.timezone);
   return sql`
     count(*) as due_count, count(*) filter (where ${IS_ON_TIME}) as on_time_count,
     count(*) filter (where ${isOverdue(context)}) as overdue_count,
-    coalesce(sum(estimated_cost_cents) filter (where ${isOverdue(context)}), 0) as overdue_cost_cents
+    coalesce(sum(estimated_cost_cents) filter (where ${isOverdue(context)}), 0) as overdue_cost_cents,
+    coalesce(${today}::date - min(due_date) filter (where ${isOverdue(context)}), 0) as max_overdue_day_count
   `;
 }
 
@@ -49,6 +51,7 @@ function sumTotals(rows: ComplianceTotals[]): ComplianceTotals {
     onTimeCount: sumBy(rows, (row) => row.onTimeCount),
     overdueCount: sumBy(rows, (row) => row.overdueCount),
     overdueCostCents: sumBy(rows, (row) => row.overdueCostCents),
+    maxOverdueDayCount: Math.max(0, ...rows.map((row) => row.maxOverdueDayCount)),
   };
 }
 

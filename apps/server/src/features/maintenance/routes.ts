@@ -5,6 +5,7 @@ import {
   meterSchema,
   newMeterSchema,
   newReadingSchema,
+  readingRemovalSchema,
 } from '@airfield/domain/maintenance/meterSchemas';
 import {
   complianceQuerySchema,
@@ -27,9 +28,9 @@ import {
   describeUpdate,
 } from '../../http/routeOptions.ts';
 import { runWrite } from '../../http/runWrite.ts';
-import { addMeterReading } from './addMeterReading.ts';
 import { deletePmSchedule } from './deletePmSchedule.ts';
 import { getCompliance } from './getCompliance.ts';
+import { addMeterReading, removeMeterReading } from './meterReadings.ts';
 import { createMeter, deleteMeter, editMeter, getMeter, listMeters } from './meters.ts';
 import { getPmSchedule, listPmOccurrences, listPmSchedules } from './queries.ts';
 import { raiseOccurrenceAgain, skipOccurrence } from './resolveDueOccurrence.ts';
@@ -100,6 +101,13 @@ function registerMeterRoutes(server: Server): void {
     '/meters/:id/read',
     describeUpdate('meter:record', newReadingSchema, meterSchema),
     ({ params, body }, reply) => runWrite(reply, (context) => addMeterReading(context, params.id, body)),
+  );
+
+  server.post(
+    '/meters/:id/remove-reading',
+    describeUpdate('meter:record', readingRemovalSchema, meterSchema),
+    ({ params, body }, reply) =>
+      runWrite(reply, (context) => removeMeterReading(context, params.id, body.readingId)),
   );
 
   server.delete('/meters/:id', describeDelete('meter:write'), ({ params }, reply) =>

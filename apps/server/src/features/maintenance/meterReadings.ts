@@ -1,4 +1,5 @@
 import { DomainError } from '@airfield/domain/errors/DomainError';
+import { assertReadingRemovable } from '@airfield/domain/maintenance/meterRules';
 import type { Meter, NewReading } from '@airfield/domain/maintenance/meterSchemas';
 import { sql } from 'kysely';
 import { getPerformedAt, type WriteContext } from '../../database/context.ts';
@@ -32,6 +33,14 @@ async function assertNotLower(
   }
 }
 
+async function updateTotalUsage(context: WriteContext, meterId: string): Promise<void> {
+  await context.database
+    .updateTable('meters')
+    .set({ totalUsage: sql`get_meter_usage(airport_id, id, 'infinity')` })
+    .where(isRecord(context, meterId))
+    .execute();
+}
+
 export async function addMeterReading(
   context: WriteContext,
   meterId: string,
@@ -46,11 +55,32 @@ export async function addMeterReading(
     .insertInto('meterReadings')
     .values({ ...fields, airportId, meterId, readAt, readBy: userId })
     .execute();
-  await database
-    .updateTable('meters')
-    .set({ totalUsage: sql`get_meter_usage(airport_id, id, 'infinity')` })
-    .where(isRecord(context, meterId))
-    .execute();
+  await updateTotalUsage(context, meterId);
   await raiseDueMaintenance(context, { meterId });
   return getMeter(context, meterId);
+}
+
+/** Takes back a mistyped reading. A work order that it raised remains. */
+export async function removeMeterReading(
+  context: WriteContext,
+  meterId: string,
+  readingId: string,
+): Promise<Meter> {
+  const { database, airportId } = context;
+  await lockMeter(context, meterId);
+  const { readings } = await getMeter(context, meterId);
+  assertReadingRemovable(context.membership, readings, readingId);
+
+  await database.deleteFrom('meterReadings').where(isRecord(context, readingId)).execute();
+  await updateTotalUsage(context, meterId);
+  const meter = await getMeter(context, meterId);
+  // A baseline that was taken from the removed reading would postpone the next service by the error.
+  await database
+    .updateTable('pmSchedules')
+    .set({ meterBaseline: meter.totalUsage })
+    .where('airportId', '=', airportId)
+    .where('meterId', '=', meterId)
+    .where('meterBaseline', '>', meter.totalUsage)
+    .execute();
+  return meter;
 }
