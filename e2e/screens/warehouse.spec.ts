@@ -24,6 +24,7 @@ test('parts', async ({ app }) => {
 
 test('the parts counter', async ({ app }) => {
   await app.openPath('/parts/counter', await signInAs('maintenance'));
+  await app.captureScreen('counter-waiting', 'Work is waiting for');
   await app.press('Choose a work order');
   await app.press('Seal joints on Taxiway B');
   await app.captureScreen('counter-start', 'Choose a part');
@@ -37,6 +38,7 @@ test('the parts counter', async ({ app }) => {
   await app.captureScreen('counter-issue-blocked', /^Only 11 usable/);
 
   await app.press('Count');
+  await app.captureScreen('counter-count', 'Record 2 pails');
   await app.press('Write off');
   await app.captureScreen('counter-write-off', 'Write off 2 pails');
 
@@ -78,8 +80,11 @@ test('the first part and bin', async ({ app, airport }) => {
   await app.captureScreen('bin-edit', 'Save bin');
 });
 
-test('a return', async ({ app }) => {
-  await app.openPath('/parts/counter?mode=return', await signInAs('maintenance'));
+test('a receipt and a return', async ({ app }) => {
+  await app.openPath('/parts/counter?mode=receive', await signInAs('maintenance'));
+  await app.captureScreen('counter-receive-start', 'Running low');
+
+  await app.press('Return');
   await app.press('Choose a work order');
   await app.press('Patch spall on Taxiway A');
   await app.press('Rapid-set patching mix, 50 lb');

@@ -1,4 +1,5 @@
 import type { NewPart } from '@airfield/domain/warehouse/schemas';
+import type { PictureName } from './pictures/attachPicture.ts';
 
 export interface DemoLot {
   lotNumber?: string;
@@ -10,6 +11,7 @@ export interface DemoLot {
 interface DemoPart extends Omit<NewPart, 'unit'> {
   unit?: string;
   binName: string;
+  picture?: PictureName;
   lots: DemoLot[];
 }
 
@@ -73,6 +75,7 @@ export const DEMO_PARTS: DemoPart[] = [
     name: 'Windsock, 36 in × 12 ft',
     scope: 'airfield',
     binName: 'B1',
+    picture: 'windsock',
     minQuantity: 1,
     unitCostCents: 18400,
     lots: [{ quantity: 1 }],
@@ -82,6 +85,7 @@ export const DEMO_PARTS: DemoPart[] = [
     name: 'Sign panel, red, size 3',
     scope: 'airfield',
     binName: 'B2',
+    picture: 'holdSign',
     unitCostCents: 39500,
     lots: [{ quantity: 2 }],
   },
@@ -104,6 +108,7 @@ export const DEMO_PARTS: DemoPart[] = [
     name: 'Rapid-set patching mix, 50 lb',
     unit: 'bag',
     binName: 'C1',
+    picture: 'pavementPatch',
     minQuantity: 10,
     unitCostCents: 3425,
     lots: [
@@ -140,6 +145,16 @@ export const DEMO_PARTS: DemoPart[] = [
     minQuantity: 2,
     unitCostCents: 26500,
     lots: [{ quantity: 2 }],
+  },
+  {
+    sku: 'MTR-BELT',
+    name: 'Baggage belt motor, 2 hp',
+    scope: 'non_airfield',
+    binName: 'B4',
+    minQuantity: 1,
+    unitCostCents: 92000,
+    serialized: true,
+    lots: [{ quantity: 2, serials: ['BM-7702', 'BM-7719'] }],
   },
   {
     sku: 'BRM-046',

@@ -4,6 +4,7 @@ import { findPartBySku } from '@airfield/domain/warehouse/rules';
 import type { Part } from '@airfield/domain/warehouse/schemas';
 import type { DemoContext } from './demoContext.ts';
 import { DEMO_BIN_ROWS, DEMO_PARTS, type DemoLot } from './parts.ts';
+import { attachPicture } from './pictures/attachPicture.ts';
 
 async function seedBins({ main }: DemoContext): Promise<Bin[]> {
   const bins = DEMO_BIN_ROWS.flatMap((names, y) => names.map((name, x) => ({ name, x, y })));
@@ -28,9 +29,10 @@ export async function findDemoPart({ main }: DemoContext, sku: string): Promise<
 export async function seedWarehouse(demo: DemoContext): Promise<void> {
   demo.setTime(-75, '08:10');
   const bins = await seedBins(demo);
-  for (const { binName, lots, ...fields } of DEMO_PARTS) {
+  for (const { binName, picture, lots, ...fields } of DEMO_PARTS) {
     const binId = bins.find((bin) => bin.name === binName)?.id;
     const part = await demo.main.manager.post<Part>('parts', { unit: DEFAULT_UNIT, ...fields, binId });
+    if (picture) await attachPicture(demo.main.manager, 'part', part.id, picture);
     await receiveLots(demo, part, lots);
   }
 

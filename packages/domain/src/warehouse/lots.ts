@@ -12,6 +12,11 @@ export function getLotKey({ lotNumber, expiresOn }: LotIdentity): string {
   return `${expiresOn ?? 'undated'}|${lotNumber ?? ''}`;
 }
 
+/** False for the lot that holds stock without a lot number or an expiry date. */
+export function isLotIdentified({ lotNumber, expiresOn }: LotIdentity): boolean {
+  return lotNumber !== null || expiresOn !== null;
+}
+
 export function sumQuantities(lots: Lot[]): number {
   return sumBy(lots, (lot) => lot.quantity);
 }

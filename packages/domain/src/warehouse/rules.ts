@@ -7,6 +7,11 @@ export function getUsableQuantity({ lots }: Pick<Part, 'lots'>, today: string): 
   return sumQuantities(listUsableLots(lots, today));
 }
 
+/** Usable stock at the current unit cost. */
+export function getStockValueCents(part: Part, today: string): number {
+  return getUsableQuantity(part, today) * part.unitCostCents;
+}
+
 export function isLowStock(part: Pick<Part, 'lots' | 'minQuantity'>, today: string): boolean {
   return getUsableQuantity(part, today) < part.minQuantity;
 }

@@ -31,7 +31,7 @@ export function BinListScreen(): ReactElement {
   function renderBinRow(bin: Bin): ReactElement {
     return (
       <ListRow
-        title={`Bin ${bin.name}`}
+        title={binCollection.getTitle(bin)}
         subtitle={formatCount(parts.filter((part) => part.binId === bin.id).length, 'part')}
         leading={<IconTile icon={Archive} />}
         onPress={() => router.push(`/bins/${bin.id}`)}

@@ -92,8 +92,10 @@ export function BinTile({
     if (action) onMove(getCellIndex({ x: cell.x + action.x, y: cell.y + action.y }));
   }
 
-  const contents = formatCount(partCount, 'part');
+  // A bin without visible parts may hold those of another scope, so it is not called empty.
+  const contents = partCount > 0 && formatCount(partCount, 'part');
   const textColor = isHighlighted ? 'onPrimary' : undefined;
+  const stockColor = hasLowStock ? colors.dangerTint : colors.surface;
   return (
     <Animated.View
       style={[
@@ -118,7 +120,7 @@ export function BinTile({
             style={({ pressed }) => [
               styles.tile,
               {
-                backgroundColor: isHighlighted ? colors.primary : colors.surface,
+                backgroundColor: isHighlighted ? colors.primary : stockColor,
                 borderColor: pressed || isDragged ? colors.primary : colors.border,
               },
               isDragged && styles.dragged,
@@ -126,16 +128,18 @@ export function BinTile({
           >
             <Text
               variant="heading"
-              color={textColor}
+              color={contents ? textColor : 'textSecondary'}
               numberOfLines={1}
               adjustsFontSizeToFit
               maxFontSizeMultiplier={1.3}
             >
               {bin.name}
             </Text>
-            <Text variant="caption" color={textColor} numberOfLines={1} maxFontSizeMultiplier={1.1}>
-              {contents}
-            </Text>
+            {contents ? (
+              <Text variant="caption" color={textColor} numberOfLines={1} maxFontSizeMultiplier={1.1}>
+                {contents}
+              </Text>
+            ) : null}
             {hasLowStock && (
               <Text variant="badge" color={textColor ?? 'danger'} maxFontSizeMultiplier={1.1}>
                 Low

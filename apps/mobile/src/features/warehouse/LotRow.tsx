@@ -1,21 +1,25 @@
 import { formatNumber, joinDetails } from '@airfield/domain/text/format';
-import { formatDate } from '@airfield/domain/time/format';
+import { formatDay } from '@airfield/domain/time/format';
 import { formatLotName } from '@airfield/domain/warehouse/format';
 import { isLotExpired, isLotExpiring } from '@airfield/domain/warehouse/lots';
 import type { Lot } from '@airfield/domain/warehouse/schemas';
 import LockIcon from 'lucide-react-native/icons/lock';
 import type { ReactElement, ReactNode } from 'react';
+import { useAirportClock } from '../../sync/airportContext.ts';
 import { useAirportDate } from '../../sync/useAirportDate.ts';
 import { Badge } from '../../ui/Badge.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 
-/** "3 in stock · expires 31 May 2027". `quantityLabel` says what the lot's quantity counts. */
-export function formatLotCaption(lot: Lot, today: string, quantityLabel = 'in stock'): string {
-  const verb = isLotExpired(lot, today) ? 'expired' : 'expires';
-  return joinDetails(
-    `${formatNumber(lot.quantity)} ${quantityLabel}`,
-    lot.expiresOn && `${verb} ${formatDate(lot.expiresOn, 'utc')}`,
-  );
+/** Returns a formatter of captions such as "3 in stock · expires 31 May". */
+export function useLotCaptions(quantityLabel = 'in stock'): (lot: Lot) => string {
+  const clock = useAirportClock();
+  const today = useAirportDate();
+  return (lot) =>
+    joinDetails(
+      `${formatNumber(lot.quantity)} ${quantityLabel}`,
+      lot.expiresOn &&
+        `${isLotExpired(lot, today) ? 'expired' : 'expires'} ${formatDay(lot.expiresOn, clock)}`,
+    );
 }
 
 interface LotRowProps {
@@ -27,6 +31,7 @@ interface LotRowProps {
 
 export function LotRow({ lot, quantityLabel, actionLabel }: LotRowProps): ReactElement {
   const today = useAirportDate();
+  const getLotCaption = useLotCaptions(quantityLabel);
   const isExpired = isLotExpired(lot, today);
 
   function renderBadge(): ReactNode {
@@ -39,7 +44,7 @@ export function LotRow({ lot, quantityLabel, actionLabel }: LotRowProps): ReactE
     <ListRow
       title={formatLotName(lot)}
       titleColor={isExpired ? 'textSecondary' : 'text'}
-      subtitle={formatLotCaption(lot, today, quantityLabel)}
+      subtitle={getLotCaption(lot)}
       trailing={renderBadge()}
     />
   );

@@ -72,7 +72,7 @@ export function PartForm({ part }: { part?: Part }): ReactElement {
         control={control}
         name="sku"
         label="Part number"
-        hint="The code on its label. The parts counter scans it."
+        hint="The code on its label, for scanning."
         autoCapitalize="characters"
         autoCorrect={false}
       />
@@ -91,6 +91,7 @@ export function PartForm({ part }: { part?: Part }): ReactElement {
         name="binId"
         label="Bin"
         placeholder="No bin"
+        hint={bins.length === 0 ? 'Add your shelves under Warehouse, Bins.' : undefined}
         options={[
           { value: null, label: 'No bin' },
           ...sortBy(bins, ['name']).map(({ id, name }) => ({ value: id, label: name })),

@@ -1,8 +1,8 @@
 import { SCOPE_LABELS } from '@airfield/domain/members/schemas';
-import { capitalizeText, formatMoney, formatNumber } from '@airfield/domain/text/format';
+import { capitalizeText, formatMoney } from '@airfield/domain/text/format';
 import { formatQuantity } from '@airfield/domain/warehouse/format';
-import { getLotKey, listSerials } from '@airfield/domain/warehouse/lots';
-import { getUsableQuantity, isLowStock } from '@airfield/domain/warehouse/rules';
+import { getLotKey, isLotIdentified, listSerials } from '@airfield/domain/warehouse/lots';
+import { getStockValueCents } from '@airfield/domain/warehouse/rules';
 import type { Part } from '@airfield/domain/warehouse/schemas';
 import { router } from 'expo-router';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -16,13 +16,15 @@ import { IconTile } from '../../ui/IconTile.tsx';
 import { Row } from '../../ui/layout.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { Section } from '../../ui/Section.tsx';
-import { StatTile } from '../../ui/StatTile.tsx';
 import { MediaSection } from '../media/MediaSection.tsx';
 import { RecordHeading } from '../records/RecordHeading.tsx';
 import { useFlags } from '../system/queries.ts';
+import { openCounter } from './counter/openCounter.ts';
+import { DemandSection } from './DemandSection.tsx';
 import { LotRow } from './LotRow.tsx';
 import { PartBadges } from './PartBadges.tsx';
 import { useBinLabels } from './queries.ts';
+import { StockCard } from './StockCard.tsx';
 
 function SerialUnitSection({ part }: { part: Part }): ReactElement {
   const groups = [
@@ -58,15 +60,7 @@ export function PartOverview({ part }: { part: Part }): ReactElement {
         <Badge label={part.sku} />
         <PartBadges part={part} />
       </RecordHeading>
-      <Row align="stretch">
-        <StatTile
-          label="Usable"
-          value={formatNumber(getUsableQuantity(part, today))}
-          accent={isLowStock(part, today) ? 'danger' : undefined}
-        />
-        <StatTile label="On hand" value={part.onHandQuantity} />
-        <StatTile label="Minimum" value={part.minQuantity} />
-      </Row>
+      <StockCard part={part} />
       <Card>
         {binLabel ? (
           <ListRow
@@ -82,9 +76,11 @@ export function PartOverview({ part }: { part: Part }): ReactElement {
           label={`Cost of ${formatQuantity(1, part.unit)}`}
           value={formatMoney(part.unitCostCents, currency)}
         />
+        <DetailRow label="Stock value" value={formatMoney(getStockValueCents(part, today), currency)} />
         <DetailRow label="Used for" value={part.scope ? SCOPE_LABELS[part.scope] : 'All work'} />
       </Card>
-      {part.lots.some((lot) => lot.lotNumber ?? lot.expiresOn) && (
+      <DemandSection part={part} onSelect={(workOrderId) => openCounter({ partId: part.id, workOrderId })} />
+      {part.lots.some(isLotIdentified) && (
         <Section title="Lots">
           <Card>
             {part.lots.map((lot) => (

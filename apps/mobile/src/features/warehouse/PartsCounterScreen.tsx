@@ -7,6 +7,7 @@ import ScanLine from 'lucide-react-native/icons/scan-line';
 import Wrench from 'lucide-react-native/icons/wrench';
 import { Fragment, useState, type ReactElement } from 'react';
 import { useRecord } from '../../sync/useRecord.ts';
+import { EmptyState } from '../../ui/EmptyState.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
 import { FallbackScreen } from '../../ui/LoadFallback.tsx';
 import { toOptions } from '../../ui/OptionSheet.tsx';
@@ -15,7 +16,7 @@ import { SegmentedControl } from '../../ui/SegmentedControl.tsx';
 import { addTag } from '../../ui/TagInput.tsx';
 import { workOrderCollection } from '../workOrders/queries.ts';
 import { CounterLayout } from './counter/CounterLayout.tsx';
-import { COUNTER_MODE_LABELS, type CounterMode } from './counter/counterTypes.ts';
+import { COUNTER_MODE_LABELS, type CounterMode, type CounterParameters } from './counter/counterTypes.ts';
 import { CountForm } from './counter/CountForm.tsx';
 import { IssueForm } from './counter/IssueForm.tsx';
 import { PartScanner } from './counter/PartScanner.tsx';
@@ -24,13 +25,14 @@ import { ReturnForm } from './counter/ReturnForm.tsx';
 import { SelectionRow } from './counter/SelectionRow.tsx';
 import { SuggestedParts } from './counter/SuggestedParts.tsx';
 import { WorkOrderPickerSheet } from './counter/WorkOrderPickerSheet.tsx';
+import { DemandSection } from './DemandSection.tsx';
 import { PartPickerSheet } from './PartPickerSheet.tsx';
 import { useBinLabels, useParts } from './queries.ts';
 
 const MODE_OPTIONS = toOptions(COUNTER_MODE_LABELS);
 
 export function PartsCounterScreen(): ReactElement {
-  const parameters = useLocalSearchParams<{ mode?: string; workOrderId?: string; partId?: string }>();
+  const parameters = useLocalSearchParams<CounterParameters>();
   const [mode, setMode] = useState(
     MODE_OPTIONS.find(({ value }) => value === parameters.mode)?.value ?? 'issue',
   );
@@ -92,16 +94,33 @@ export function PartsCounterScreen(): ReactElement {
       const scanButton = { label: 'Scan a label', icon: ScanLine, onPress: () => setOpenPicker('scanner') };
       return (
         <CounterLayout selectionRows={selectionRows} submitButton={scanButton}>
-          <SuggestedParts workOrder={workOrder} isReturn={mode === 'return'} onSelect={selectPart} />
+          <SuggestedParts
+            mode={mode}
+            workOrder={workOrder}
+            onSelectPart={selectPart}
+            onSelectWorkOrder={setWorkOrderId}
+          />
         </CounterLayout>
       );
     }
     const formProps = { part, selectionRows, serials, onSerialsChange: setSerials, onDone: finishMovement };
     if (mode === 'receive') return <ReceiptForm {...formProps} />;
-    if (mode === 'count') return <CountForm {...formProps} />;
+    if (mode === 'count')
+      return (
+        <CountForm {...formProps} initialKind={parameters.adjustment === 'writeOff' ? 'writeOff' : 'count'} />
+      );
     if (!workOrder) {
       const continueButton = { label: 'Continue', onPress: () => setOpenPicker('workOrder') };
-      return <CounterLayout selectionRows={selectionRows} submitButton={continueButton} />;
+      return (
+        <CounterLayout selectionRows={selectionRows} submitButton={continueButton}>
+          {mode === 'issue' && <DemandSection part={part} onSelect={setWorkOrderId} />}
+          <EmptyState
+            icon={Wrench}
+            title="Which work order?"
+            message={`The cost of the part is ${mode === 'issue' ? 'charged' : 'credited'} to it.`}
+          />
+        </CounterLayout>
+      );
     }
     if (mode === 'return') return <ReturnForm {...formProps} workOrder={workOrder} />;
     return <IssueForm {...formProps} workOrder={workOrder} />;

@@ -3,7 +3,7 @@ import type { Page } from '@airfield/domain/records/pagination';
 import { formatNumber, joinDetails } from '@airfield/domain/text/format';
 import type { Bin } from '@airfield/domain/warehouse/binSchemas';
 import type { StockMovement } from '@airfield/domain/warehouse/movementSchemas';
-import { getUsableQuantity } from '@airfield/domain/warehouse/rules';
+import { getUsableQuantity, isLowStock } from '@airfield/domain/warehouse/rules';
 import type { Part } from '@airfield/domain/warehouse/schemas';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { sortBy } from 'es-toolkit/array';
@@ -69,6 +69,11 @@ export function useParts(): LoadState<Part[]> {
   const state = useActiveRecords(partCollection);
   const parts = useMemo(() => sortBy(state.data ?? [], [(part) => part.name.toLowerCase()]), [state.data]);
   return mapLoadState(state, () => parts);
+}
+
+export function useLowStockParts(): LoadState<Part[]> {
+  const today = useAirportDate();
+  return mapLoadState(useParts(), (parts) => parts.filter((part) => isLowStock(part, today)));
 }
 
 /** Returns a part's ledger page by page, newest first. */

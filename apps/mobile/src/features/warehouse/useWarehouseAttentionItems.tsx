@@ -1,5 +1,5 @@
 import { formatNumber } from '@airfield/domain/text/format';
-import { getUsableQuantity, isLowStock } from '@airfield/domain/warehouse/rules';
+import { getUsableQuantity } from '@airfield/domain/warehouse/rules';
 import type { Part } from '@airfield/domain/warehouse/schemas';
 import { router } from 'expo-router';
 import Package from 'lucide-react-native/icons/package';
@@ -13,7 +13,7 @@ import { ListRow } from '../../ui/ListRow.tsx';
 import { mapLoadState, type LoadState } from '../../ui/loadState.ts';
 import { Text } from '../../ui/Text.tsx';
 import type { AttentionItem } from '../home/attentionItem.ts';
-import { useParts } from './queries.ts';
+import { useLowStockParts } from './queries.ts';
 
 function LowStockRow({ part }: { part: Part }): ReactElement {
   const usableQuantity = getUsableQuantity(part, useAirportDate());
@@ -34,13 +34,10 @@ function LowStockRow({ part }: { part: Part }): ReactElement {
 /** Parts below their minimum, for the roles that get the low-stock alert. */
 export function useWarehouseAttentionItems(): LoadState<AttentionItem[]> {
   const { role } = useMembership();
-  const today = useAirportDate();
-  const parts = useParts();
+  const parts = useLowStockParts();
   if (role !== 'manager' && role !== 'maintenance') return { status: 'no_access', refetch: parts.refetch };
 
-  return mapLoadState(parts, (allParts) =>
-    allParts
-      .filter((part) => isLowStock(part, today))
-      .map((part) => ({ id: part.id, level: 'routine', row: <LowStockRow part={part} /> })),
+  return mapLoadState(parts, (lowStockParts) =>
+    lowStockParts.map((part) => ({ id: part.id, level: 'routine', row: <LowStockRow part={part} /> })),
   );
 }

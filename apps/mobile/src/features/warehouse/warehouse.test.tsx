@@ -70,6 +70,56 @@ it('issues once when the user retries after a lost response', async () => {
   expect(await airport.manager.get(`parts/${part.id}`)).toMatchObject({ onHandQuantity: 4 });
 });
 
+it('issues what a work order waits for without choosing either', async () => {
+  const airport = await createAirport();
+  const part = await createPart(airport, { name: 'Lamp', lots: [{ quantity: 5 }] });
+  await createWorkOrder(airport, {
+    status: 'open',
+    neededParts: [{ partId: part.id, quantityNeeded: 3, note: '' }],
+  });
+  const phone = await renderApp(airport.maintenance, '/parts/counter');
+
+  await press('Lamp');
+  await press('Issue 3 units');
+  await waitUntilSynced(phone);
+
+  expect(await airport.manager.list('work-orders')).toMatchObject([{ parts: [{ quantityIssued: 3 }] }]);
+});
+
+it('puts a part in a bin from the bin’s page', async () => {
+  const airport = await createAirport();
+  const bin = await airport.manager.post('bins', { name: 'A1', x: 0, y: 0 });
+  await createPart(airport, { name: 'Lamp' });
+  const phone = await renderApp(airport.maintenance, `/bins/${bin.id}`);
+
+  await press('Put a part here');
+  await press('Lamp');
+  await waitUntilSynced(phone);
+
+  expect(await airport.manager.list('parts')).toMatchObject([{ binId: bin.id }]);
+});
+
+it('does not offer to write off the quantity that was counted', async () => {
+  const airport = await createAirport();
+  const part = await createPart(airport, { lots: [{ quantity: 64 }] });
+  await renderApp(airport.maintenance, `/parts/counter?mode=count&partId=${part.id}`);
+  await fillField('Quantity', '60');
+
+  await press('Write off');
+
+  expect(screen.getByText('Write off 1 unit')).toBeOnTheScreen();
+});
+
+it('asks for a reason before a count empties the shelf', async () => {
+  const airport = await createAirport();
+  const part = await createPart(airport, { serialized: true, lots: [{ quantity: 1, serials: ['S1'] }] });
+  await renderApp(airport.maintenance, `/parts/counter?mode=count&partId=${part.id}`);
+
+  await press('Record 0 units');
+
+  expect(await screen.findByText('Give a reason.')).toBeOnTheScreen();
+});
+
 it('writes off an expired lot with its reason', async () => {
   const airport = await createAirport();
   const part = await createPart(airport, {

@@ -1,5 +1,5 @@
 import { formatNumber } from '@airfield/domain/text/format';
-import { findLot, getLotKey } from '@airfield/domain/warehouse/lots';
+import { findLot, getLotKey, isLotIdentified } from '@airfield/domain/warehouse/lots';
 import type { Lot } from '@airfield/domain/warehouse/schemas';
 import type { StockChange } from '@airfield/domain/warehouse/stockChanges';
 import type { ReactElement } from 'react';
@@ -23,7 +23,7 @@ export function AllocationSection({
   verb,
   quantityLabel,
 }: AllocationSectionProps): ReactElement | null {
-  if (lots.length === 0) return null;
+  if (!lots.some(isLotIdentified)) return null;
   return (
     <Section title={title}>
       <Card>

@@ -1,7 +1,7 @@
 import { longTextSchema, reasonSchema } from '@airfield/domain/records/schemas';
 import { formatNumber } from '@airfield/domain/text/format';
 import { formatLotName, formatQuantity } from '@airfield/domain/warehouse/format';
-import { getLotKey } from '@airfield/domain/warehouse/lots';
+import { getLotKey, isLotExpired } from '@airfield/domain/warehouse/lots';
 import type { Lot } from '@airfield/domain/warehouse/schemas';
 import { planCount, planWriteOff, type StockChange } from '@airfield/domain/warehouse/stockChanges';
 import { zodResolver } from '@hookform/resolvers/zod';
@@ -12,13 +12,12 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { useAirportDate } from '../../../sync/useAirportDate.ts';
 import { Banner } from '../../../ui/Banner.tsx';
-import { ChoiceList } from '../../../ui/ChoiceList.tsx';
 import { TextField } from '../../../ui/form/TextField.tsx';
 import { toOptions } from '../../../ui/OptionSheet.tsx';
 import { SegmentedControl } from '../../../ui/SegmentedControl.tsx';
-import { formatLotCaption } from '../LotRow.tsx';
 import { CounterLayout } from './CounterLayout.tsx';
-import type { CounterFormProps } from './counterTypes.ts';
+import type { AdjustmentKind, CounterFormProps } from './counterTypes.ts';
+import { LotSelectionRow } from './LotSelectionRow.tsx';
 import { previewStockChange } from './previewStockChange.ts';
 import { QuantityRow } from './QuantityRow.tsx';
 import { SerialChecklist } from './SerialChecklist.tsx';
@@ -58,7 +57,7 @@ function ChangeBanner({ lot, change }: { lot: Lot; change: StockChange }): React
     <Banner
       icon={TriangleAlert}
       tone="warning"
-      message={`The recorded stock changes from ${formatNumber(lot.quantity)} to ${formatNumber(lot.quantity + change.quantity)}.`}
+      message={`${lot.lotNumber ? formatLotName(lot) : 'The stock'} goes from ${formatNumber(lot.quantity)} to ${formatNumber(lot.quantity + change.quantity)}.`}
     />
   );
 }
@@ -70,38 +69,55 @@ export function CountForm({
   serials,
   onSerialsChange,
   onDone,
-}: CounterFormProps): ReactElement {
+  initialKind,
+}: CounterFormProps & { initialKind: AdjustmentKind }): ReactElement {
   const today = useAirportDate();
   const movement = useDirectMovement(onDone);
-  const [kind, setKind] = useState<keyof typeof ADJUSTMENTS>('count');
+  const [kind, setKind] = useState(initialKind);
   const [lotKey, setLotKey] = useState<string | null>(null);
-  // Null until the user changes it from the lot's quantity.
+  // Null until the user changes it from the default.
   const [steppedQuantity, setSteppedQuantity] = useState<number | null>(null);
   const isWriteOff = kind === 'writeOff';
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(z.object({ reason: isWriteOff ? reasonSchema : longTextSchema })),
-    defaultValues: { reason: '' },
-  });
 
   const { quantityTitle, serialsTitle, submitVerb, confirmation, endpoint, planChange } = ADJUSTMENTS[kind];
   const lot = part.lots.find((candidate) => getLotKey(candidate) === lotKey) ?? part.lots[0] ?? EMPTY_LOT;
-  const quantity = part.serialized ? serials.length : (steppedQuantity ?? lot.quantity);
+  const defaultQuantity = isWriteOff && !isLotExpired(lot, today) ? Math.min(1, lot.quantity) : lot.quantity;
+  const quantity = part.serialized ? serials.length : (steppedQuantity ?? defaultQuantity);
   const body = { partId: part.id, lotNumber: lot.lotNumber, expiresOn: lot.expiresOn, quantity, serials };
   const { change, errorMessage } = previewStockChange(() => planChange(part, body));
   const isEmptyWriteOff = isWriteOff && quantity === 0;
+  // A count of serial units starts at none, so a single tap would otherwise remove them all.
+  const needsReason = isWriteOff || (quantity === 0 && lot.quantity > 0);
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(z.object({ reason: needsReason ? reasonSchema : longTextSchema })),
+    defaultValues: { reason: '' },
+  });
 
-  function selectLot(newLotKey: string): void {
-    setLotKey(newLotKey);
+  function resetUnits(): void {
     setSteppedQuantity(null);
     onSerialsChange([]);
   }
 
+  function selectLot(newLotKey: string): void {
+    setLotKey(newLotKey);
+    resetUnits();
+  }
+
+  /** The units that were found must not turn into the units to write off. */
+  function selectKind(newKind: AdjustmentKind): void {
+    if (newKind !== kind) resetUnits();
+    setKind(newKind);
+  }
+
+  const lotRow = <LotSelectionRow key="lot" lots={part.lots} selectedLot={lot} onSelect={selectLot} />;
+
   return (
     <CounterLayout
-      selectionRows={selectionRows}
+      selectionRows={part.lots.length > 1 ? [...selectionRows, lotRow] : selectionRows}
       quantityRow={
         <QuantityRow
           title={quantityTitle}
+          subtitle={`${formatNumber(lot.quantity)} recorded`}
           value={quantity}
           min={0}
           isSerialized={part.serialized}
@@ -124,23 +140,11 @@ export function CountForm({
         label="Kind of correction"
         options={ADJUSTMENT_OPTIONS}
         value={kind}
-        onChange={setKind}
+        onChange={selectKind}
       />
       {change && !isEmptyWriteOff && <ChangeBanner lot={lot} change={change} />}
-      {part.lots.length > 1 && (
-        <ChoiceList
-          role="radio"
-          options={part.lots.map((option) => ({
-            value: getLotKey(option),
-            label: formatLotName(option),
-            description: formatLotCaption(option, today),
-          }))}
-          checkedValues={[getLotKey(lot)]}
-          onPress={selectLot}
-        />
-      )}
       <SerialChecklist title={serialsTitle} lots={[lot]} serials={serials} onChange={onSerialsChange} />
-      <TextField control={control} name="reason" label="Reason" isOptional={!isWriteOff} />
+      <TextField control={control} name="reason" label="Reason" isOptional={!needsReason} />
     </CounterLayout>
   );
 }

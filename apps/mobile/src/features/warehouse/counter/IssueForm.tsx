@@ -37,13 +37,19 @@ export function IssueForm({
   const body = { partId: part.id, workOrderId: workOrder.id, quantity, serials };
   const { change, errorMessage } = previewStockChange(() => planIssue(part, body, today));
   const [expiredLots, usableLots] = partition(part.lots, (lot) => isLotExpired(lot, today));
-  const remainingQuantity = sumQuantities(usableLots) - quantity;
+  const usableQuantity = sumQuantities(usableLots);
+  const remainingQuantity = usableQuantity - quantity;
 
   return (
     <CounterLayout
       selectionRows={selectionRows}
       quantityRow={
-        <QuantityRow value={quantity} isSerialized={part.serialized} onChange={setSteppedQuantity} />
+        <QuantityRow
+          subtitle={`${formatNumber(usableQuantity)} usable`}
+          value={quantity}
+          isSerialized={part.serialized}
+          onChange={setSteppedQuantity}
+        />
       }
       errorMessage={part.onHandQuantity === 0 ? 'This part is out of stock.' : errorMessage}
       directMovement={movement}

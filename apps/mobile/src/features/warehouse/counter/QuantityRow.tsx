@@ -7,6 +7,8 @@ import { Text } from '../../../ui/Text.tsx';
 
 interface QuantityRowProps {
   title?: string;
+  /** The stock that the movement starts from. */
+  subtitle: string;
   value: number;
   min?: number;
   /** The quantity of a serialized part is its number of serials, which cannot be stepped. */
@@ -16,6 +18,7 @@ interface QuantityRowProps {
 
 export function QuantityRow({
   title = 'Quantity',
+  subtitle,
   value,
   min = 1,
   isSerialized,
@@ -26,5 +29,5 @@ export function QuantityRow({
   ) : (
     <Stepper label="quantity" value={value} min={min} max={MAX_QUANTITY} onChange={onChange} />
   );
-  return <ListRow title={title} trailing={control} />;
+  return <ListRow title={title} subtitle={subtitle} trailing={control} />;
 }

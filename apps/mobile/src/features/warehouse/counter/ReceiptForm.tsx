@@ -1,3 +1,4 @@
+import { formatNumber } from '@airfield/domain/text/format';
 import { formatQuantity } from '@airfield/domain/warehouse/format';
 import { isLotExpired } from '@airfield/domain/warehouse/lots';
 import { receiptSchema } from '@airfield/domain/warehouse/movementSchemas';
@@ -73,6 +74,7 @@ export function ReceiptForm({ part, selectionRows, onDone }: CounterFormProps): 
       selectionRows={selectionRows}
       quantityRow={
         <QuantityRow
+          subtitle={`${formatNumber(part.onHandQuantity)} on hand`}
           value={units.quantity}
           isSerialized={part.serialized}
           onChange={(quantity) => setValue('quantity', quantity)}

@@ -1,3 +1,4 @@
+import { formatNumber } from '@airfield/domain/text/format';
 import { formatQuantity } from '@airfield/domain/warehouse/format';
 import { subtractReturn } from '@airfield/domain/warehouse/issuedStock';
 import { workOrderMovementSchema } from '@airfield/domain/warehouse/movementSchemas';
@@ -71,6 +72,7 @@ export function ReturnForm({
       selectionRows={selectionRows}
       quantityRow={
         <QuantityRow
+          subtitle={`${formatNumber(issuedPart?.quantityIssued ?? 0)} issued`}
           value={quantity}
           isSerialized={part.serialized}
           onChange={(newQuantity) => setValue('quantity', newQuantity)}
@@ -80,7 +82,7 @@ export function ReturnForm({
         issuedLots.length === 0 ? 'None of this part is issued to this work order.' : errorMessage
       }
       submitButton={{
-        label: `Return ${formatQuantity(quantity, part.unit)}`,
+        label: quantity > 0 ? `Return ${formatQuantity(quantity, part.unit)}` : 'Return',
         isDisabled: quantity === 0,
         onPress: submitWith(returnStock, onDone),
       }}
