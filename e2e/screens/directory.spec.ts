@@ -49,4 +49,8 @@ test('an empty directory', async ({ app, airport }) => {
   await app.openPath('/leases/new');
   await app.press('Save lease');
   await app.captureScreen('lease-new-invalid', 'Choose a property.');
+
+  await app.press('Choose a property');
+  await app.fillField('Search properties', 'Hangar 6');
+  await app.captureScreen('lease-new-property', 'Add this property');
 });

@@ -1,5 +1,13 @@
 import { expect, it } from 'vitest';
-import { getLeaseStatus, getPhoneUrl } from './rules.ts';
+import { buildRenewal, getLeaseStatus, getPhoneUrl } from './rules.ts';
+
+it.each([
+  ['2027-01-01', '2027-12-31', { startDate: '2028-01-01', endDate: '2028-12-31' }],
+  ['2027-02-01', '2027-02-28', { startDate: '2027-03-01', endDate: '2027-03-31' }],
+  ['2027-03-01', '2027-03-10', { startDate: '2027-03-11', endDate: '2027-03-20' }],
+])('renews a lease from %s to %s as %j', (startDate, endDate, expectedTerm) => {
+  expect(buildRenewal({ startDate, endDate })).toEqual(expectedTerm);
+});
 
 it.each([
   ['2026-12-31', 'upcoming'],

@@ -1,7 +1,10 @@
+import { clamp } from 'es-toolkit/math';
+import { pick } from 'es-toolkit/object';
 import { DomainError } from '../errors/DomainError.ts';
 import { measureArea } from '../geometry/measurements.ts';
 import type { Geometry } from '../geometry/schemas.ts';
-import type { Contact, LeaseStatus, LeaseTerm } from './schemas.ts';
+import { addDays, countDaysBetween, toAirportTime } from '../time/airportTime.ts';
+import type { Contact, LeaseFields, LeaseStatus, LeaseTerm } from './schemas.ts';
 
 type DateRange = Pick<LeaseTerm, 'startDate' | 'endDate'>;
 
@@ -12,6 +15,30 @@ export const FINAL_NOTICE_DAY_COUNT = 30;
 export function getLeaseStatus({ startDate, endDate }: DateRange, today: string): LeaseStatus {
   if (today < startDate) return 'upcoming';
   return today > endDate ? 'ended' : 'active';
+}
+
+/** True for an active lease from its first notice on. */
+export function isLeaseEnding(term: DateRange, today: string): boolean {
+  return (
+    getLeaseStatus(term, today) === 'active' &&
+    countDaysBetween(today, term.endDate) <= FIRST_NOTICE_DAY_COUNT
+  );
+}
+
+/** Returns the share of the term's days that have begun, from 0 to 1. */
+export function getElapsedRatio({ startDate, endDate }: DateRange, today: string): number {
+  return clamp((countDaysBetween(startDate, today) + 1) / (countDaysBetween(startDate, endDate) + 1), 0, 1);
+}
+
+/** Returns a lease on the same conditions that starts the day after `lease` ends, and runs as long. */
+export function buildRenewal(lease: LeaseFields): LeaseFields {
+  const start = toAirportTime(addDays(lease.endDate, 1), 'utc');
+  const duration = start.diff(toAirportTime(lease.startDate, 'utc'), ['months', 'days']);
+  return {
+    ...pick(lease, ['propertyId', 'tenantContactId', 'rentCents', 'rentPeriod', 'number']),
+    startDate: start.toISODate(),
+    endDate: addDays(start.plus(duration).toISODate(), -1),
+  };
 }
 
 export function isValidTerm({ startDate, endDate }: DateRange): boolean {

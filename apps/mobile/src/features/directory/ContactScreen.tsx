@@ -1,6 +1,6 @@
 import type { Contact } from '@airfield/domain/directory/schemas';
 import { MAX_PAGE_SIZE } from '@airfield/domain/records/pagination';
-import { joinDetails } from '@airfield/domain/text/format';
+import { compact, orderBy } from 'es-toolkit/array';
 import Mail from 'lucide-react-native/icons/mail';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
@@ -8,6 +8,7 @@ import { useRecordHistory } from '../../sync/useRecordHistory.ts';
 import { Avatar } from '../../ui/Avatar.tsx';
 import { Card } from '../../ui/Card.tsx';
 import { IconTile } from '../../ui/IconTile.tsx';
+import { Column, Row } from '../../ui/layout.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { ScrollContent } from '../../ui/ScrollContent.tsx';
 import { Section } from '../../ui/Section.tsx';
@@ -28,7 +29,7 @@ function ContactLeases({ contact }: { contact: Contact }): ReactElement | null {
   return (
     <Section title="Leases">
       <Card>
-        {leases.map((lease) => (
+        {orderBy(leases, ['endDate'], ['desc']).map((lease) => (
           <LeaseRow key={lease.id} lease={lease} />
         ))}
       </Card>
@@ -42,10 +43,14 @@ export function ContactScreen(): ReactElement {
       {(contact, refetch) => (
         <DirectoryRecordScreen collection={contactCollection} record={contact}>
           <ScrollContent onRefresh={refetch}>
-            <Avatar name={contact.name} size={64} />
-            <RecordHeading recordId={contact.id} title={contact.name}>
-              <Text color="textSecondary">{joinDetails(contact.role, contact.org)}</Text>
-            </RecordHeading>
+            <Row gap="lg">
+              <Avatar name={contact.name} size={64} />
+              <Column fill>
+                <RecordHeading recordId={contact.id} title={contact.name}>
+                  <Text color="textSecondary">{compact([contact.role, contact.org]).join('\n')}</Text>
+                </RecordHeading>
+              </Column>
+            </Row>
             <Card>
               <ListRow
                 title="Call"

@@ -1,11 +1,7 @@
-import { router } from 'expo-router';
-import Contact from 'lucide-react-native/icons/contact';
-import FileText from 'lucide-react-native/icons/file-text';
-import LandPlot from 'lucide-react-native/icons/land-plot';
+import { router, useLocalSearchParams } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { getCollectionPath } from '../../sync/collection.ts';
-import { EmptyState, NoMatches } from '../../ui/EmptyState.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
 import { toOptions } from '../../ui/OptionSheet.tsx';
 import { Screen, Toolbar } from '../../ui/Screen.tsx';
@@ -15,41 +11,17 @@ import { PermissionGuard } from '../records/PermissionGuard.tsx';
 import { ContactList, LeaseList, PropertyList } from './DirectoryLists.tsx';
 
 const TAB_LABELS = { contact: 'Contacts', property: 'Properties', lease: 'Leases' };
-
-const TABS = {
-  contact: {
-    List: ContactList,
-    icon: Contact,
-    message: 'Keep the tower, airlines, tenants and contractors one tap from a call.',
-  },
-  property: {
-    List: PropertyList,
-    icon: LandPlot,
-    message: 'Outline hangars and plots on the map, and see who leases each.',
-  },
-  lease: {
-    List: LeaseList,
-    icon: FileText,
-    message: 'Managers are alerted 90 and 30 days before a lease ends.',
-  },
-};
+const TAB_OPTIONS = toOptions(TAB_LABELS);
+const TAB_CONTENTS = { contact: ContactList, property: PropertyList, lease: LeaseList };
 
 export function DirectoryScreen(): ReactElement {
-  const [entity, setEntity] = useState<keyof typeof TABS>('contact');
-  const [search, setSearch] = useState('');
-  const { List, icon, message } = TABS[entity];
-  const pluralNoun = TAB_LABELS[entity].toLowerCase();
-  const openForm = (): void => router.push(`${getCollectionPath(entity)}/new`);
-  const emptyState = search ? (
-    <NoMatches filterLabels={[`“${search}”`]} onClear={() => setSearch('')} />
-  ) : (
-    <EmptyState
-      icon={icon}
-      title={`No ${pluralNoun} here`}
-      message={message}
-      action={{ label: `Add a ${entity}`, onPress: openForm }}
-    />
+  const parameters = useLocalSearchParams<{ tab?: string }>();
+  const [entity, setEntity] = useState(
+    TAB_OPTIONS.find(({ value }) => value === parameters.tab)?.value ?? 'contact',
   );
+  const [search, setSearch] = useState('');
+  const TabContent = TAB_CONTENTS[entity];
+  const openForm = (): void => router.push(`${getCollectionPath(entity)}/new`);
 
   return (
     <PermissionGuard title="Directory" permission="directory:write">
@@ -58,15 +30,14 @@ export function DirectoryScreen(): ReactElement {
         actions={<IconButton icon={Plus} label={`New ${entity}`} onPress={openForm} />}
       >
         <Toolbar>
-          <SegmentedControl
-            label="Show"
-            options={toOptions(TAB_LABELS)}
-            value={entity}
-            onChange={setEntity}
+          <SegmentedControl label="Show" options={TAB_OPTIONS} value={entity} onChange={setEntity} />
+          <SearchField
+            label={`Search ${TAB_LABELS[entity].toLowerCase()}`}
+            value={search}
+            onChange={setSearch}
           />
-          <SearchField label={`Search ${pluralNoun}`} value={search} onChange={setSearch} />
         </Toolbar>
-        <List search={search} empty={emptyState} />
+        <TabContent search={search} onClearSearch={() => setSearch('')} onAdd={openForm} />
       </Screen>
     </PermissionGuard>
   );

@@ -8,7 +8,6 @@ import {
 } from '@airfield/domain/directory/schemas';
 import { mediaFilesSchema } from '@airfield/domain/media/schemas';
 import { sortBy } from 'es-toolkit/array';
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import type { z } from 'zod';
@@ -35,7 +34,8 @@ const leaseFormSchema = leaseFieldsSchema
   .extend({ files: mediaFilesSchema })
   .refine(isValidTerm, { path: ['endDate'], error: DIRECTORY_ERRORS.invalid_lease_term.message });
 
-const NEW_LEASE_FIELDS: Omit<LeaseFields, 'propertyId'> = {
+const NEW_LEASE_FIELDS: LeaseFields = {
+  propertyId: '',
   tenantContactId: null,
   startDate: '',
   endDate: '',
@@ -54,17 +54,22 @@ function useTenantOptions(): Option<string | null>[] {
   return [{ value: null, label: 'No tenant recorded' }, ...sortBy(options, ['label'])];
 }
 
-export function LeaseForm({ lease }: { lease?: Lease }): ReactElement {
+interface LeaseFormProps {
+  lease?: Lease;
+  /** The values that a new lease starts with. */
+  initialFields?: Partial<LeaseFields>;
+}
+
+export function LeaseForm({ lease, initialFields }: LeaseFormProps): ReactElement {
   const { currency } = useAirport();
   const clock = useAirportClock();
-  const parameters = useLocalSearchParams<{ propertyId?: string }>();
   const tenantOptions = useTenantOptions();
   const { createRecord, updateRecord } = useRecordMutations(leaseCollection);
   const enqueueUploads = useEnqueueUploads();
   const { control, recordId, baseRecord, discardDraft, submitWith } = useDraftForm({
-    draftKey: `lease:${lease?.id ?? parameters.propertyId ?? 'new'}`,
+    draftKey: `lease:${lease?.id || initialFields?.propertyId || 'new'}`,
     schema: leaseFormSchema,
-    defaultValues: { ...NEW_LEASE_FIELDS, propertyId: parameters.propertyId ?? '', ...lease, files: [] },
+    defaultValues: { ...NEW_LEASE_FIELDS, ...initialFields, ...lease, files: [] },
     record: lease,
   });
   const [propertyId, startDate, endDate] = useWatch({
@@ -107,6 +112,7 @@ export function LeaseForm({ lease }: { lease?: Lease }): ReactElement {
         name="tenantContactId"
         label="Tenant"
         placeholder="Choose a contact"
+        hint="A tenant is one of the Directory’s contacts."
         options={tenantOptions}
       />
       <DateField control={control} name="startDate" label="First day" clock={clock} />

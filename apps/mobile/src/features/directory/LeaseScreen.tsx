@@ -1,65 +1,90 @@
-import { formatMoney } from '@airfield/domain/text/format';
-import { formatDate } from '@airfield/domain/time/format';
+import { getLeaseStatus } from '@airfield/domain/directory/rules';
+import type { Lease } from '@airfield/domain/directory/schemas';
 import { router } from 'expo-router';
-import LandPlot from 'lucide-react-native/icons/land-plot';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
-import { useAirport } from '../../sync/airportContext.ts';
+import { useAirportDate } from '../../sync/useAirportDate.ts';
+import { useRecord } from '../../sync/useRecord.ts';
+import { Badge } from '../../ui/Badge.tsx';
+import { BottomBar } from '../../ui/BottomBar.tsx';
+import { Button } from '../../ui/Button.tsx';
 import { Card } from '../../ui/Card.tsx';
-import { DetailRow } from '../../ui/DetailRow.tsx';
-import { IconTile } from '../../ui/IconTile.tsx';
-import { ListRow } from '../../ui/ListRow.tsx';
 import { ScrollContent } from '../../ui/ScrollContent.tsx';
+import { Section } from '../../ui/Section.tsx';
 import { MediaSection } from '../media/MediaSection.tsx';
 import { RecordHeading } from '../records/RecordHeading.tsx';
 import { RouteRecord } from '../records/RouteRecord.tsx';
 import { DirectoryRecordScreen } from './DirectoryRecordScreen.tsx';
+import { LeaseRow } from './LeaseRow.tsx';
 import { LeaseStatusBadge } from './LeaseStatusBadge.tsx';
+import { LeaseTermCard } from './LeaseTermCard.tsx';
 import { OverlapWarning } from './OverlapWarning.tsx';
-import { leaseCollection } from './queries.ts';
+import { PropertyRow } from './PropertyRow.tsx';
+import { leaseCollection, propertyCollection } from './queries.ts';
 import { TenantSection } from './TenantSection.tsx';
 
+function LeaseDetail({
+  lease,
+  onRefresh,
+}: {
+  lease: Lease;
+  onRefresh: () => Promise<unknown>;
+}): ReactElement {
+  const today = useAirportDate();
+  const { data: property } = useRecord(propertyCollection, lease.propertyId);
+  const title = leaseCollection.getTitle(lease);
+  const laterLeases = property?.leases.filter(({ startDate }) => startDate > lease.endDate) ?? [];
+  const canRenew = laterLeases.length === 0 && getLeaseStatus(lease, today) !== 'upcoming';
+
+  return (
+    <DirectoryRecordScreen collection={leaseCollection} record={lease}>
+      <ScrollContent onRefresh={onRefresh}>
+        <RecordHeading recordId={lease.id} title={title}>
+          <LeaseStatusBadge term={lease} />
+          {lease.number ? <Badge label={lease.number} /> : null}
+        </RecordHeading>
+        {lease.overlappingLeases.map((otherLease) => (
+          <OverlapWarning
+            key={otherLease.id}
+            otherLease={otherLease}
+            onPress={() => router.push(`/leases/${otherLease.id}`)}
+          />
+        ))}
+        <LeaseTermCard lease={lease} />
+        {property && (
+          <Card>
+            <PropertyRow property={property} />
+          </Card>
+        )}
+        <TenantSection contactId={lease.tenantContactId} />
+        {laterLeases.length > 0 && (
+          <Section title="Followed by">
+            <Card>
+              {laterLeases.map((laterLease) => (
+                <LeaseRow key={laterLease.id} lease={laterLease} />
+              ))}
+            </Card>
+          </Section>
+        )}
+        <MediaSection entity="lease" record={lease} recordTitle={title} title="Documents" />
+      </ScrollContent>
+      {canRenew && (
+        <BottomBar>
+          <Button
+            label="Renew lease"
+            icon={RefreshCw}
+            onPress={() => router.push(`/leases/new?previousLeaseId=${lease.id}`)}
+          />
+        </BottomBar>
+      )}
+    </DirectoryRecordScreen>
+  );
+}
+
 export function LeaseScreen(): ReactElement {
-  const { currency, timezone } = useAirport();
   return (
     <RouteRecord collection={leaseCollection}>
-      {(lease, refetch) => (
-        <DirectoryRecordScreen collection={leaseCollection} record={lease}>
-          <ScrollContent onRefresh={refetch}>
-            <RecordHeading recordId={lease.id} title={leaseCollection.getTitle(lease)}>
-              <LeaseStatusBadge term={lease} />
-            </RecordHeading>
-            {lease.overlappingLeases.map((otherLease) => (
-              <OverlapWarning key={otherLease.id} otherLease={otherLease} />
-            ))}
-            <Card>
-              <ListRow
-                title={lease.propertyName}
-                subtitle="Property"
-                leading={<IconTile icon={LandPlot} />}
-                onPress={() => router.push(`/properties/${lease.propertyId}`)}
-              />
-              <DetailRow label="First day" value={formatDate(lease.startDate, timezone)} />
-              <DetailRow label="Last day" value={formatDate(lease.endDate, timezone)} />
-              <DetailRow
-                label="Rent"
-                value={
-                  lease.rentCents === null
-                    ? 'Not recorded'
-                    : `${formatMoney(lease.rentCents, currency)} a ${lease.rentPeriod}`
-                }
-              />
-              {lease.number ? <DetailRow label="Lease number" value={lease.number} /> : null}
-            </Card>
-            <TenantSection contactId={lease.tenantContactId} />
-            <MediaSection
-              entity="lease"
-              record={lease}
-              recordTitle={leaseCollection.getTitle(lease)}
-              title="Documents"
-            />
-          </ScrollContent>
-        </DirectoryRecordScreen>
-      )}
+      {(lease, refetch) => <LeaseDetail lease={lease} onRefresh={refetch} />}
     </RouteRecord>
   );
 }

@@ -1,4 +1,4 @@
-import { FIRST_NOTICE_DAY_COUNT, getLeaseStatus } from '@airfield/domain/directory/rules';
+import { getLeaseStatus, isLeaseEnding } from '@airfield/domain/directory/rules';
 import { LEASE_STATUS_LABELS, type LeaseTerm } from '@airfield/domain/directory/schemas';
 import { formatCount } from '@airfield/domain/text/format';
 import { countDaysBetween } from '@airfield/domain/time/airportTime';
@@ -11,16 +11,14 @@ const STATUS_TONES = { active: 'success', upcoming: 'primary', ended: 'neutral' 
 export function LeaseStatusBadge({ term }: { term: LeaseTerm }): ReactElement {
   const today = useAirportDate();
   const status = getLeaseStatus(term, today);
-  const remainingDayCount = countDaysBetween(today, term.endDate);
+  if (!isLeaseEnding(term, today))
+    return <Badge label={LEASE_STATUS_LABELS[status]} tone={STATUS_TONES[status]} />;
+
+  const dayCount = countDaysBetween(today, term.endDate);
   return (
-    <>
-      <Badge label={LEASE_STATUS_LABELS[status]} tone={STATUS_TONES[status]} />
-      {status === 'active' && remainingDayCount <= FIRST_NOTICE_DAY_COUNT && (
-        <Badge
-          label={remainingDayCount === 0 ? 'Ends today' : `Ends in ${formatCount(remainingDayCount, 'day')}`}
-          tone="warning"
-        />
-      )}
-    </>
+    <Badge
+      label={['Ends today', 'Ends tomorrow'][dayCount] ?? `Ends in ${formatCount(dayCount, 'day')}`}
+      tone="warning"
+    />
   );
 }

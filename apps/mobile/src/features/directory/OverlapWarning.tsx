@@ -5,7 +5,13 @@ import { Banner } from '../../ui/Banner.tsx';
 import { formatTerm } from './LeaseRow.tsx';
 import { useTenantName } from './queries.ts';
 
-export function OverlapWarning({ otherLease }: { otherLease: LeaseTerm }): ReactElement {
+export function OverlapWarning({
+  otherLease,
+  onPress,
+}: {
+  otherLease: LeaseTerm;
+  onPress?: () => void;
+}): ReactElement {
   const tenantName = useTenantName(otherLease.tenantContactId);
   return (
     <Banner
@@ -13,6 +19,7 @@ export function OverlapWarning({ otherLease }: { otherLease: LeaseTerm }): React
       tone="warning"
       title="Overlaps another lease of this property"
       message={`${tenantName}, ${formatTerm(otherLease)}`}
+      onPress={onPress}
     />
   );
 }

@@ -1,7 +1,8 @@
-import type { Property } from '@airfield/domain/directory/schemas';
+import { nameSchema } from '@airfield/domain/records/schemas';
 import LandPlot from 'lucide-react-native/icons/land-plot';
 import { useState, type ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
+import { useServices } from '../../platform/services.ts';
 import { useRecord } from '../../sync/useRecord.ts';
 import { Card } from '../../ui/Card.tsx';
 import { EmptyState } from '../../ui/EmptyState.tsx';
@@ -13,6 +14,7 @@ import { SearchField } from '../../ui/SearchField.tsx';
 import { Sheet } from '../../ui/Sheet.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { useDebouncedSearch } from '../search/useDebouncedSearch.ts';
+import { useCreateProperty } from './mutations.ts';
 import { PropertyRow } from './PropertyRow.tsx';
 import { propertyCollection, useProperties } from './queries.ts';
 
@@ -21,23 +23,37 @@ function PropertyOptions({
   onSelect,
 }: {
   search: string;
-  onSelect: (property: Property) => void;
+  onSelect: (propertyId: string) => void;
 }): ReactElement {
   const state = useProperties(useDebouncedSearch(search));
+  const { createId } = useServices();
+  const createProperty = useCreateProperty();
+  const { data: newName } = nameSchema.safeParse(search);
+
+  function addProperty(name: string): void {
+    const id = createId();
+    if (createProperty(id, { name, geometry: null })) onSelect(id);
+  }
+
   if (state.status !== 'ready') return <LoadFallback state={state} />;
   if (state.data.length === 0)
     return (
       <EmptyState
         icon={LandPlot}
         title="No properties found"
-        message="Add the property in the Directory first. Your draft of this lease is kept."
+        message={
+          newName
+            ? `You can add “${newName}” now, and draw its outline later.`
+            : 'Type a name above to add one.'
+        }
+        action={newName !== undefined && { label: 'Add this property', onPress: () => addProperty(newName) }}
       />
     );
   return (
     <>
       <Card>
         {state.data.map((property) => (
-          <PropertyRow key={property.id} property={property} onPress={() => onSelect(property)} />
+          <PropertyRow key={property.id} property={property} onPress={() => onSelect(property.id)} />
         ))}
       </Card>
       {state.nextPage && (
@@ -55,8 +71,8 @@ export function PropertyField<Values extends FieldValues>(props: FieldProps<Valu
   const [isOpen, setIsOpen] = useState(false);
   const [search, setSearch] = useState('');
 
-  function selectProperty({ id }: Property): void {
-    setValue(id);
+  function selectProperty(propertyId: string): void {
+    setValue(propertyId);
     setIsOpen(false);
   }
 

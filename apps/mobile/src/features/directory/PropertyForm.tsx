@@ -1,4 +1,3 @@
-import { getPropertyArea } from '@airfield/domain/directory/rules';
 import { propertyFieldsSchema, type Property, type PropertyFields } from '@airfield/domain/directory/schemas';
 import type { ReactElement } from 'react';
 import { useDraftForm } from '../../sync/useDraftForm.ts';
@@ -7,10 +6,12 @@ import { FormScreen } from '../../ui/form/FormScreen.tsx';
 import { TextField } from '../../ui/form/TextField.tsx';
 import { goBack } from '../../ui/navigation.ts';
 import { ShapeField } from '../map/MapFields.tsx';
+import { useCreateProperty } from './mutations.ts';
 import { propertyCollection } from './queries.ts';
 
 export function PropertyForm({ property }: { property?: Property }): ReactElement {
-  const { createRecord, updateRecord } = useRecordMutations(propertyCollection);
+  const { updateRecord } = useRecordMutations(propertyCollection);
+  const createProperty = useCreateProperty();
   const { control, recordId, baseRecord, discardDraft, submitWith } = useDraftForm({
     draftKey: `property:${property?.id ?? 'new'}`,
     schema: propertyFieldsSchema,
@@ -19,11 +20,7 @@ export function PropertyForm({ property }: { property?: Property }): ReactElemen
   });
 
   function saveProperty(fields: PropertyFields): boolean {
-    if (baseRecord) return updateRecord(baseRecord, fields);
-    return createRecord(
-      { id: recordId, ...fields },
-      { areaM2: getPropertyArea(fields.geometry), leases: [], media: [] },
-    );
+    return baseRecord ? updateRecord(baseRecord, fields) : createProperty(recordId, fields);
   }
 
   return (

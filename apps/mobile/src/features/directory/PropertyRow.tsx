@@ -1,6 +1,7 @@
 import { getLeaseStatus } from '@airfield/domain/directory/rules';
 import type { LeaseTerm, Property } from '@airfield/domain/directory/schemas';
 import { formatArea, measureArea } from '@airfield/domain/geometry/measurements';
+import { compact } from 'es-toolkit/array';
 import { router } from 'expo-router';
 import LandPlot from 'lucide-react-native/icons/land-plot';
 import { memo, type ReactElement } from 'react';
@@ -38,7 +39,7 @@ export const PropertyRow = memo(function PropertyRow({
   return (
     <ListRow
       title={property.name}
-      subtitle={[currentLease && tenantName, areaText].filter(Boolean).join('\n')}
+      subtitle={compact([currentLease?.tenantContactId && tenantName, areaText]).join('\n')}
       leading={<IconTile icon={LandPlot} />}
       trailing={<SyncBadge recordId={property.id} fallback={<OccupancyBadge property={property} />} />}
       onPress={onPress}

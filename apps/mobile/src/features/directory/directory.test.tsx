@@ -1,7 +1,7 @@
 import { createContact, createLease } from '@airfield/testing/factories/directory';
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { createAirport, reconnectPhone, renderApp } from '../../../test/renderApp.tsx';
+import { createAirport, reconnectPhone, renderApp, waitUntilSynced } from '../../../test/renderApp.tsx';
 import { fillField, openRoute, press } from '../../../test/userActions.ts';
 
 async function chooseTerm(startDate, endDate) {
@@ -45,6 +45,38 @@ it('syncs a contact, a property and their lease that were made offline', async (
   expect(await airport.manager.list('leases?search=Whitfield')).toMatchObject([
     { propertyName: 'Hangar 6', rentCents: 125_050 },
   ]);
+});
+
+it('adds a property from the lease form', async () => {
+  const airport = await createAirport();
+  const phone = await renderApp(airport.supervisor, '/leases/new');
+
+  await press('Choose a property');
+  await fillField('Search properties', 'Hangar 6');
+  await press('Add this property');
+  await chooseTerm('2027-01-01', '2027-12-31');
+  await press('Save lease');
+  await waitUntilSynced(phone);
+
+  expect(await airport.manager.list('leases')).toMatchObject([{ propertyName: 'Hangar 6' }]);
+});
+
+it('renews a lease on the same conditions', async () => {
+  const airport = await createAirport();
+  const { id } = await createLease(airport, {
+    startDate: '2024-01-01',
+    endDate: '2024-12-31',
+    rentCents: 900,
+  });
+  const phone = await renderApp(airport.supervisor, `/leases/${id}`);
+
+  await press('Renew lease');
+  await press('Save lease');
+  await waitUntilSynced(phone);
+
+  expect(await airport.manager.list('leases')).toContainEqual(
+    expect.objectContaining({ startDate: '2025-01-01', endDate: '2025-12-31', rentCents: 900 }),
+  );
 });
 
 it('warns of an overlap before the lease is saved', async () => {
