@@ -13,6 +13,11 @@ test('records export', async ({ app, airport }) => {
   await app.captureScreen('records-exports', 'Waiting to start. You can leave this screen.');
 });
 
+test('a finished export', async ({ app }) => {
+  await app.openPath('/records-exports', await signInAs('manager'));
+  await app.captureScreen('records-exports-ready', 'View PDF');
+});
+
 test('audit trail', async ({ app, page }) => {
   await app.openPath('/fod-reports', await signInAs('supervisor'));
   await app.press('Steel bolt');

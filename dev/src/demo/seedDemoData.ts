@@ -9,6 +9,7 @@ import { seedInspections } from './seedInspections.ts';
 import { seedMaintenance } from './seedMaintenance.ts';
 import { seedMedia } from './seedMedia.ts';
 import { seedPart139Records } from './seedPart139Records.ts';
+import { seedRecordsExports } from './seedRecordsExports.ts';
 import { seedTasks } from './seedTasks.ts';
 import { seedWarehouse } from './seedWarehouse.ts';
 import { seedWildlife } from './seedWildlife.ts';
@@ -30,6 +31,7 @@ const SEED_STEPS = [
   seedDirectory,
   seedMedia,
   seedPart139Records,
+  seedRecordsExports,
   seedAlerts,
 ];
 

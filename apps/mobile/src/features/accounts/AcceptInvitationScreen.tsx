@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { SetPasswordForm } from './SetPasswordForm.tsx';
 
@@ -6,6 +7,7 @@ export function AcceptInvitationScreen(): ReactElement {
     <SetPasswordForm
       title="Accept an invitation"
       message="Enter the code from your invitation e-mail, and choose a password."
+      onRequestCode={() => router.replace('/reset-password')}
     />
   );
 }

@@ -1,10 +1,12 @@
 import type { Preferences } from '@airfield/domain/accounts/schemas';
+import { ROLE_LABELS, SCOPE_LABELS } from '@airfield/domain/members/schemas';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import type { ReactElement } from 'react';
 import { getErrorMessage } from '../../api/errors.ts';
 import { useAccount } from '../../sync/accountContext.ts';
+import { useMembership } from '../../sync/airportContext.ts';
 import { toLoadState } from '../../sync/toLoadState.ts';
 import { Avatar } from '../../ui/Avatar.tsx';
 import { Card } from '../../ui/Card.tsx';
@@ -62,11 +64,17 @@ function EmailPreference(): ReactElement {
 
 export function AccountScreen(): ReactElement {
   const { user, api } = useAccount();
+  const { role, scopes } = useMembership();
   return (
     <Screen title="Your account">
       <ScrollContent>
         <Card>
           <ListRow title={user.name} subtitle={user.email} leading={<Avatar name={user.name} size={48} />} />
+          <DetailRow label="Role" value={ROLE_LABELS[role]} />
+          <DetailRow
+            label="Work orders"
+            value={scopes.map((scope) => SCOPE_LABELS[scope]).join(', ') || 'None'}
+          />
           <DetailRow label="Server" value={api.serverUrl} />
         </Card>
         <Section title="E-mail me">

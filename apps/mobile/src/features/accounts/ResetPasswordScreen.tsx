@@ -1,5 +1,6 @@
 import { passwordResetSchema } from '@airfield/domain/accounts/schemas';
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useLocalSearchParams } from 'expo-router';
 import Mail from 'lucide-react-native/icons/mail';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -18,12 +19,13 @@ import { SetPasswordForm, type CodeRecipient } from './SetPasswordForm.tsx';
 const formSchema = passwordResetSchema.extend({ serverUrl: serverUrlSchema });
 
 export function ResetPasswordScreen(): ReactElement {
+  const parameters = useLocalSearchParams<{ email?: string }>();
   const services = useServices();
   const sessionManager = useSessionManager();
   const [recipient, setRecipient] = useState<CodeRecipient>();
   const form = useForm({
     resolver: zodResolver(formSchema),
-    defaultValues: { email: '', serverUrl: sessionManager.getLastServerUrl() },
+    defaultValues: { email: parameters.email ?? '', serverUrl: sessionManager.getLastServerUrl() },
   });
   const { control, formState } = form;
 
@@ -38,6 +40,7 @@ export function ResetPasswordScreen(): ReactElement {
         title="Reset password"
         message={`If ${recipient.email} has an account, a code is on its way.`}
         recipient={recipient}
+        onRequestCode={() => setRecipient(undefined)}
       />
     );
   return (

@@ -19,7 +19,8 @@ export function ServerAddressField<Values extends FieldValues>(
       <TextField
         {...props}
         label="Server address"
-        hint="Your airport hosts its own server. A manager has its address."
+        placeholder="Such as ops.airport.org"
+        hint="A manager at your airport has it."
         keyboardType="url"
         autoCapitalize="none"
         autoCorrect={false}

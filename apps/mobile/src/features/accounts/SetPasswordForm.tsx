@@ -11,6 +11,8 @@ import { EmailField } from '../../ui/form/EmailField.tsx';
 import { FormScreen } from '../../ui/form/FormScreen.tsx';
 import { PasswordField } from '../../ui/form/PasswordField.tsx';
 import { TextField } from '../../ui/form/TextField.tsx';
+import { Row } from '../../ui/layout.tsx';
+import { TextButton } from '../../ui/TextButton.tsx';
 import { RequestError } from '../system/RequestError.tsx';
 import { submitRequest } from '../system/submitRequest.ts';
 import { serverUrlSchema } from './serverAddress.ts';
@@ -28,10 +30,16 @@ interface SetPasswordFormProps {
   message: string;
   /** Set when an earlier step has asked for the address and the server. */
   recipient?: CodeRecipient;
+  onRequestCode: () => void;
 }
 
 /** Sets a password with an e-mailed code, then signs in with it. */
-export function SetPasswordForm({ title, message, recipient }: SetPasswordFormProps): ReactElement {
+export function SetPasswordForm({
+  title,
+  message,
+  recipient,
+  onRequestCode,
+}: SetPasswordFormProps): ReactElement {
   const services = useServices();
   const sessionManager = useSessionManager();
   const form = useForm({
@@ -81,6 +89,9 @@ export function SetPasswordForm({ title, message, recipient }: SetPasswordFormPr
         autoComplete="new-password"
       />
       {!recipient && <ServerAddressField control={control} name="serverUrl" />}
+      <Row justify="center" padding="sm">
+        <TextButton label="Get a new code" onPress={onRequestCode} />
+      </Row>
     </FormScreen>
   );
 }

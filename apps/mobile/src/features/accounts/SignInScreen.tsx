@@ -88,7 +88,12 @@ export function SignInScreen(): ReactElement {
           <Button label="Sign in" onPress={signIn} isBusy={formState.isSubmitting} />
         </ButtonRow>
         <Row wrap justify="space-between" style={{ marginTop: SPACING.sm, rowGap: SPACING.xxl }}>
-          <TextButton label="Forgot password?" onPress={() => router.push('/reset-password')} />
+          <TextButton
+            label="Forgot password?"
+            onPress={() =>
+              router.push({ pathname: '/reset-password', params: { email: form.getValues('email') } })
+            }
+          />
           <TextButton label="Accept an invitation" onPress={() => router.push('/accept-invitation')} />
         </Row>
       </FormContent>

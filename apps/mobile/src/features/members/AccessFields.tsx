@@ -14,14 +14,14 @@ import { FieldFrame } from '../../ui/form/FieldFrame.tsx';
 import { useField, type FieldProps } from '../../ui/form/useField.ts';
 
 const ROLE_DESCRIPTIONS: Record<Role, string> = {
-  manager: 'Everything, including settings and cost',
+  manager: 'Everything, with settings and cost',
   supervisor: 'Reviews, approves and signs off',
   maintenance: 'Work orders and the warehouse',
-  field: 'Inspects and reports in the field app',
+  field: 'Works in the separate field app',
 };
 
 const SCOPE_DESCRIPTIONS: Record<Scope, string> = {
-  airfield: 'Pavement, lighting, signs and grounds',
+  airfield: 'Pavement, lighting and signs',
   non_airfield: 'Terminals, buildings and landside',
 };
 

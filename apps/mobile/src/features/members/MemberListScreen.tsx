@@ -15,6 +15,7 @@ import { mapLoadState } from '../../ui/loadState.ts';
 import { RecordList } from '../../ui/RecordList.tsx';
 import { Screen, Toolbar } from '../../ui/Screen.tsx';
 import { SearchField } from '../../ui/SearchField.tsx';
+import { Text } from '../../ui/Text.tsx';
 import { PermissionGuard } from '../records/PermissionGuard.tsx';
 import { memberCollection } from './queries.ts';
 
@@ -23,10 +24,13 @@ const MemberRow = memo(function MemberRow({ member }: { member: Member }): React
   return (
     <ListRow
       title={member.name}
-      subtitle={member.email ?? undefined}
+
       leading={<Avatar name={member.name} />}
       onPress={() => router.push(`/members/${member.id}`)}
     >
+      <Text variant="caption" numberOfLines={1}>
+        {member.email}
+      </Text>
       {(member.isInvited || limitedScopes.length > 0) && (
         <Row wrap>
           {member.isInvited && <Badge label="Invited" tone="warning" />}

@@ -4,7 +4,7 @@ import {
   type ExportPeriod,
   type RecordsExport,
 } from '@airfield/domain/recordsExport/schemas';
-import { addDays, getAirportDate, toAirportTime } from '@airfield/domain/time/airportTime';
+import { addDays, toAirportTime } from '@airfield/domain/time/airportTime';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { isEqual } from 'es-toolkit/predicate';
 import { useLocalSearchParams } from 'expo-router';
@@ -13,6 +13,7 @@ import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useAccount } from '../../sync/accountContext.ts';
 import { useAirport, useAirportClock } from '../../sync/airportContext.ts';
+import { useAirportDate } from '../../sync/useAirportDate.ts';
 import { Card } from '../../ui/Card.tsx';
 import { Chip } from '../../ui/Chip.tsx';
 import { DateField } from '../../ui/form/DateFields.tsx';
@@ -55,7 +56,7 @@ export function NewRecordsExportScreen(): ReactElement {
   const { api, cacheUpdater } = useAccount();
   const airport = useAirport();
   const clock = useAirportClock();
-  const today = getAirportDate(clock.now, clock.timezone);
+  const today = useAirportDate();
   const { data: linkedPeriod } = exportPeriodSchema.safeParse(useLocalSearchParams());
   const form = useForm({
     resolver: zodResolver(exportPeriodSchema),
@@ -99,7 +100,7 @@ export function NewRecordsExportScreen(): ReactElement {
         <Section title="What it holds">
           <Card isPadded>
             {CONTENTS.map((text) => (
-              <Row key={text} gap="md">
+              <Row key={text} gap="md" align="flex-start">
                 <Icon icon={Check} size={18} color="success" />
                 <Column fill>
                   <Text>{text}</Text>

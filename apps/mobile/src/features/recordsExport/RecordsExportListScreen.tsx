@@ -34,9 +34,7 @@ export function RecordsExportListScreen(): ReactElement {
           hasSeparateCards
           header={
             Boolean(state.data?.length) && (
-              <Text variant="caption">
-                Only you see these exports. Each is kept for {EXPORT_LIFETIME_DAYS} days.
-              </Text>
+              <Text variant="caption">Only you see these. Each is kept for {EXPORT_LIFETIME_DAYS} days.</Text>
             )
           }
           renderRow={(recordsExport) => <RecordsExportRow recordsExport={recordsExport} />}

@@ -16,39 +16,39 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import FileText from 'lucide-react-native/icons/file-text';
 import Share from 'lucide-react-native/icons/share';
 import { memo, type ReactElement } from 'react';
+import type { LocalDocument } from '../../platform/mediaServices.ts';
+import { useServices } from '../../platform/services.ts';
 import { useAirportClock } from '../../sync/airportContext.ts';
 import { Badge } from '../../ui/Badge.tsx';
 import { Banner } from '../../ui/Banner.tsx';
-import { Button, ButtonRow } from '../../ui/Button.tsx';
+import { Button, ButtonRow, type ButtonProps } from '../../ui/Button.tsx';
 import { IconTile } from '../../ui/IconTile.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
 import { ProgressBar } from '../../ui/ProgressBar.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { useShareServerFile } from '../media/useShareServerFile.ts';
+import { useOpenServerFile } from '../media/useShareServerFile.ts';
 
-function ShareButton({
-  recordsExport,
-  format,
-}: {
+interface FileButtonProps extends Omit<ButtonProps, 'onPress'> {
   recordsExport: RecordsExport;
   format: ExportFormat;
-}): ReactElement {
-  const { shareServerFile, isDownloading } = useShareServerFile();
-  const label = format.toUpperCase();
+  open: (localDocument: LocalDocument) => Promise<void>;
+}
+
+function FileButton({ recordsExport, format, open, ...buttonProps }: FileButtonProps): ReactElement {
+  const { openServerFile, isDownloading } = useOpenServerFile(open);
   const path = `/records-exports/${recordsExport.id}/${format}`;
   return (
     <Button
-      label={label}
-      accessibilityLabel={`Share ${label}`}
-      icon={Share}
       variant="tinted"
+      {...buttonProps}
       isBusy={isDownloading}
-      onPress={() => shareServerFile({ path, ...describeExportFile(recordsExport, format) })}
+      onPress={() => openServerFile({ path, ...describeExportFile(recordsExport, format) })}
     />
   );
 }
 
 function ExportOutcome({ recordsExport }: { recordsExport: RecordsExport }): ReactElement {
+  const { previewFile, shareFile } = useServices();
   const { status, result, startDate, endDate } = recordsExport;
   if (status === 'failed') {
     return (
@@ -72,14 +72,36 @@ function ExportOutcome({ recordsExport }: { recordsExport: RecordsExport }): Rea
   return (
     <>
       <Row wrap>
+        <Badge label={EXPORT_STATUS_LABELS[status]} tone="success" />
         <Badge label={formatCount(result.inspectionCount, 'inspection')} />
         {result.missingDayCount > 0 && (
           <Badge label={`${formatCount(result.missingDayCount, 'day')} missing`} tone="danger" />
         )}
       </Row>
       <ButtonRow>
-        <ShareButton recordsExport={recordsExport} format="pdf" />
-        <ShareButton recordsExport={recordsExport} format="csv" />
+        <FileButton
+          recordsExport={recordsExport}
+          format="pdf"
+          open={previewFile}
+          label="View"
+          accessibilityLabel="View PDF"
+        />
+        <FileButton
+          recordsExport={recordsExport}
+          format="pdf"
+          open={shareFile}
+          icon={Share}
+          label="PDF"
+          accessibilityLabel="Share PDF"
+        />
+        <FileButton
+          recordsExport={recordsExport}
+          format="csv"
+          open={shareFile}
+          icon={Share}
+          label="CSV"
+          accessibilityLabel="Share CSV"
+        />
       </ButtonRow>
     </>
   );

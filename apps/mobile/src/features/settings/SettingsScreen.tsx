@@ -21,14 +21,14 @@ const LINKS_BY_SECTION = {
   Airport: [
     {
       title: 'Airport details',
-      subtitle: 'Name, time zone, units and currency',
+      subtitle: 'Time zone, units, currency',
       path: '/settings/edit',
       icon: TowerControl,
     },
-    { title: 'Members', subtitle: 'Invitations, roles and access', path: '/members', icon: Users },
+    { title: 'Members', subtitle: 'Invitations and roles', path: '/members', icon: Users },
     {
       title: 'Import',
-      subtitle: 'Assets, parts, contacts, leases and strikes',
+      subtitle: 'Maps and spreadsheets',
       path: '/imports',
       icon: FileUp,
     },
@@ -36,14 +36,14 @@ const LINKS_BY_SECTION = {
   'Inspections and reports': [
     {
       title: 'Templates',
-      subtitle: 'The checklists that staff fill in',
+      subtitle: 'Checklists for your staff',
       path: '/templates',
       icon: ClipboardList,
     },
-    { title: 'Schedules', subtitle: 'When each inspection is due', path: '/schedules', icon: CalendarClock },
+    { title: 'Schedules', subtitle: 'When inspections are due', path: '/schedules', icon: CalendarClock },
     {
       title: 'Custom fields',
-      subtitle: 'For wildlife, hazards and FOD',
+      subtitle: 'Wildlife, hazards and FOD',
       path: '/custom-field-sets',
       icon: TextCursorInput,
     },
@@ -52,13 +52,13 @@ const LINKS_BY_SECTION = {
     { title: 'Categories', subtitle: 'With their sub-categories', path: '/categories', icon: Tags },
     {
       title: 'Review steps',
-      subtitle: 'Who signs, and in which order',
+      subtitle: 'Who signs, in which order',
       path: '/review-policies',
       icon: Signature,
     },
     {
       title: 'Terminal maps',
-      subtitle: 'Floor plans for placing a pin',
+      subtitle: 'Floor plans to pin work on',
       path: '/terminal-maps',
       icon: Building,
     },
