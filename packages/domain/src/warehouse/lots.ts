@@ -1,9 +1,13 @@
 import { difference, sortBy } from 'es-toolkit/array';
+import { memoize } from 'es-toolkit/function';
 import { sumBy } from 'es-toolkit/math';
 import { addDays } from '../time/airportTime.ts';
 import type { Lot } from './schemas.ts';
 
 const EXPIRY_WARNING_DAY_COUNT = 60;
+
+// A list checks thousands of lots against one date, and addDays is slow.
+const getLastWarningDate = memoize((today: string) => addDays(today, EXPIRY_WARNING_DAY_COUNT));
 
 type LotIdentity = Pick<Lot, 'lotNumber' | 'expiresOn'>;
 
@@ -32,7 +36,7 @@ export function isLotExpired({ expiresOn }: Pick<Lot, 'expiresOn'>, today: strin
 
 /** True for a lot that has expired or expires within EXPIRY_WARNING_DAY_COUNT days. */
 export function isLotExpiring({ expiresOn }: Lot, today: string): boolean {
-  return expiresOn !== null && expiresOn <= addDays(today, EXPIRY_WARNING_DAY_COUNT);
+  return expiresOn !== null && expiresOn <= getLastWarningDate(today);
 }
 
 export function listUsableLots(lots: Lot[], today: string): Lot[] {
