@@ -1,108 +1,125 @@
 import type { FormField } from '@airfield/domain/forms/schemas';
-import { clamp } from 'es-toolkit/math';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import Plus from 'lucide-react-native/icons/plus';
-import { memo, useLayoutEffect, useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
-import { useEdgeScroll } from '../../../ui/form/useEdgeScroll.ts';
 import { Icon } from '../../../ui/Icon.tsx';
 import { IconButton } from '../../../ui/IconButton.tsx';
 import { Column } from '../../../ui/layout.tsx';
 import { Text } from '../../../ui/Text.tsx';
-import { SPACING, TEXT_STYLES, TOUCH_TARGET_SIZE, useColors } from '../../../ui/theme.ts';
+import { SPACING, TOUCH_TARGET_SIZE, useColors } from '../../../ui/theme.ts';
 import { Touchable } from '../../../ui/Touchable.tsx';
 import { describeField, FIELD_TYPES } from './fieldTypes.ts';
 
-const TEXT_HEIGHT = TEXT_STYLES.rowTitle.lineHeight + TEXT_STYLES.caption.lineHeight;
-
-export interface FieldMove {
+export interface FieldDrag {
   fromIndex: number;
-  toIndex: number;
+  translationY: number;
+  /** The pointer's position in the window. */
+  absoluteY: number;
+}
+
+function FieldSummary({ field }: { field: FormField }): ReactElement {
+  const isSection = field.type === 'section';
+  return (
+    <>
+      <Icon icon={FIELD_TYPES[field.type].icon} color={isSection ? 'textSecondary' : 'primary'} />
+      <Column fill>
+        <Text variant={isSection ? 'heading' : 'body'} numberOfLines={1}>
+          {field.label}
+        </Text>
+        {!isSection && (
+          <Text variant="caption" numberOfLines={1}>
+            {describeField(field)}
+          </Text>
+        )}
+      </Column>
+    </>
+  );
+}
+
+/** The copy of a dragged row that follows the pointer. */
+export function FieldDragPreview({
+  field,
+  top,
+  height,
+}: {
+  field: FormField;
+  top: number;
+  height: number;
+}): ReactElement {
+  const colors = useColors();
+  return (
+    <View
+      aria-hidden
+      style={[styles.row, styles.preview, { top, height, backgroundColor: colors.primaryTint }]}
+    >
+      <View style={styles.content}>
+        <FieldSummary field={field} />
+      </View>
+      <View style={styles.handle}>
+        <Icon icon={GripVertical} color="primary" />
+      </View>
+    </View>
+  );
 }
 
 interface DraggableFieldRowProps {
   field: FormField;
   index: number;
-  rowCount: number;
+  height: number;
   /** -1 or 1 while the row makes room for another that is dragged past it, or else 0. */
   rowOffset: number;
+  isDragged: boolean;
   onPress: (index: number) => void;
-  /** Called with the index of a section heading. */
-  onAddToSection: (index: number) => void;
+  onAddToSection: (headingIndex: number) => void;
   /** Called with null when the drag ends. */
-  onDrag: (move: FieldMove | null) => void;
-  onDrop: (move: FieldMove) => void;
+  onDrag: (drag: FieldDrag | null) => void;
+  onDrop?: (drag: FieldDrag) => void;
 }
 
-/** All rows have one height, so a drag's distance gives its target index. */
 export const DraggableFieldRow = memo(function DraggableFieldRow({
   field,
   index,
-  rowCount,
+  height,
   rowOffset,
+  isDragged,
   onPress,
   onAddToSection,
   onDrag,
   onDrop,
 }: DraggableFieldRowProps): ReactElement {
   const colors = useColors();
-  const height = TEXT_HEIGHT * useWindowDimensions().fontScale + SPACING.xl;
-  const [pointer, setPointer] = useState<{ translationY: number; absoluteY: number } | null>(null);
-  const scrolledDistance = useEdgeScroll(pointer?.absoluteY ?? null);
   const isSection = field.type === 'section';
-
-  function getDragDistance(translationY: number): number {
-    return clamp(translationY + scrolledDistance, -index * height, (rowCount - 1 - index) * height);
-  }
-
-  function getTargetIndex(translationY: number): number {
-    return index + Math.round(getDragDistance(translationY) / height);
-  }
-
-  const targetIndex = pointer && getTargetIndex(pointer.translationY);
-  useLayoutEffect(() => {
-    if (targetIndex !== null) onDrag({ fromIndex: index, toIndex: targetIndex });
-  }, [index, targetIndex, onDrag]);
 
   const dragGesture = usePanGesture({
     runOnJS: true,
     // Activates before the enclosing scroll view can take the touch.
     minDistance: 1,
-    onUpdate: ({ translationY, absoluteY }) => setPointer({ translationY, absoluteY }),
-    onDeactivate({ translationY, canceled }) {
-      setPointer(null);
+    onUpdate: ({ translationY, absoluteY }) => onDrag({ fromIndex: index, translationY, absoluteY }),
+    onDeactivate({ translationY, absoluteY, canceled }) {
       onDrag(null);
-      if (!canceled) onDrop({ fromIndex: index, toIndex: getTargetIndex(translationY) });
+      if (!canceled) onDrop?.({ fromIndex: index, translationY, absoluteY });
     },
   });
 
   return (
     <View
+      collapsable={false}
       style={[
         styles.row,
         {
           height,
+          opacity: isDragged ? 0 : 1,
           borderColor: colors.border,
           backgroundColor: isSection ? colors.muted : colors.surface,
-          transform: [{ translateY: pointer ? getDragDistance(pointer.translationY) : rowOffset * height }],
+          transform: [{ translateY: rowOffset * height }],
         },
         index > 0 && styles.divider,
-        pointer && { zIndex: 1, backgroundColor: colors.primaryTint },
       ]}
     >
       <Touchable aria-label={`Edit ${field.label}`} onPress={() => onPress(index)} style={styles.content}>
-        <Icon icon={FIELD_TYPES[field.type].icon} color={isSection ? 'textSecondary' : 'primary'} />
-        <Column fill>
-          <Text variant={isSection ? 'heading' : 'body'} numberOfLines={1}>
-            {field.label}
-          </Text>
-          {!isSection && (
-            <Text variant="caption" numberOfLines={1}>
-              {describeField(field)}
-            </Text>
-          )}
-        </Column>
+        <FieldSummary field={field} />
       </Touchable>
       {isSection && (
         <IconButton
@@ -123,6 +140,13 @@ export const DraggableFieldRow = memo(function DraggableFieldRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
+  preview: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    pointerEvents: 'none',
+    boxShadow: '0 2px 8px rgba(9, 15, 25, 0.25)',
+  },
   divider: { borderTopWidth: 1 },
   content: {
     flex: 1,

@@ -2,13 +2,11 @@ import { formFieldSchema, type FormField } from '@airfield/domain/forms/schemas'
 import Plus from 'lucide-react-native/icons/plus';
 import { useCallback, useState, type ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { View } from 'react-native';
 import { Button, ButtonRow } from '../../../ui/Button.tsx';
-import { Card } from '../../../ui/Card.tsx';
 import { FieldFrame } from '../../../ui/form/FieldFrame.tsx';
 import { useField, type FieldProps } from '../../../ui/form/useField.ts';
 import { Column } from '../../../ui/layout.tsx';
-import { DraggableFieldRow, type FieldMove } from './DraggableFieldRow.tsx';
+import { DraggableFieldList, type FieldMove } from './DraggableFieldList.tsx';
 import { FieldSheet } from './FieldSheet.tsx';
 import { PreviewButton } from './PreviewButton.tsx';
 
@@ -29,11 +27,6 @@ function getSectionEndIndex(fields: FormField[], headingIndex: number): number {
   return nextHeadingIndex === -1 ? fields.length : nextHeadingIndex;
 }
 
-function getRowOffset(index: number, { fromIndex, toIndex }: FieldMove): number {
-  if (index > fromIndex && index <= toIndex) return -1;
-  return index < fromIndex && index >= toIndex ? 1 : 0;
-}
-
 function describeFirstInvalidField(fields: FormField[]): string | undefined {
   for (const [index, field] of fields.entries()) {
     const issue = formFieldSchema.safeParse(field).error?.issues[0];
@@ -45,7 +38,6 @@ function describeFirstInvalidField(fields: FormField[]): string | undefined {
 /** Edits a form's ordered list of field definitions. */
 export function FieldListEditor<Values extends FieldValues>(props: FieldProps<Values>): ReactElement {
   const { value: fields, setValue, isInvalid, frameProps } = useField<Values, FormField[]>(props);
-  const [activeMove, setActiveMove] = useState<FieldMove | null>(null);
   // A `fromIndex` past the last field adds one.
   const [edit, setEdit] = useState<FieldMove | null>(null);
   const editField = useCallback((index: number) => setEdit({ fromIndex: index, toIndex: index }), []);
@@ -54,7 +46,6 @@ export function FieldListEditor<Values extends FieldValues>(props: FieldProps<Va
       setEdit({ fromIndex: fields.length, toIndex: getSectionEndIndex(fields, headingIndex) }),
     [fields],
   );
-  const dropField = useCallback((move: FieldMove) => setValue(moveField(fields, move)), [fields, setValue]);
 
   function finishEditing(newFields: FormField[]): void {
     setEdit(null);
@@ -69,23 +60,12 @@ export function FieldListEditor<Values extends FieldValues>(props: FieldProps<Va
         errorMessage={isInvalid ? (describeFirstInvalidField(fields) ?? frameProps.errorMessage) : undefined}
       />
       {fields.length > 0 && (
-        <Card>
-          <View>
-            {fields.map((field, index) => (
-              <DraggableFieldRow
-                key={field.key}
-                field={field}
-                index={index}
-                rowCount={fields.length}
-                rowOffset={activeMove ? getRowOffset(index, activeMove) : 0}
-                onPress={editField}
-                onAddToSection={addToSection}
-                onDrag={setActiveMove}
-                onDrop={dropField}
-              />
-            ))}
-          </View>
-        </Card>
+        <DraggableFieldList
+          fields={fields}
+          onPress={editField}
+          onAddToSection={addToSection}
+          onMove={(move) => setValue(moveField(fields, move))}
+        />
       )}
       <ButtonRow>
         {fields.length > 0 && <PreviewButton fields={fields} />}
