@@ -10,6 +10,9 @@ test('the work order list', async ({ app }) => {
   await app.press('Search work orders');
   await app.fillField('Number, title or location', 'escalator');
   await app.captureScreen('work-orders-no-matches', 'Clear filters');
+
+  await app.fillField('Number, title or location', 'west fence');
+  await app.captureScreen('work-orders-other-tab', 'Go to Closed');
 });
 
 test('a work order awaiting approval', async ({ app }) => {

@@ -32,7 +32,7 @@ function ScreenHeader({
   if (variant === 'tab') {
     return (
       <Row justify="space-between" style={styles.tabHeader}>
-        <Text variant="largeTitle" role="heading" numberOfLines={1}>
+        <Text variant="largeTitle" role="heading" numberOfLines={1} adjustsFontSizeToFit>
           {title}
         </Text>
         <View style={styles.actions}>{actions}</View>

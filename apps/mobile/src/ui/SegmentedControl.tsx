@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Option } from './OptionSheet.tsx';
 import { Text } from './Text.tsx';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE, useColors } from './theme.ts';
@@ -21,8 +21,14 @@ export function SegmentedControl<Value>({
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const colors = useColors();
+  // With enlarged text, shrinking the segments would break their words.
+  const flexWrap = useWindowDimensions().fontScale > 1 ? 'wrap' : 'nowrap';
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.track, { backgroundColor: colors.muted }]}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, { flexWrap, backgroundColor: colors.muted }]}
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         return (

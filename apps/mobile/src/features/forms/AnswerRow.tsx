@@ -10,9 +10,9 @@ import type { Shape } from '@airfield/domain/geometry/sketch';
 import { formatCount } from '@airfield/domain/text/format';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { Badge } from '../../ui/Badge.tsx';
-import { Column } from '../../ui/layout.tsx';
-import { ListRow } from '../../ui/ListRow.tsx';
+import { Column, Row } from '../../ui/layout.tsx';
 import { Text } from '../../ui/Text.tsx';
+import { SPACING, TOUCH_TARGET_SIZE } from '../../ui/theme.ts';
 import { RecordMap } from '../map/RecordMap.tsx';
 import { ShapeSummary } from '../map/ShapeSummary.tsx';
 import { MediaGrid } from '../media/MediaGrid.tsx';
@@ -20,19 +20,16 @@ import { AnnotationView } from './annotation/AnnotationView.tsx';
 import { useAnswerFiles } from './answerFiles.ts';
 import { CONDITION_TONES } from './conditions.ts';
 
-function ShortAnswer({ label, text }: { label: string; text: string | null }): ReactElement {
-  const value = (
-    <Text
-      variant={text === null ? 'body' : 'bodyStrong'}
-      color={text === null ? 'textSecondary' : 'text'}
-      align="right"
-      selectable
-      style={{ maxWidth: '55%' }}
-    >
-      {text ?? 'Not answered'}
-    </Text>
+/** A longer answer goes under its label instead of beside it. */
+const MAX_INLINE_TEXT_LENGTH = 24;
+
+function InlineAnswer({ label, children }: { label: string; children: ReactNode }): ReactElement {
+  return (
+    <Row gap="md" padding="md" style={{ minHeight: TOUCH_TARGET_SIZE, paddingHorizontal: SPACING.lg }}>
+      <Text style={{ flex: 1 }}>{label}</Text>
+      <Column style={{ maxWidth: '55%' }}>{children}</Column>
+    </Row>
   );
-  return <ListRow title={label} titleVariant="body" trailing={value} />;
 }
 
 function AnswerBlock({ label, children }: { label: string; children: ReactNode }): ReactElement {
@@ -41,6 +38,20 @@ function AnswerBlock({ label, children }: { label: string; children: ReactNode }
       <Text color="textSecondary">{label}</Text>
       {children}
     </Column>
+  );
+}
+
+function TextAnswer({ label, text }: { label: string; text: string }): ReactElement {
+  return text.length > MAX_INLINE_TEXT_LENGTH ? (
+    <AnswerBlock label={label}>
+      <Text selectable>{text}</Text>
+    </AnswerBlock>
+  ) : (
+    <InlineAnswer label={label}>
+      <Text variant="bodyStrong" align="right" selectable>
+        {text}
+      </Text>
+    </InlineAnswer>
   );
 }
 
@@ -68,27 +79,19 @@ export const AnswerRow = memo(function AnswerRow({
   answer: Answer | undefined;
 }): ReactElement {
   const { label } = field;
-  if (!isAnswered(answer)) return <ShortAnswer label={label} text={null} />;
+  if (!isAnswered(answer))
+    return (
+      <InlineAnswer label={label}>
+        <Text color="textSecondary">Not answered</Text>
+      </InlineAnswer>
+    );
 
   switch (field.type) {
     case 'condition':
       return (
-        <ListRow
-          title={label}
-          titleVariant="body"
-          trailing={
-            <Badge
-              label={CONDITION_LABELS[answer as Condition]}
-              tone={CONDITION_TONES[answer as Condition]}
-            />
-          }
-        />
-      );
-    case 'text':
-      return (
-        <AnswerBlock label={label}>
-          <Text selectable>{answer as string}</Text>
-        </AnswerBlock>
+        <InlineAnswer label={label}>
+          <Badge label={CONDITION_LABELS[answer as Condition]} tone={CONDITION_TONES[answer as Condition]} />
+        </InlineAnswer>
       );
     case 'photo':
       return (
@@ -111,6 +114,6 @@ export const AnswerRow = memo(function AnswerRow({
         </AnswerBlock>
       );
     default:
-      return <ShortAnswer label={label} text={formatAnswer(field, answer)} />;
+      return <TextAnswer label={label} text={formatAnswer(field, answer)} />;
   }
 });

@@ -4,6 +4,9 @@ import { Text } from '../../ui/Text.tsx';
 import { SyncBadge } from '../sync/SyncBadge.tsx';
 import { SyncFailureNotice } from '../sync/SyncFailureNotice.tsx';
 
+/** A longer title would fill a small screen at the title size. */
+const MAX_LARGE_TITLE_LENGTH = 80;
+
 interface RecordHeadingProps {
   recordId: string;
   title: string;
@@ -15,7 +18,7 @@ interface RecordHeadingProps {
 export function RecordHeading({ recordId, title, children }: RecordHeadingProps): ReactElement {
   return (
     <Column gap="sm">
-      <Text variant="title" role="heading" selectable>
+      <Text variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'} role="heading" selectable>
         {title}
       </Text>
       <Row wrap>

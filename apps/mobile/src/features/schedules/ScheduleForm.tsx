@@ -110,7 +110,9 @@ export function ScheduleForm({
       onDiscardDraft={discardDraft}
     >
       {schedule ? (
-        <Text variant="title">{schedule.name}</Text>
+        <Text variant="title" numberOfLines={2}>
+          {schedule.name}
+        </Text>
       ) : (
         <SelectField
           control={control}
