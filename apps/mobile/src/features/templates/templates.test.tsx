@@ -2,7 +2,7 @@ import { createTemplate } from '@airfield/testing/factories/inspections';
 import { createSchedule } from '@airfield/testing/factories/schedules';
 import { screen } from '@testing-library/react-native';
 import { createAirport, renderApp, waitUntilSynced } from '../../../test/renderApp.tsx';
-import { fillField, press } from '../../../test/userActions.ts';
+import { fillField, openRoute, press } from '../../../test/userActions.ts';
 
 it('builds a template with a dropdown', async () => {
   const airport = await createAirport();
@@ -111,15 +111,14 @@ it("keeps a schedule's weekdays when its frequency is pressed again", async () =
   expect(screen.getByLabelText('Monday')).toBeChecked();
 });
 
-it('returns to Home after the first template was added from the set-up step', async () => {
+it('leaves no schedule form in the stack after the first template was added from it', async () => {
   await renderApp((await createAirport()).manager);
-  await press('Schedule the daily inspection');
+  await openRoute('/schedules/new');
   await press('Add a template');
   await press('Asset check');
+
   await press('Save template');
   await screen.findByText('Add a schedule');
 
-  await press('Back');
-
-  expect(await screen.findByText('Set up this airport')).toBeOnTheScreen();
+  expect(screen.queryByText('New schedule', { includeHiddenElements: true })).not.toBeOnTheScreen();
 });
