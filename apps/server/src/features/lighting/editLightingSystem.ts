@@ -6,8 +6,9 @@ import { difference } from 'es-toolkit/array';
 import type { WriteContext } from '../../database/context.ts';
 import { isAnyOf, isRecord } from '../../database/expressions.ts';
 import { assertPartsInScope } from '../workOrders/childRows.ts';
+import { alertLightingLimits } from './alertLightingLimits.ts';
 import { getLightingSystem, listLightingSystems, lockLighting } from './queries.ts';
-import { refreshLighting } from './regroupLights.ts';
+import { regroupLights } from './regroupLights.ts';
 
 async function assertRunwayLights({ database, airportId }: WriteContext, assetIds: string[]): Promise<void> {
   const lights = await database
@@ -56,6 +57,7 @@ export async function editLightingSystem(
 
   await context.database.updateTable('lightingSystems').set(patch).where(isRecord(context, id)).execute();
   await removeFromOtherSystems(context, id, addedLightIds);
-  await refreshLighting(context, system.layer);
+  if (patch.addedLightIds || patch.excludedLightIds) await regroupLights(context);
+  await alertLightingLimits(context);
   return getLightingSystem(context, id);
 }

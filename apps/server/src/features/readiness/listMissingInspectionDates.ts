@@ -12,14 +12,13 @@ export async function listMissingInspectionDates(
   endDate: string,
 ): Promise<string[]> {
   const { rows } = await sql<{ date: string }>`
-    with part139_inspections as (
-      select inspection_type, occurrence_date, (submitted_at at time zone ${timezone})::date as submitted_on
-      from inspections where airport_id = ${airportId} and part139
+    with part139_inspections as not materialized (
+      select inspection_type, occurrence_date, submitted_at from inspections where airport_id = ${airportId} and part139
     ), schedule_starts as (
       -- A backdated start_date counts from the schedule's creation or the first inspection, whichever is earlier.
-      select greatest(schedules.start_date, least(
-        (schedules.created_at at time zone ${timezone})::date, (select min(submitted_on) from part139_inspections)
-      )) as date
+      select greatest(schedules.start_date, (
+        least(schedules.created_at, (select min(submitted_at) from part139_inspections)) at time zone ${timezone}
+      )::date) as date
       from schedules join templates on (templates.airport_id, templates.id) = (schedules.airport_id, template_id)
       where schedules.airport_id = ${airportId} and templates.part139
       -- Occurrences outlive a deleted schedule.
@@ -29,7 +28,11 @@ export async function listMissingInspectionDates(
     from generate_series(0, ${endDate}::date - ${startDate}::date) day_offset,
       lateral (select ${startDate}::date + day_offset as date) dates
     where date >= (select min(date) from schedule_starts) and date < ${getAirportDate(now, timezone)}
-    except select submitted_on from part139_inspections where inspection_type = 'regular'
+      and not exists (
+        select from part139_inspections where inspection_type = 'regular'
+          and submitted_at >= date::timestamp at time zone ${timezone}
+          and submitted_at < (date + 1)::timestamp at time zone ${timezone}
+      )
     order by date
   `.execute(database);
   return rows.map((row) => row.date);
