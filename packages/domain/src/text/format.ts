@@ -22,14 +22,7 @@ export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
-/** True when each word of `search` occurs in one of `texts`, ignoring letter case. */
-export function matchesSearch(search: string, ...texts: (string | null | undefined)[]): boolean {
-  const content = texts.join(' ').toLowerCase();
-  return search
-    .toLowerCase()
-    .split(/\s+/)
-    .every((word) => content.includes(word));
-}
+export { matchesSearch } from './search.ts';
 
 /** "$1,250.00" */
 export function formatMoney(cents: number, currency: string): string {

@@ -3,6 +3,7 @@ import type { Lease, LeaseQuery } from '@airfield/domain/directory/schemas';
 import type { Page } from '@airfield/domain/records/pagination';
 import { getAirportDate } from '@airfield/domain/time/airportTime';
 import { formatDate } from '@airfield/domain/time/format';
+import { sql } from 'kysely';
 import type { AirportContext, WriteContext } from '../../database/context.ts';
 import { isAnyOf, isRecord } from '../../database/expressions.ts';
 import { fetchPage } from '../../database/fetchPage.ts';
@@ -65,15 +66,15 @@ export async function listLeases(context: AirportContext, query: LeaseQuery): Pr
       .selectFrom('properties')
       .select('id')
       .where('airportId', '=', airportId)
-      .where(matchesSearch(search, 'name'));
+      .where(matchesSearch(search, sql`to_search_text(name)`));
     const tenantIds = database
       .selectFrom('contacts')
       .select('id')
       .where('airportId', '=', airportId)
-      .where(matchesSearch(search, 'name', 'org'));
+      .where(matchesSearch(search, sql`to_search_text(name || ' ' || org)`));
     leases = leases.where(({ or, eb: compare }) =>
       or([
-        matchesSearch(search, 'number'),
+        matchesSearch(search, sql`to_search_text(number)`),
         compare('propertyId', 'in', propertyIds),
         compare('tenantContactId', 'in', tenantIds),
       ]),

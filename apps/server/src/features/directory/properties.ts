@@ -2,6 +2,7 @@ import { getPropertyArea } from '@airfield/domain/directory/rules';
 import type { NewProperty, Property, PropertyPatch, PropertyQuery } from '@airfield/domain/directory/schemas';
 import type { Page } from '@airfield/domain/records/pagination';
 import { assertVersion } from '@airfield/domain/records/rules';
+import { sql } from 'kysely';
 import type { AirportContext, WriteContext } from '../../database/context.ts';
 import { isRecord } from '../../database/expressions.ts';
 import { fetchPage } from '../../database/fetchPage.ts';
@@ -25,7 +26,7 @@ export async function listProperties(context: AirportContext, query: PropertyQue
     .selectFrom('properties')
     .selectAll()
     .where('airportId', '=', context.airportId);
-  if (query.search) properties = properties.where(matchesSearch(query.search, 'name'));
+  if (query.search) properties = properties.where(matchesSearch(query.search, sql`to_search_text(name)`));
 
   const page = await fetchPage(properties, query, { columns: ['name', 'id'], direction: 'asc' });
   return { ...page, items: await buildProperties(context, page.items) };

@@ -41,7 +41,7 @@ export async function listInspections(
     .selectAll()
     .where('airportId', '=', context.airportId);
   if (query.status) inspections = inspections.where(isAnyOf('status', query.status));
-  if (query.search) inspections = inspections.where(matchesSearch(query.search, 'name'));
+  if (query.search) inspections = inspections.where(matchesSearch(query.search));
   if (query.scheduleId) inspections = inspections.where('scheduleId', '=', query.scheduleId);
   if (query.dueDate) {
     inspections = inspections

@@ -1,12 +1,19 @@
+import { listSearchTerms } from '@airfield/domain/text/search';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 
-/** Returns the LIKE pattern that matches `text` literally, anywhere. */
-export function toContainsPattern(text: string): string {
-  return `%${text.replace(/[\\%_]/g, '\\$&')}%`;
+/** Returns the LIKE pattern that matches `term` literally, anywhere. */
+function toContainsPattern(term: string): string {
+  return `%${term.replace(/[\\%_]/g, '\\$&')}%`;
 }
 
-/** The SQL form of the domain's `matchesSearch`: each word of `search` occurs in one of `columns`. */
-export function matchesSearch(search: string, ...columns: string[]): RawBuilder<SqlBool> {
-  const patterns = search.split(/\s+/).map(toContainsPattern);
-  return sql`concat_ws(' ', ${sql.join(columns.map((column) => sql.ref(column)))}) ilike all(${patterns})`;
+/** The SQL form of the domain's `matchesSearch`. `searchText` is a result of to_search_text. */
+export function matchesSearch(
+  search: string,
+  searchText: RawBuilder<unknown> = sql`search_text`,
+): RawBuilder<SqlBool> {
+  // Unlike "like all", separate conditions can use a trigram index.
+  const conditions = listSearchTerms(search).map(
+    (term) => sql`${searchText} like lower(${toContainsPattern(term)})`,
+  );
+  return sql`(${sql.join([sql`true`, ...conditions], sql` and `)})`;
 }

@@ -33,7 +33,7 @@ async function buildTasks(context: AirportContext, rows: TaskRow[]): Promise<Tas
 export async function listTasks(context: MemberContext, query: TaskQuery): Promise<Page<Task>> {
   let tasks = selectVisibleTasks(context).selectAll();
   if (query.status) tasks = tasks.where(isAnyOf('status', query.status));
-  if (query.search) tasks = tasks.where(matchesSearch(query.search, 'title', 'description'));
+  if (query.search) tasks = tasks.where(matchesSearch(query.search));
   if (query.assigneeId) tasks = tasks.where('assigneeId', '=', query.assigneeId);
   if (query.updatedSince) tasks = tasks.where('updatedAt', '>=', query.updatedSince);
 

@@ -6,16 +6,11 @@ import type { AirportContext } from '../../database/context.ts';
 import { isAnyOf } from '../../database/expressions.ts';
 import type { Tables } from '../../database/tables.ts';
 import { buildCategoryCondition } from '../categories/expressions.ts';
-import { toContainsPattern } from '../search/matchesSearch.ts';
+import { matchesSearch } from '../search/matchesSearch.ts';
 
 export type WorkOrderSelection = SelectQueryBuilder<Tables, 'workOrders', object>;
 
 const isUnfinished = isAnyOf('status', UNFINISHED_WORK_ORDER_STATUSES);
-
-function containsWord(word: string): RawBuilder<SqlBool> {
-  const pattern = toContainsPattern(word);
-  return sql`get_work_order_search_text(number, title, location_name) like lower(${pattern})`;
-}
 
 function hasChildRow(table: keyof Tables, condition: RawBuilder<unknown>): RawBuilder<SqlBool> {
   return sql`exists (
@@ -34,7 +29,7 @@ export async function filterWorkOrders(
   selection: WorkOrderSelection,
   filters: WorkOrderFilters,
 ): Promise<WorkOrderSelection> {
-  const { status, search = '', category, priority, assetId, part139, overdue, needsParts } = filters;
+  const { status, search, category, priority, assetId, part139, overdue, needsParts } = filters;
   // The planner does not see this contradiction, and would read every closed work order to find no match.
   const isFinishedOnly = status?.every((value) => !isWorkOrderUnfinished({ status: value }));
   if (isFinishedOnly && (overdue || needsParts)) return selection.where(sql.lit(false));
@@ -43,7 +38,7 @@ export async function filterWorkOrders(
   if (status) workOrders = workOrders.where(isAnyOf('status', status));
   if (priority) workOrders = workOrders.where('priority', '=', priority);
   if (part139 !== undefined) workOrders = workOrders.where('part139', '=', part139);
-  for (const word of search.match(/\S+/g) ?? []) workOrders = workOrders.where(containsWord(word));
+  if (search) workOrders = workOrders.where(matchesSearch(search));
   if (assetId) workOrders = workOrders.where(hasChildRow('workOrderAssets', sql`asset_id = ${assetId}`));
   if (overdue !== undefined) {
     workOrders = workOrders.where(hasTruthValue(sql`${isUnfinished} and due_at < ${context.now}`, overdue));

@@ -70,6 +70,7 @@ it.for([
   [{ needsParts: true }, 'oldest', [1002]],
   [{ search: 'LAMP  edge' }, 'oldest', [1002]],
   [{ search: 'wo-1004' }, 'oldest', [1004]],
+  [{ search: 'g' }, 'oldest', [1003]],
   [{ search: '50%' }, 'oldest', [1001]],
   [{ search: 'lamp', priority: 'high' }, 'oldest', [1003]],
 ])(
