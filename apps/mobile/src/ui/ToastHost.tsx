@@ -8,7 +8,7 @@ import Toast, { type ToastConfig, type ToastProps } from 'react-native-toast-mes
 import { IconTile } from './IconTile.tsx';
 import { Column } from './layout.tsx';
 import { Text } from './Text.tsx';
-import { RADIUS, SPACING, useColors } from './theme.ts';
+import { RADIUS, SPACING, TOUCH_TARGET_SIZE, useColors } from './theme.ts';
 import { repeatLastToast, type ToastContent } from './toast.ts';
 import { Touchable } from './Touchable.tsx';
 
@@ -24,10 +24,14 @@ function ToastCard({ tone, title, body, onPress }: ToastContent): ReactElement {
     <Touchable
       role="alert"
       onPress={handlePress}
-      style={[styles.card, { backgroundColor: colors.surface, borderColor: colors.border }]}
+      style={[
+        styles.card,
+        tone === 'success' && styles.confirmation,
+        { backgroundColor: colors.surface, borderColor: colors.border },
+      ]}
     >
       <IconTile icon={ICONS[tone]} tone={tone} size={36} />
-      <Column fill>
+      <Column style={styles.text}>
         <Text variant="bodyStrong" numberOfLines={2}>
           {title}
         </Text>
@@ -87,4 +91,12 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
     boxShadow: '0 6px 20px rgba(9, 15, 25, 0.25)',
   },
+  // Leaves the header's buttons free.
+  confirmation: {
+    alignSelf: 'center',
+    marginHorizontal: TOUCH_TARGET_SIZE + SPACING.xs,
+    padding: SPACING.sm,
+    paddingRight: SPACING.lg,
+  },
+  text: { flexShrink: 1 },
 });
