@@ -24,10 +24,12 @@ export async function fetchRecord<Item>(
   }
 }
 
+/** Stops after the current page once `signal` is aborted. */
 export async function fetchAllPages<Item>(
   api: ApiClient,
   path: string,
   query: QueryParameters = {},
+  signal?: AbortSignal,
 ): Promise<Item[]> {
   const items: Item[] = [];
   let cursor: string | null = null;
@@ -35,6 +37,6 @@ export async function fetchAllPages<Item>(
     const page: Page<Item> = await api.request({ path, query: { ...query, cursor, limit: MAX_PAGE_SIZE } });
     items.push(...page.items);
     cursor = page.nextCursor;
-  } while (cursor);
+  } while (cursor && !signal?.aborted);
   return items;
 }

@@ -1,5 +1,5 @@
 import type { AlertEvent } from '@airfield/domain/realtime/events';
-import { NetworkError } from '../api/errors.ts';
+import { isRetryableError } from '../api/errors.ts';
 import type { CoreServices } from '../platform/coreServices.ts';
 import type { Account } from './account.ts';
 import { createChangeBatcher } from './changeBatcher.ts';
@@ -18,6 +18,14 @@ export function startLiveUpdates(
   const { api, queryClient } = account;
   const changeBatcher = createChangeBatcher(account, airportId);
 
+  async function handleDisconnect(): Promise<void> {
+    // This request tells whether the server is unreachable, or the session or the membership has changed.
+    await queryClient.invalidateQueries({ queryKey: AIRPORTS_KEY });
+    // A network that passes requests but blocks WebSockets gets no events.
+    if (api.connectionStore.getState().offlineSince === null)
+      await queryClient.refetchQueries({ type: 'active', stale: true }, { cancelRefetch: false });
+  }
+
   const closeSocket = openEventSocket({
     api,
     createWebSocket,
@@ -28,13 +36,12 @@ export function startLiveUpdates(
       if (event.type === 'heartbeat')
         void queryClient.refetchQueries({
           type: 'active',
-          predicate: (query) => query.state.error instanceof NetworkError,
+          predicate: ({ state }) => state.error !== null && isRetryableError(state.error),
         });
       if (event.type === 'change') changeBatcher.addEvent(event);
       if (event.type === 'alert') onAlert(event);
     },
-    // This request tells whether the server is unreachable, or the session or the membership has changed.
-    onDisconnect: () => void queryClient.invalidateQueries({ queryKey: AIRPORTS_KEY }),
+    onDisconnect: () => void handleDisconnect(),
   });
 
   return () => {

@@ -27,8 +27,15 @@ export function useActiveQuery<Item extends BaseRecord>({
   const airport = useAirport();
   return useQuery({
     queryKey: getActiveKey(airport.id, entity),
-    queryFn: () =>
-      fetchAllPages<Item>(api, `/airports/${airport.id}${getCollectionPath(entity)}`, activeSet?.query),
+    queryFn: ({ signal }) =>
+      fetchAllPages<Item>(
+        api,
+        `/airports/${airport.id}${getCollectionPath(entity)}`,
+        activeSet?.query,
+        signal,
+      ),
+    // Live updates keep the set current. A refetch for a new screen, or before the first connection, repeats theirs.
+    refetchOnMount: false,
     enabled: usePermission(permission) && activeSet !== null,
     structuralSharing: shareRecordsById,
   });

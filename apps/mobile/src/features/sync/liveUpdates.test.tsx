@@ -1,7 +1,13 @@
 import { createTask } from '@airfield/testing/factories/tasks';
 import { createWorkOrder } from '@airfield/testing/factories/workOrders';
 import { screen } from '@testing-library/react-native';
-import { createAirport, renderApp, restartApp, waitUntilSynced } from '../../../test/renderApp.tsx';
+import {
+  createAirport,
+  launchApp,
+  renderApp,
+  restartApp,
+  waitUntilSynced,
+} from '../../../test/renderApp.tsx';
 import { press } from '../../../test/userActions.ts';
 
 async function createTasks(airport, taskCount) {
@@ -20,6 +26,39 @@ it('starts cold and opens a cached screen while no request is answered', async (
   await press('Awaiting approval: 1');
 
   expect(await screen.findByLabelText(`Approve ${workOrder.title}`)).toBeOnTheScreen();
+});
+
+describe('a start with a cache that is an hour old', () => {
+  async function stopAppForAnHour({ services: { cacheStorage } }) {
+    await screen.unmount();
+    const updatedAtMs = Date.now() - 60 * 60_000;
+    for (const key of cacheStorage.getAllKeys())
+      cacheStorage.setItem(key, cacheStorage.getItem(key).replace(/(?<="dataUpdatedAt":)\d+/, updatedAtMs));
+  }
+
+  it('downloads an active set once', async () => {
+    const airport = await createAirport();
+    const phone = await renderApp(airport.supervisor);
+    await stopAppForAnHour(phone);
+    phone.network.requests.length = 0;
+
+    await launchApp(phone);
+    await waitUntilSynced(phone);
+
+    expect(phone.network.requests.filter((request) => request.includes('/work-orders?'))).toHaveLength(1);
+  });
+
+  it('catches up on a network that blocks WebSockets', async () => {
+    const airport = await createAirport();
+    const phone = await renderApp(airport.supervisor);
+    await stopAppForAnHour(phone);
+    await createTask(airport);
+    phone.services.createWebSocket = (url) => phone.network.services.createWebSocket(`${url}/blocked`);
+
+    await launchApp(phone);
+
+    expect(await screen.findByLabelText('Open tasks: 1')).toBeOnTheScreen();
+  });
 });
 
 describe('one live change with a long list open', () => {
