@@ -16,7 +16,7 @@ export interface PreviewDriver {
   captureScreen: (name: string, expectedText: string | RegExp) => Promise<void>;
 }
 
-async function storeSession(page: Page, { serverUrl, airportId, tokens }: ApiClient): Promise<void> {
+export async function storeSession(page: Page, { serverUrl, airportId, tokens }: ApiClient): Promise<void> {
   const entries = {
     'durable:serverUrl': JSON.stringify({ formatVersion: 1, value: serverUrl }),
     'secure:session': JSON.stringify({
