@@ -5,6 +5,9 @@ import type { MediaPaths } from './mediaStore.ts';
 const THUMBNAIL_SIZE = 640;
 const PHOTO_FORMATS = ['jpeg', 'png', 'webp', 'gif'];
 
+// sharp's cache keeps each file mapped, so a deleted upload would go on taking space on the volume.
+sharp.cache(false);
+
 interface ImageSize {
   width: number;
   height: number;
