@@ -1,7 +1,7 @@
-import type { SessionTokens } from '@airfield/domain/accounts/schemas';
+import type { Credentials, SessionTokens } from '@airfield/domain/accounts/schemas';
 import type { Airport } from '@airfield/domain/airports/schemas';
 import type { Role, Scope } from '@airfield/domain/members/schemas';
-import { createApiClient, postJson, type ApiClient } from './apiClient.ts';
+import { createApiClient, postJson, requestSession, type ApiClient } from './apiClient.ts';
 
 export const TEST_PASSWORD = 'correct horse battery';
 
@@ -24,6 +24,14 @@ export interface TestAirport extends Airport, Record<Role, ApiClient> {
   /** Does for this airport what the job runner does each minute. */
   applyTimeBasedRules: () => Promise<void>;
   runQueuedExports: () => Promise<void>;
+}
+
+/** Starts another session for a test member. Unlike the member's first, it has the real token lifetime. */
+export function signInMember(
+  { serverUrl, tokens }: ApiClient,
+  credentials: Partial<Credentials> = {},
+): Promise<SessionTokens> {
+  return requestSession(serverUrl, { email: tokens.user.email, password: TEST_PASSWORD, ...credentials });
 }
 
 /** Creates an empty airport in Denver's time zone, with one signed-in member of each role. */
@@ -54,7 +62,7 @@ export async function createTestAirport(
     maintenance,
     field,
     addMember,
-    applyTimeBasedRules: () => postJson(`${serverUrl}/fixtures/time-based-rules`, airport),
+    applyTimeBasedRules: () => postJson(`${serverUrl}/fixtures/time-based-rules`, { id: airport.id }),
     runQueuedExports: () => postJson(`${serverUrl}/fixtures/queued-exports`, {}),
   };
 }

@@ -1,8 +1,7 @@
 import { once } from 'node:events';
 import { CLOSE_CODES } from '@airfield/domain/realtime/events';
 import { addMinutes } from '@airfield/domain/time/airportTime';
-import { TEST_PASSWORD } from '@airfield/testing/airports';
-import { requestSession } from '@airfield/testing/apiClient';
+import { signInMember } from '@airfield/testing/airports';
 import { subscribeToEvents } from '@airfield/testing/events';
 import { it } from '@airfield/testing/server/fixtures';
 import { expect } from 'vitest';
@@ -41,11 +40,9 @@ it('drops a client that never reads', async ({ server, airport, onTestFinished }
 });
 
 it('closes a socket when its token expires', async ({ server, airport }) => {
-  const tokens = await requestSession(server.url, {
-    email: airport.supervisor.tokens.user.email,
-    password: TEST_PASSWORD,
-  });
-  server.clock.setNow(addMinutes(tokens.expiresAt, -0.02));
+  const tokens = await signInMember(airport.supervisor);
+  const remainingMinutes = 0.02;
+  server.clock.setNow(addMinutes(tokens.expiresAt, -remainingMinutes));
 
   const stream = await subscribeToEvents({ ...airport.supervisor, tokens });
 

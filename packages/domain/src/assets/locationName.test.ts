@@ -1,11 +1,10 @@
 import { expect, it } from 'vitest';
+import { METERS_PER_LATITUDE_DEGREE } from '../geometry/positions.ts';
 import { getLocationName } from './locationName.ts';
 import { getLocationSign } from './locationSign.ts';
 
-const DEGREES_PER_METER = 1 / 111_195;
-
 function toPosition(eastMeters, northMeters) {
-  return [eastMeters * DEGREES_PER_METER, northMeters * DEGREES_PER_METER];
+  return [eastMeters / METERS_PER_LATITUDE_DEGREE, northMeters / METERS_PER_LATITUDE_DEGREE];
 }
 
 function createCenterline(layer, name, start, end) {

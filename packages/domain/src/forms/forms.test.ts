@@ -47,14 +47,18 @@ it.each(EXAMPLES)('names the field of an invalid $type answer', ({ type, invalid
   expect(findErrors(type, invalid).item).toContain('“Item”');
 });
 
-it('counts "no" as an answer, and a section as no question', () => {
+it('counts "no" as an answer', () => {
+  expect(getCompletionRatio([{ key: 'locked', type: 'yes_no', label: 'Locked' }], { locked: false })).toBe(1);
+});
+
+it('does not count a section as a question', () => {
   const ratio = getCompletionRatio(
     [
       { key: 'gates', type: 'section', label: 'Gates' },
       { key: 'locked', type: 'yes_no', label: 'Locked' },
       { key: 'note', type: 'text', label: 'Note' },
     ],
-    { locked: false },
+    { locked: true },
   );
 
   expect(ratio).toBe(0.5);

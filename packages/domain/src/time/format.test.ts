@@ -13,7 +13,7 @@ it.each([
   ['2027-01-11', 'Mon'],
   ['2027-01-29', '29 Jan'],
   ['2026-01-29', '29 Jan 2026'],
-])('words the day of %s as %s', (value, expected) => {
+])('formats the day of %s as %s', (value, expected) => {
   expect(formatDay(value, CLOCK)).toBe(expected);
 });
 
@@ -22,6 +22,6 @@ it.each([
   ['2027-01-09T11:38:00Z', '4 min ago'],
   ['2027-01-09T09:00:00Z', '2 h ago'],
   ['2027-01-05T12:00:00Z', '5 Jan'],
-])('words the age of %s as %s', (instant, expected) => {
+])('formats the age of %s as %s', (instant, expected) => {
   expect(formatAge(instant, CLOCK)).toBe(expected);
 });

@@ -5,6 +5,7 @@ import { signAccessToken, verifyAccessToken } from '@airfield/server/features/ac
 import { hashPassword } from '@airfield/server/features/accounts/passwords';
 import { createSession } from '@airfield/server/features/accounts/sessions';
 import { createAirport } from '@airfield/server/features/airports/createAirport';
+import { getAirport } from '@airfield/server/features/airports/queries';
 import { addMember } from '@airfield/server/features/members/addMember';
 import { runQueuedExports } from '@airfield/server/features/recordsExport/runQueuedExports';
 import type { Server } from '@airfield/server/http/fastifyTypes';
@@ -54,7 +55,8 @@ export async function registerFixtureRoutes(server: Server): Promise<void> {
   });
 
   server.post('/fixtures/time-based-rules', options, async ({ body }) => {
-    await applyAirportRules(services, server.log, body as { id: string; timezone: string });
+    const airport = await getAirport(services.database, (body as { id: string }).id);
+    await applyAirportRules(services, server.log, airport);
     return {};
   });
 }

@@ -45,6 +45,7 @@ export function TaskListScreen(): ReactElement {
     if (isTaskActive(task)) return getDuePeriodLabel(task, clock);
     return isNotDoneList ? 'Done today' : '';
   }
+
   const emptyState = isFiltered ? (
     <NoMatches
       filterLabels={[

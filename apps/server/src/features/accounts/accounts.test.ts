@@ -1,17 +1,12 @@
-import { addMinutes } from '@airfield/domain/time/airportTime';
-import { TEST_PASSWORD } from '@airfield/testing/airports';
-import { createApiClient, postJson, requestSession } from '@airfield/testing/apiClient';
+import { signInMember, TEST_PASSWORD } from '@airfield/testing/airports';
+import { createApiClient, postJson } from '@airfield/testing/apiClient';
 import { it } from '@airfield/testing/server/fixtures';
 import { describe, expect } from 'vitest';
 import { hashPassword } from './passwords.ts';
 
-function signIn({ serverUrl, tokens }, credentials = {}) {
-  return requestSession(serverUrl, { email: tokens.user.email, password: TEST_PASSWORD, ...credentials });
-}
-
 function failSignIns(client, attemptCount) {
   return Promise.allSettled(
-    Array.from({ length: attemptCount }, () => signIn(client, { password: 'incorrect' })),
+    Array.from({ length: attemptCount }, () => signInMember(client, { password: 'incorrect' })),
   );
 }
 
@@ -19,21 +14,19 @@ function refreshSession(server, { refreshToken }) {
   return postJson(`${server.url}/auth/refresh`, { refreshToken });
 }
 
-function advanceClock({ clock }, minuteCount) {
-  clock.setNow(addMinutes(clock.getNow(), minuteCount));
-}
-
 describe('sign-in', () => {
   it('accepts the address in any letter case', async ({ airport }) => {
     const { user } = airport.supervisor.tokens;
 
-    expect(await signIn(airport.supervisor, { email: user.email.toUpperCase() })).toMatchObject({ user });
+    expect(await signInMember(airport.supervisor, { email: user.email.toUpperCase() })).toMatchObject({
+      user,
+    });
   });
 
   it.for([{ password: 'incorrect' }, { email: 'nobody@example.com' }])(
     'gives the same refusal for %o',
     async (credentials, { airport }) => {
-      await expect(signIn(airport.supervisor, credentials)).rejects.toMatchObject({
+      await expect(signInMember(airport.supervisor, credentials)).rejects.toMatchObject({
         status: 401,
         code: 'invalid_credentials',
         detail: 'Invalid credentials',
@@ -44,21 +37,21 @@ describe('sign-in', () => {
   it('is throttled after 10 failures', async ({ airport }) => {
     await failSignIns(airport.supervisor, 10);
 
-    await expect(signIn(airport.supervisor)).rejects.toMatchObject({ status: 429 });
+    await expect(signInMember(airport.supervisor)).rejects.toMatchObject({ status: 429 });
   });
 
   it('works again 15 minutes after the failures', async ({ server, airport }) => {
     await failSignIns(airport.supervisor, 10);
-    advanceClock(server, 15);
+    server.clock.advanceMinutes(15);
 
-    expect(await signIn(airport.supervisor)).toHaveProperty('accessToken');
+    expect(await signInMember(airport.supervisor)).toHaveProperty('accessToken');
   });
 });
 
 describe('an access token', () => {
   it('expires after 15 minutes', async ({ server, airport }) => {
-    const client = createApiClient(server.url, airport.id, await signIn(airport.supervisor));
-    advanceClock(server, 15);
+    const client = createApiClient(server.url, airport.id, await signInMember(airport.supervisor));
+    server.clock.advanceMinutes(15);
 
     await expect(client.get('summary')).rejects.toMatchObject({ status: 401 });
   });
@@ -85,7 +78,7 @@ describe('a refresh token', () => {
   });
 
   it('expires after 30 days', async ({ server, airport }) => {
-    advanceClock(server, 30 * 24 * 60);
+    server.clock.advanceMinutes(30 * 24 * 60);
 
     await expect(refreshSession(server, airport.supervisor.tokens)).rejects.toMatchObject({ status: 401 });
   });

@@ -1,5 +1,4 @@
-import { addMinutes } from '@airfield/domain/time/airportTime';
-import { TEST_PASSWORD } from '@airfield/testing/airports';
+import { signInMember, TEST_PASSWORD } from '@airfield/testing/airports';
 import { createApiClient, postJson, requestSession } from '@airfield/testing/apiClient';
 import { it } from '@airfield/testing/server/fixtures';
 import { receiveCode } from '@airfield/testing/server/receiveMail';
@@ -7,14 +6,8 @@ import { describe, expect } from 'vitest';
 
 const NEW_PASSWORD = 'a brand new password';
 
-async function requestCode(
-  server,
-  {
-    tokens: {
-      user: { email },
-    },
-  },
-) {
+async function requestCode(server, client) {
+  const { email } = client.tokens.user;
   await postJson(`${server.url}/auth/reset-password`, { email });
   return { email, code: await receiveCode(server, email) };
 }
@@ -23,8 +16,12 @@ function setPassword(server, fields) {
   return postJson(`${server.url}/auth/set-password`, { password: NEW_PASSWORD, ...fields });
 }
 
+function changePassword(client, currentPassword = TEST_PASSWORD) {
+  return client.post('/auth/change-password', { currentPassword, newPassword: NEW_PASSWORD });
+}
+
 describe('a reset code', () => {
-  it('sets a new password, however it is typed', async ({ server, airport }) => {
+  it('sets a new password when typed in lower case with a space', async ({ server, airport }) => {
     const { email, code } = await requestCode(server, airport.supervisor);
 
     await setPassword(server, { email, code: code.toLowerCase().replace('-', ' ') });
@@ -47,7 +44,7 @@ describe('a reset code', () => {
 
   it('expires after 30 minutes', async ({ server, airport }) => {
     const reset = await requestCode(server, airport.supervisor);
-    server.clock.setNow(addMinutes(server.clock.getNow(), 30));
+    server.clock.advanceMinutes(30);
 
     await expect(setPassword(server, reset)).rejects.toMatchObject({ code: 'invalid_code' });
   });
@@ -82,26 +79,22 @@ it('answers a reset for an unknown address like any other', async ({ server }) =
 
 describe('a password change', () => {
   it('needs the current password', async ({ airport }) => {
-    await expect(
-      airport.supervisor.post('/auth/change-password', {
-        currentPassword: 'incorrect',
-        newPassword: NEW_PASSWORD,
-      }),
-    ).rejects.toMatchObject({ code: 'incorrect_password' });
+    await expect(changePassword(airport.supervisor, 'incorrect')).rejects.toMatchObject({
+      code: 'incorrect_password',
+    });
   });
 
-  it('ends every session but the current one', async ({ server, airport }) => {
-    const tokens = await requestSession(server.url, {
-      email: airport.supervisor.tokens.user.email,
-      password: TEST_PASSWORD,
-    });
-
-    await airport.supervisor.post('/auth/change-password', {
-      currentPassword: TEST_PASSWORD,
-      newPassword: NEW_PASSWORD,
-    });
+  it('keeps the current session', async ({ airport }) => {
+    await changePassword(airport.supervisor);
 
     expect((await airport.supervisor.fetch('summary')).status).toBe(200);
+  });
+
+  it('ends the other sessions', async ({ server, airport }) => {
+    const tokens = await signInMember(airport.supervisor);
+
+    await changePassword(airport.supervisor);
+
     expect((await createApiClient(server.url, airport.id, tokens).fetch('summary')).status).toBe(401);
   });
 });

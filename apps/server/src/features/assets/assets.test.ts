@@ -11,18 +11,27 @@ import { setAssetStatus } from './editAsset.ts';
 const LAYER_PATH = 'asset-layers/features?layer=Windsocks';
 
 describe('an asset', () => {
-  it('is listed by its status, with the time that the status began', async ({ airport }) => {
+  it('is listed by its status', async ({ airport }) => {
     const asset = await createAsset(airport);
     await createAsset(airport);
 
     await airport.supervisor.patch(`assets/${asset.id}`, { version: 1, status: 'out_of_service' });
 
-    expect(await airport.field.list('assets?status=out_of_service')).toMatchObject([
-      { id: asset.id, statusChangedAt: expect.any(String) },
+    expect(await airport.field.list('assets?status=out_of_service')).toMatchObject([{ id: asset.id }]);
+  });
+
+  it('records when its status changed', async ({ server, airport }) => {
+    const { id } = await createAsset(airport);
+    server.clock.setNow('2099-03-01T12:00:00Z');
+
+    await airport.supervisor.patch(`assets/${id}`, { version: 1, status: 'out_of_service' });
+
+    expect(await airport.field.list('assets')).toMatchObject([
+      { statusChangedAt: '2099-03-01T12:00:00.000Z' },
     ]);
   });
 
-  it('takes a status from another feature once, however often it is set', async ({ server, airport }) => {
+  it('keeps its version when setAssetStatus repeats its status', async ({ server, airport }) => {
     const { id } = await createAsset(airport);
     const now = server.clock.getNow();
 
@@ -52,7 +61,7 @@ describe('an asset', () => {
     ).rejects.toMatchObject({ code: 'not_found' });
   });
 
-  it('takes its layer with it when it is deleted last', async ({ airport }) => {
+  it('removes its layer when it is the last one deleted', async ({ airport }) => {
     const asset = await createAsset(airport);
 
     await airport.supervisor.delete(`assets/${asset.id}`);

@@ -61,7 +61,7 @@ describe('a finding that marks its light', () => {
     expect(await getStatus(airport, light)).toBe('in_service');
   });
 
-  it('leaves it out while a second finding is open', async ({ airport }) => {
+  it('keeps it out of service while a second finding is open', async ({ airport }) => {
     const light = await createLight(airport);
     await reportOutage(airport, light);
 
@@ -79,7 +79,7 @@ describe('a finding that marks its light', () => {
     expect(await getStatus(airport, light)).toBe('in_service');
   });
 
-  it('leaves it out on dismissal if it was out before the finding', async ({ airport }) => {
+  it('keeps it out of service on dismissal if it was out before the finding', async ({ airport }) => {
     const light = await markOutOfService(airport, await createLight(airport));
 
     await resolveDiscrepancy(airport, await reportOutage(airport, light), 'dismiss');
@@ -107,7 +107,7 @@ describe('closing a Part 139 work order', () => {
     expect(await getStatus(airport, light)).toBe('in_service');
   });
 
-  it('leaves out a light that failed after it was raised', async ({ airport }) => {
+  it('does not restore a light that failed after it was raised', async ({ airport }) => {
     const [light] = (await createLightedRunway(airport)).lights;
     const workOrder = await createWorkOrder(airport, { part139: true, assetIds: [light.id] });
     await markOutOfService(airport, light);

@@ -1,4 +1,3 @@
-import { addMinutes } from '@airfield/domain/time/airportTime';
 import { reportDiscrepancy } from '@airfield/testing/factories/discrepancies';
 import { it } from '@airfield/testing/server/fixtures';
 import { receiveMail } from '@airfield/testing/server/receiveMail';
@@ -31,13 +30,13 @@ it.for([
   },
 );
 
-it('sends mail later when SMTP was down', async ({ server, airport }) => {
+it('retries mail after an SMTP outage', async ({ server, airport }) => {
   server.mailbox.setAvailable(false);
   await reportDiscrepancy(airport, { severity: 'high' });
   expect(await receiveSupervisorMail(server, airport)).toEqual([]);
 
   server.mailbox.setAvailable(true);
-  server.clock.setNow(addMinutes(server.clock.getNow(), 1));
+  server.clock.advanceMinutes(1);
 
   expect(await receiveSupervisorMail(server, airport)).toHaveLength(1);
 });
@@ -50,7 +49,7 @@ it('sends each mail once from two job runners', async ({ server, airport }) => {
   expect(await receiveSupervisorMail(server, airport)).toHaveLength(1);
 });
 
-it('drops waiting mail for a member who has been deactivated', async ({ server, airport }) => {
+it('drops pending mail for a member who has been deactivated', async ({ server, airport }) => {
   await reportDiscrepancy(airport, { severity: 'high' });
 
   await airport.manager.patch(`members/${airport.supervisor.userId}`, { version: 1, isActive: false });

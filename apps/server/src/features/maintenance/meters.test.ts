@@ -76,7 +76,7 @@ describe('removing a reading', () => {
     });
   }
 
-  it('takes back its usage', async ({ airport }) => {
+  it('subtracts its usage', async ({ airport }) => {
     const meter = await addReading(airport, await createMeter(airport, { reading: 1000 }), 10_100);
 
     expect(await removeReading(airport.supervisor, meter)).toMatchObject({

@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
-import { addMinutes } from '@airfield/domain/time/airportTime';
 import { createTestAirport } from '@airfield/testing/airports';
 import { subscribeToEvents } from '@airfield/testing/events';
+import { createAsset } from '@airfield/testing/factories/assets';
 import { convertDiscrepancy, reportDiscrepancy } from '@airfield/testing/factories/discrepancies';
 import { createSubmittedInspection, startInspection } from '@airfield/testing/factories/inspections';
 import { uploadMedia } from '@airfield/testing/factories/media';
@@ -39,18 +39,8 @@ describe('reading', () => {
 });
 
 describe('attaching', () => {
-  it('is refused to a role that only reads the record', async ({ server, airport }) => {
-    const asset = await server.services.database
-      .insertInto('assets')
-      .values({
-        airportId: airport.id,
-        layer: 'windsock',
-        name: 'West windsock',
-        geometry: { type: 'Point', coordinates: [0, 0] },
-        bounds: '(0,0),(0,0)',
-      })
-      .returning('id')
-      .executeTakeFirstOrThrow();
+  it('is refused to a role that only reads the record', async ({ airport }) => {
+    const asset = await createAsset(airport);
 
     await expect(attachPhoto(airport.maintenance, 'asset', asset)).rejects.toMatchObject({ status: 403 });
   });
@@ -111,15 +101,22 @@ describe('files', () => {
     expect(listStoredPaths(server, media)).toHaveLength(2);
   });
 
-  it('expire after a day only if they have no record', async ({ server, airport }) => {
-    const attachedMedia = await attachPhoto(airport.manager, 'task', await createTask(airport));
-    const privateMedia = await uploadMedia(airport.field);
-    server.clock.setNow(addMinutes(privateMedia.createdAt, 24 * 60));
+  it('without a record expire after a day', async ({ server, airport }) => {
+    const media = await uploadMedia(airport.field);
+    server.clock.advanceMinutes(24 * 60);
 
     await applyTimeBasedRules(server.services, server.fastify.log);
 
-    expect(listStoredPaths(server, privateMedia)).toEqual([]);
-    expect(listStoredPaths(server, attachedMedia)).toHaveLength(2);
+    expect(listStoredPaths(server, media)).toEqual([]);
+  });
+
+  it('with a record do not expire', async ({ server, airport }) => {
+    const media = await attachPhoto(airport.manager, 'task', await createTask(airport));
+    server.clock.advanceMinutes(24 * 60);
+
+    await applyTimeBasedRules(server.services, server.fastify.log);
+
+    expect(listStoredPaths(server, media)).toHaveLength(2);
   });
 });
 

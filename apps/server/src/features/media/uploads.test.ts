@@ -71,7 +71,7 @@ describe('an upload', () => {
     expect(await (await airport.field.fetch(`/media/${key}`)).text()).toBe('{ "a"');
   });
 
-  it('leaves nothing behind when it is interrupted', async ({ server, airport }) => {
+  it('stores no file when it is interrupted', async ({ server, airport }) => {
     const abortController = new AbortController();
     const endlessBody = new ReadableStream({
       start: (controller) => controller.enqueue(new Uint8Array(1024)),
@@ -129,16 +129,23 @@ describe('limits', () => {
 });
 
 describe('a download', () => {
-  it('serves a range privately', async ({ airport }) => {
+  it('serves a range', async ({ airport }) => {
     const { key } = await uploadMedia(airport.field, VIDEO);
 
     const response = await airport.field.fetch(`/media/${key}`, { headers: { range: 'bytes=2-4' } });
 
     expect([response.status, await response.text()]).toEqual([206, '234']);
-    expect(Object.fromEntries(response.headers)).toMatchObject({
-      'content-type': 'video/mp4',
-      'cache-control': 'private, no-store',
-    });
+  });
+
+  it.for([
+    ['content-type', 'video/mp4'],
+    ['cache-control', 'private, no-store'],
+  ])('of a range has the header %s: %s', async ([name, expectedValue], { airport }) => {
+    const { key } = await uploadMedia(airport.field, VIDEO);
+
+    const response = await airport.field.fetch(`/media/${key}`, { headers: { range: 'bytes=2-4' } });
+
+    expect(response.headers.get(name)).toBe(expectedValue);
   });
 
   it('refuses a range beyond the end', async ({ airport }) => {
@@ -173,20 +180,29 @@ describe('a download', () => {
   });
 });
 
-describe('a thumbnail', () => {
-  it('honours EXIF rotation', async ({ airport }) => {
+describe('a 1280 × 640 photo with an EXIF rotation of 90°', () => {
+  async function uploadRotatedPhoto(airport) {
     const bytes = await sharp({ create: { width: 1280, height: 640, channels: 3, background: 'gray' } })
       .withMetadata({ orientation: 6 })
       .jpeg()
       .toBuffer();
 
-    const media = await uploadMedia(airport.field, { mime: 'image/jpeg', bytes });
+    return uploadMedia(airport.field, { mime: 'image/jpeg', bytes });
+  }
 
-    const response = await airport.field.fetch(`/media/${media.key}/thumbnail`);
-    expect(await sharp(await response.bytes()).metadata()).toMatchObject({ width: 320, height: 640 });
-    expect(media).toMatchObject({ width: 640, height: 1280 });
+  it('has its rotated size', async ({ airport }) => {
+    expect(await uploadRotatedPhoto(airport)).toMatchObject({ width: 640, height: 1280 });
   });
 
+  it('has a rotated thumbnail', async ({ airport }) => {
+    const { key } = await uploadRotatedPhoto(airport);
+
+    const response = await airport.field.fetch(`/media/${key}/thumbnail`);
+    expect(await sharp(await response.bytes()).metadata()).toMatchObject({ width: 320, height: 640 });
+  });
+});
+
+describe('a thumbnail', () => {
   it("is made from the frame that a video's uploader sends", async ({ airport }) => {
     const { key } = await uploadMedia(airport.field, VIDEO);
 

@@ -18,7 +18,7 @@ function inviteMember(airport, fields = {}) {
 }
 
 describe('an invitation', () => {
-  it('lets a new user in with the e-mailed code', async ({ server, airport }) => {
+  it('lets a new user set a password with the e-mailed code', async ({ server, airport }) => {
     const { email } = await inviteMember(airport);
 
     const credentials = { email, password: 'a long password' };
@@ -70,7 +70,7 @@ describe('the last manager', () => {
     },
   );
 
-  it('remains when two managers demote each other at once', async ({ airport }) => {
+  it('remains when two managers demote each other concurrently', async ({ airport }) => {
     const secondManager = await airport.addMember({ role: 'manager' });
 
     await Promise.allSettled([

@@ -171,11 +171,16 @@ describe('a NOTAM', () => {
 });
 
 describe('an overdue repair', () => {
+  it('is listed', async ({ airport }) => {
+    const { id } = await createWorkOrder(airport, OVERDUE_FIELDS);
+
+    expect(await listItems(airport, 'repair_overdue')).toMatchObject([{ entityId: id }]);
+  });
+
   it("is hidden from a supervisor outside its work order's scope", async ({ airport }) => {
     await createWorkOrder(airport, { ...OVERDUE_FIELDS, scope: 'airfield' });
     const supervisor = await airport.addMember({ role: 'supervisor', scopes: ['non_airfield'] });
 
-    expect(await listItems(airport, 'repair_overdue')).toHaveLength(1);
     expect(await supervisor.list('readiness')).toEqual([]);
   });
 

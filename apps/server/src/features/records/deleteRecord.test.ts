@@ -17,7 +17,7 @@ describe('a record under Part 139 retention', () => {
     });
   });
 
-  it('leaves every count when it is voided', async ({ airport }) => {
+  it('is excluded from every count when it is voided', async ({ airport }) => {
     const { id } = await reportPart139Discrepancy(airport);
 
     await airport.supervisor.delete(`discrepancies/${id}?reason=Duplicate`);

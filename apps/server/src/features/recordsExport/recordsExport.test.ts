@@ -59,6 +59,12 @@ async function voidInspection(airport, reason) {
   await airport.supervisor.delete(`inspections/${id}?reason=${reason}`);
 }
 
+async function createAirfieldWorkOrders(airport) {
+  await createWorkOrder(airport, { title: 'Active airfield job', part139: true });
+  const { id } = await createWorkOrder(airport, { title: 'Voided airfield job', part139: true });
+  await airport.manager.delete(`work-orders/${id}?reason=Duplicate`);
+}
+
 describe('the PDF', () => {
   it('names the one local date of a year that has no inspection', async ({ server, airport }) => {
     server.clock.setNow('2027-01-01T18:00:00Z');
@@ -111,11 +117,15 @@ describe('the PDF', () => {
     expect(await exportPdfText(airport)).toContain('Last line');
   });
 
+  it('holds active and voided Part 139 work orders', async ({ airport }) => {
+    await createAirfieldWorkOrders(airport);
+
+    expect(await exportPdfText(airport)).toMatch(/Active airfield job.*Voided airfield job/);
+  });
+
   it("leaves out work orders outside the requester's scopes", async ({ airport }) => {
     const supervisor = await airport.addMember({ role: 'supervisor', scopes: ['non_airfield'] });
-    await createWorkOrder(airport, { title: 'Active airfield job', part139: true });
-    const { id } = await createWorkOrder(airport, { title: 'Voided airfield job', part139: true });
-    await airport.manager.delete(`work-orders/${id}?reason=Duplicate`);
+    await createAirfieldWorkOrders(airport);
 
     expect(await exportPdfText(airport, YEAR, supervisor)).not.toContain('airfield job');
   });

@@ -1,5 +1,4 @@
 import type { TestAirport } from '@airfield/testing/airports';
-import { postJson } from '@airfield/testing/apiClient';
 import { createOccurrence, createSchedule, listOccurrences } from '@airfield/testing/factories/schedules';
 import { it } from '@airfield/testing/server/fixtures';
 import { describe, expect } from 'vitest';
@@ -77,10 +76,7 @@ describe('occurrences', () => {
     await createSchedule(airport, { rrule: 'FREQ=DAILY;COUNT=2', startDate: '2027-03-13' });
     await airport.manager.patch('settings', { timezone: 'America/Chicago' });
 
-    await postJson(`${airport.manager.serverUrl}/fixtures/time-based-rules`, {
-      id: airport.id,
-      timezone: 'America/Chicago',
-    });
+    await airport.applyTimeBasedRules();
 
     expect(await listDueAts(airport)).toEqual(['2027-03-13T12:00:00.000Z', '2027-03-14T11:00:00.000Z']);
   });

@@ -8,7 +8,7 @@ import { runAdminCommand } from '@airfield/testing/server/runAdminCommand';
 import { SAMPLE_SPECIES_DIRECTORY } from '@airfield/testing/server/speciesSamples';
 import { startTestServer } from '@airfield/testing/server/startTestServer';
 import fastify from 'fastify';
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it, onTestFinished } from 'vitest';
 import { downloadModels, downloadPhotos } from './downloadSpeciesData.ts';
 import { getModelPath } from './modelFiles.ts';
 import { PHOTO_SOURCES } from './photoSources.ts';
@@ -58,28 +58,44 @@ it('does not download a verified model again', async () => {
   ).resolves.toBeUndefined();
 });
 
-it('reports a missing photo and keeps the others', async () => {
+it('reports a missing photo', async () => {
   const failureMessages = await downloadPhotos(directory, `${mirrorUrl}/photos`, [
     MISSING_PHOTO,
     GOOSE_PHOTO,
   ]);
 
   expect(failureMessages).toEqual([expect.stringMatching(/^K2001: .* 404$/)]);
+});
+
+it('continues after a missing photo', async () => {
+  await downloadPhotos(directory, `${mirrorUrl}/photos`, [MISSING_PHOTO, GOOSE_PHOTO]);
+
   expect(await openSpeciesData(directory)).toMatchObject({ referencePhotos: [{ speciesCode: 'J2204' }] });
 });
 
-it('serves a downloaded photo with its credit', async ({ onTestFinished }) => {
-  await downloadPhotos(directory, `${mirrorUrl}/photos`, [GOOSE_PHOTO]);
-  const server = await startTestServer({ speciesDataDirectory: directory });
-  onTestFinished(server.stop);
-  const { field } = await createTestAirport(server.url);
+describe('a downloaded photo', () => {
+  async function createAirportWithPhoto() {
+    await downloadPhotos(directory, `${mirrorUrl}/photos`, [GOOSE_PHOTO]);
+    const server = await startTestServer({ speciesDataDirectory: directory });
+    onTestFinished(server.stop);
+    return createTestAirport(server.url);
+  }
 
-  const response = await field.fetch('species/catalog/J2204/photo');
+  it('is served as a JPEG', async () => {
+    const { field } = await createAirportWithPhoto();
 
-  expect(response.headers.get('content-type')).toBe('image/jpeg');
-  expect((await field.list('species/catalog')).filter((species) => species.photoCredit)).toMatchObject([
-    { name: 'Canada goose', photoCredit: { author: 'Doe, Jane', license: 'CC BY 4.0' } },
-  ]);
+    const response = await field.fetch('species/catalog/J2204/photo');
+
+    expect(response.headers.get('content-type')).toBe('image/jpeg');
+  });
+
+  it('is credited in the catalog', async () => {
+    const { field } = await createAirportWithPhoto();
+
+    expect((await field.list('species/catalog')).filter((species) => species.photoCredit)).toMatchObject([
+      { name: 'Canada goose', photoCredit: { author: 'Doe, Jane', license: 'CC BY 4.0' } },
+    ]);
+  });
 });
 
 describe.runIf(SAMPLE_SPECIES_DIRECTORY)('download-species-data', () => {

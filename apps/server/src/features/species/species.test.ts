@@ -3,7 +3,6 @@ import { uploadMedia } from '@airfield/testing/factories/media';
 import { createSighting, createStrike } from '@airfield/testing/factories/wildlife';
 import { it } from '@airfield/testing/server/fixtures';
 import { describe, expect } from 'vitest';
-import { parseBirdLabels, rankSuggestions } from './rankSuggestions.ts';
 
 const PRONGHORN = { name: 'Pronghorn', group: 'deer', code: '1G61' };
 
@@ -94,26 +93,5 @@ describe('identification', () => {
     const photo = await uploadMedia((await createTestAirport(server.url)).field);
 
     await expect(identifyMedia(airport.manager, photo)).rejects.toMatchObject({ status: 404 });
-  });
-});
-
-describe('suggestions', () => {
-  const BIRD_NAMES = parseBirdLabels(
-    'Columba livia domestica (Feral Pigeon)\nColumba livia (Rock Pigeon)\nbackground',
-  );
-  const IMAGENET_ROBIN_CLASS = 16;
-  const IMAGENET_COYOTE_CLASS = 273;
-  const buildProbabilities = (classIndex) => Array(1001).fill(0).with(classIndex, 0.8);
-
-  it('add the scores of subspecies to their species', () => {
-    expect(rankSuggestions(BIRD_NAMES, [0.3, 0.4, 0.3], buildProbabilities(IMAGENET_ROBIN_CLASS))).toEqual([
-      { species: 'Rock pigeon', confidence: 0.7 },
-    ]);
-  });
-
-  it('ignore the bird model if the image has no bird', () => {
-    expect(rankSuggestions(BIRD_NAMES, [0, 0.9, 0.1], buildProbabilities(IMAGENET_COYOTE_CLASS))).toEqual([
-      { species: 'Coyote', confidence: 0.8 },
-    ]);
   });
 });

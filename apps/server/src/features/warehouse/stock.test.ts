@@ -120,7 +120,15 @@ describe('with 5 expired, 1 good and a minimum of 2', () => {
 });
 
 describe('the low-stock alert', () => {
-  it('is raised once while the part stays low, also for the member who caused it', async ({ airport }) => {
+  it('is raised for the member who caused it', async ({ airport }) => {
+    const part = await createPart(airport, { minQuantity: 5, lots: [{ quantity: 5 }] });
+
+    await issuePart(airport, { partId: part.id, quantity: 1 });
+
+    expect(await listLowStockAlerts(airport.maintenance)).toHaveLength(1);
+  });
+
+  it('is raised once while the part stays low', async ({ airport }) => {
     const part = await createPart(airport, { minQuantity: 5, lots: [{ quantity: 5 }] });
 
     await issuePart(airport, { partId: part.id, quantity: 1 });

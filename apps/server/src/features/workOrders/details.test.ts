@@ -85,7 +85,7 @@ describe('an invoice', () => {
   });
 });
 
-it('tells who did what on the timeline', async ({ airport }) => {
+it('lists each action with its actor on the timeline', async ({ airport }) => {
   const { workOrder, path } = await createSuppliedWorkOrder(airport);
   const reprioritized = await airport.supervisor.patch(path, {
     version: workOrder.version,

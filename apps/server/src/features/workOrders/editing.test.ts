@@ -1,5 +1,7 @@
 import { subscribeToEvents } from '@airfield/testing/events';
+import { createAsset } from '@airfield/testing/factories/assets';
 import { convertDiscrepancy, reportDiscrepancy } from '@airfield/testing/factories/discrepancies';
+import { startInspection } from '@airfield/testing/factories/inspections';
 import { createPart, issuePart } from '@airfield/testing/factories/warehouse';
 import { createWorkOrder } from '@airfield/testing/factories/workOrders';
 import { it } from '@airfield/testing/server/fixtures';
@@ -10,11 +12,7 @@ function editWorkOrder(client, { id, version }, fields) {
 }
 
 function createLight(airport, coordinates) {
-  return airport.manager.post('assets', {
-    layer: 'Lights',
-    name: 'Light',
-    geometry: { type: 'Point', coordinates },
-  });
+  return createAsset(airport, { layer: 'Lights', geometry: { type: 'Point', coordinates } });
 }
 
 describe('editing', () => {
@@ -43,12 +41,7 @@ describe('editing', () => {
   });
 
   it('inherits part139 from a linked inspection', async ({ airport }) => {
-    const template = await airport.manager.post('templates', {
-      name: 'Daily',
-      part139: true,
-      fields: [{ key: 'notes', type: 'text', label: 'Notes' }],
-    });
-    const inspection = await airport.field.post('inspections', { templateId: template.id });
+    const inspection = await startInspection(airport, { part139: true });
 
     expect(
       await editWorkOrder(airport.supervisor, await createWorkOrder(airport), {
@@ -93,7 +86,7 @@ describe('a change of scope', () => {
 
 describe('the location', () => {
   it('comes from the first asset when there is no pin', async ({ airport }) => {
-    await airport.manager.post('assets', {
+    await createAsset(airport, {
       layer: 'Runways',
       name: 'Runway 9-27',
       geometry: {

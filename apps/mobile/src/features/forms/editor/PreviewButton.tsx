@@ -35,13 +35,7 @@ export function PreviewButton({ fields }: { fields: FormField[] }): ReactElement
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <Button
-        label="Preview"
-        icon={Eye}
-        variant="muted"
-
-        onPress={() => setIsOpen(true)}
-      />
+      <Button label="Preview" icon={Eye} variant="muted" onPress={() => setIsOpen(true)} />
       {isOpen && (
         <ModalScreen title="Preview" onClose={() => setIsOpen(false)}>
           <ScrollContent>
