@@ -72,7 +72,7 @@ export async function createDemoContext(server: LocalServer): Promise<DemoContex
     getInstant,
     setTime: (dayOffset, localTime) => clock.setNow(getInstant(dayOffset, localTime)),
     setMinutesAgo: (minuteCount) => clock.setNow(addMinutes(startTime, -minuteCount)),
-    advanceMinutes: (minuteCount) => clock.setNow(addMinutes(clock.getNow(), minuteCount)),
+    advanceMinutes: clock.advanceMinutes,
     runAsSystem(airport, write) {
       const now = clock.getNow();
       return runTransaction(services.database, { actorId: null, now }, (database) =>

@@ -47,7 +47,7 @@ export const DEMO_DISCREPANCIES = {
     fieldKey: 'safety_areas_ruts_humps_erosion',
     point: [100, -660],
   },
-  looseCone: {
+  barricadeLight: {
     dayOffset: -5,
     description: 'Barricade light not flashing',
     severity: 'low',

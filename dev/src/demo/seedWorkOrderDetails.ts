@@ -51,7 +51,7 @@ async function addInvoice(
   await main.maintenance.post(`work-orders/${id}/invoices`, { vendor, amountCents, mediaId: file.id });
 }
 
-async function planAndSupply(
+async function addPartsAndLocation(
   demo: DemoContext,
   workOrder: WorkOrder,
   details: DemoWorkOrderDetails,
@@ -79,7 +79,7 @@ async function planAndSupply(
   }
 }
 
-async function submitAndSign(
+async function finishWorkOrder(
   demo: DemoContext,
   id: string,
   { status, completionNote }: DemoWorkOrder,
@@ -106,11 +106,11 @@ export async function seedWorkOrderDetails(demo: DemoContext): Promise<void> {
 
     const target = DEMO_WORK_ORDERS.find(({ title }) => title === workOrder.title);
     demo.server.clock.setNow(workOrder.updatedAt);
-    await planAndSupply(demo, workOrder, details, terminalMaps);
+    await addPartsAndLocation(demo, workOrder, details, terminalMaps);
     if (!target?.completionNote) continue;
 
     demo.advanceMinutes(270);
     await addInvoice(demo, workOrder, details);
-    await submitAndSign(demo, workOrder.id, target);
+    await finishWorkOrder(demo, workOrder.id, target);
   }
 }

@@ -70,7 +70,7 @@ export async function seedWorkOrders(demo: DemoContext): Promise<void> {
   await decideDiscrepancy(demo, 'ponding', 'dismiss', {
     reason: 'Drained within ten minutes. No standing water on recheck.',
   });
-  await decideDiscrepancy(demo, 'looseCone', 'correct', {
+  await decideDiscrepancy(demo, 'barricadeLight', 'correct', {
     correctiveAction: 'Battery replaced on the spot.',
   });
 

@@ -1,6 +1,7 @@
 import type { Media, MediaEntity } from '@airfield/domain/media/schemas';
 import type { ApiClient } from '@airfield/testing/apiClient';
 import { uploadMedia } from '@airfield/testing/factories/media';
+import { memoize } from 'es-toolkit/function';
 import sharp from 'sharp';
 import { drawCracks, drawLooseBolt, drawPavementPatch, drawPothole, drawWornMarking } from './pavement.ts';
 import {
@@ -29,18 +30,13 @@ const PICTURES = {
 export type PictureName = keyof typeof PICTURES;
 
 const FIRST_PHOTO_NUMBER = 2041;
-const renderedPictures = new Map<PictureName, Promise<Buffer>>();
 
 /** Returns a JPEG, which is rendered once for each process. */
-export function renderPicture(name: PictureName): Promise<Buffer> {
-  const jpeg =
-    renderedPictures.get(name) ??
-    sharp(Buffer.from(buildSvg(PICTURES[name]())))
-      .jpeg()
-      .toBuffer();
-  renderedPictures.set(name, jpeg);
-  return jpeg;
-}
+export const renderPicture = memoize((name: PictureName): Promise<Buffer> =>
+  sharp(Buffer.from(buildSvg(PICTURES[name]())))
+    .jpeg()
+    .toBuffer(),
+);
 
 export async function attachPicture(
   client: ApiClient,

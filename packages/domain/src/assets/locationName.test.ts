@@ -1,7 +1,6 @@
 import { expect, it } from 'vitest';
 import { METERS_PER_LATITUDE_DEGREE } from '../geometry/positions.ts';
 import { getLocationName } from './locationName.ts';
-import { getLocationSign } from './locationSign.ts';
 
 function toPosition(eastMeters, northMeters) {
   return [eastMeters / METERS_PER_LATITUDE_DEGREE, northMeters / METERS_PER_LATITUDE_DEGREE];
@@ -38,12 +37,4 @@ it('prefers a taxiway with a designator to a nearer one without', () => {
   const unnamedTaxiway = createCenterline('Taxiways', 'Taxiway', toPosition(5, 0), toPosition(5, 500));
 
   expect(getLocationName(toPosition(5, 200), [unnamedTaxiway, TAXIWAY])).toBe('Taxiway Q');
-});
-
-it.each([
-  ['Runway 13L-31R', { kind: 'runway', text: '13L-31R' }],
-  ['Taxiway Q', { kind: 'taxiway', text: 'TWY Q' }],
-  ['T4 apron', { kind: 'area', text: 'T4 APRON' }],
-])('gives %s its sign', (locationName, expectedSign) => {
-  expect(getLocationSign(locationName)).toEqual(expectedSign);
 });

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { extendMark, getMarkPath, type Mark } from './annotation.ts';
+import type { Mark } from './annotation.ts';
 import { findInvalidAnswers, getCompletionRatio } from './answers.ts';
 import type { Answer, FieldType } from './schemas.ts';
 
@@ -62,15 +62,4 @@ it('does not count a section as a question', () => {
   );
 
   expect(ratio).toBe(0.5);
-});
-
-it("moves an arrow's end instead of adding a point", () => {
-  expect(extendMark(ARROW, [1, 1]).points).toEqual([
-    [0, 0],
-    [1, 1],
-  ]);
-});
-
-it('scales a mark to the size of the photo', () => {
-  expect(getMarkPath({ ...ARROW, tool: 'pen' }, 300, 400)).toBe('M0,0L150,100');
 });
