@@ -5,7 +5,7 @@ import { isRetryableError } from '../api/errors.ts';
 import type { KeyValueStorage } from '../platform/storage.ts';
 
 /** Change this when a cached response changes shape; phones then drop their cache and load it again. */
-const CACHE_VERSION = '2';
+const CACHE_VERSION = '3';
 const KEY_PREFIX = 'query';
 const MAX_RETRY_COUNT = 2;
 
