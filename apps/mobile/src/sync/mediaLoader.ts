@@ -3,6 +3,7 @@ import type { MediaFile } from '@airfield/domain/media/schemas';
 import type { ApiClient } from '../api/apiClient.ts';
 import type { FileClient } from '../api/fileClient.ts';
 import type { MediaServices, VideoPlayerProps } from '../platform/mediaServices.ts';
+import { createRequestDeduplicator } from './createRequestDeduplicator.ts';
 import { getStoredFileName, getStoredImageName } from './storedFiles.ts';
 
 const MAX_CACHED_NAME_LENGTH = 100;
@@ -28,17 +29,11 @@ export function createMediaLoader(
   api: ApiClient,
   fileClient: FileClient,
 ): MediaLoader {
-  const pendingDownloads = new Map<string, Promise<string>>();
+  const deduplicateDownload = createRequestDeduplicator<string>();
 
   async function loadCachedUri(path: string, cacheKey: string): Promise<string> {
     const cachedUri = await fileCache.findUri(cacheKey);
-    if (cachedUri) return cachedUri;
-
-    const download =
-      pendingDownloads.get(cacheKey) ??
-      fileClient.downloadFile({ path, cacheKey }).finally(() => pendingDownloads.delete(cacheKey));
-    pendingDownloads.set(cacheKey, download);
-    return download;
+    return cachedUri ?? deduplicateDownload(cacheKey, () => fileClient.downloadFile({ path, cacheKey }));
   }
 
   return {

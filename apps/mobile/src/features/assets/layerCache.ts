@@ -4,9 +4,13 @@ import { memoizeByIdentity } from '@airfield/domain/geometry/memoizeByIdentity';
 import type { Page } from '@airfield/domain/records/pagination';
 import type { QueryClient, QueryKey } from '@tanstack/react-query';
 import type { Account } from '../../sync/account.ts';
+import { createRequestDeduplicator } from '../../sync/createRequestDeduplicator.ts';
 import type { DetailData } from '../../sync/recordCache.ts';
 
 const DOWNLOAD_TIMEOUT_MS = 120_000;
+
+/** A new socket connection restarts the sync, usually while the first one's downloads are in flight. */
+const deduplicateDownload = createRequestDeduplicator<AssetFeatureCollection>();
 
 /** The second segment is not "asset", so a change event does not invalidate the layers. */
 export function getLayerKey(airportId: string, layerName: string): QueryKey {
@@ -41,11 +45,9 @@ export async function syncLayers(
     const layerKey = getLayerKey(airportId, layer);
     if (computeLayerChecksum(queryClient.getQueryData(layerKey) ?? []) === checksum) return;
 
-    const { features } = await api.request<AssetFeatureCollection>({
-      path: `${path}/features`,
-      query: { layer },
-      timeoutMs: DOWNLOAD_TIMEOUT_MS,
-    });
+    const { features } = await deduplicateDownload([airportId, layer, checksum].join('|'), () =>
+      api.request({ path: `${path}/features`, query: { layer }, timeoutMs: DOWNLOAD_TIMEOUT_MS }),
+    );
     // A later change or an airport switch has made this response obsolete.
     if (signal.aborted) return;
     queryClient.setQueryData<AssetSummary[]>(
