@@ -39,7 +39,7 @@ export async function seedAssets(demo: DemoContext): Promise<void> {
 
   await seedCorrectedDiscrepancy(demo);
 
-  demo.setMinutesAgo(80);
+  demo.setTime(-1, '06:20');
   for (const { layer, title, status } of STATUS_CHANGES) {
     const { id, version } = await findDemoAsset(demo.main, layer, title);
     await demo.main.supervisor.patch(`assets/${id}`, { version, status });
