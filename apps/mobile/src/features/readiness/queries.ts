@@ -1,8 +1,7 @@
-import { READINESS_CODES, type ReadinessItem } from '@airfield/domain/readiness/schemas';
+import { type ReadinessItem } from '@airfield/domain/readiness/schemas';
 import type { Page } from '@airfield/domain/records/pagination';
-import { useMembership, usePermission } from '../../sync/airportContext.ts';
+import { usePermission } from '../../sync/airportContext.ts';
 import { useAirportView } from '../../sync/useAirportView.ts';
-import { useEnqueueMutation } from '../../sync/useEnqueueMutation.ts';
 import { useOptimisticChanges } from '../../sync/useOptimisticChanges.ts';
 import { mapLoadState, type LoadState } from '../../ui/loadState.ts';
 
@@ -27,25 +26,4 @@ export function useReadinessItems(): LoadState<ReadinessItem[]> {
   return mapLoadState(view, ({ items }) =>
     items.map((item) => ({ ...item, ...changes.find(({ recordId }) => recordId === item.id)?.fields })),
   );
-}
-
-export function useAcknowledgeItem(item: ReadinessItem): (note: string) => boolean {
-  const { userId } = useMembership();
-  const enqueueMutation = useEnqueueMutation();
-  const target = { entity: 'readiness_item', recordId: item.id } as const;
-
-  return (note) => {
-    const performedAt = new Date().toISOString();
-    const acknowledgement = { note, acknowledgedBy: userId, acknowledgedAt: performedAt };
-    return enqueueMutation({
-      ...target,
-      method: 'POST',
-      path: `/readiness-items/${item.id}/acknowledge`,
-      body: { note, performedAt },
-      changes: [{ ...target, type: 'update', fields: { acknowledgement } }],
-      label: 'Acknowledge',
-      recordTitle: READINESS_CODES[item.code].title,
-      confirmation: 'Note saved',
-    });
-  };
 }

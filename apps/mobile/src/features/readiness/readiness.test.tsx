@@ -1,6 +1,7 @@
 import { reportDiscrepancy } from '@airfield/testing/factories/discrepancies';
 import { createNotam } from '@airfield/testing/factories/notams';
-import { screen } from '@testing-library/react-native';
+import { createStrike } from '@airfield/testing/factories/wildlife';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { createAirport, renderApp, waitUntilSynced } from '../../../test/renderApp.tsx';
 import { fillField, press } from '../../../test/userActions.ts';
 
@@ -33,6 +34,26 @@ it('clears a NOTAM that outlived its repair when its cancellation is recorded', 
   await press('Back');
 
   expect(await screen.findByText('No gaps found')).toBeOnTheScreen();
+});
+
+it('gives one note to all items of one kind, and to no other', async () => {
+  const airport = await createAirport();
+  await reportDiscrepancy(airport, { notamRequired: true });
+  await createStrike(airport, { species: 'Osprey', count: 2 });
+  await createStrike(airport, { species: 'Mallard', count: 2 });
+  const phone = await renderApp(airport.supervisor, '/readiness');
+
+  await press(/^Acknowledge: Osprey/);
+  await fillField('Note for the inspector', 'Assessed in May.');
+  await fireEvent(screen.getByLabelText('Also for 1 similar item'), 'valueChange', true);
+  await press('Save note');
+  await waitUntilSynced(phone);
+
+  expect(await airport.manager.list('readiness')).toMatchObject([
+    { code: 'missing_notam', acknowledgement: null },
+    { acknowledgement: { note: 'Assessed in May.' } },
+    { acknowledgement: { note: 'Assessed in May.' } },
+  ]);
 });
 
 it('sends an acknowledgement that was written offline', async () => {
