@@ -11,6 +11,9 @@ test('the register and a hazard', async ({ app, page }) => {
   await app.captureScreen('hazard-action', 'Save action');
 
   await page.keyboard.press('Escape');
+  await app.getText('Risk assessments').evaluate((heading) => heading.scrollIntoView());
+  await app.captureScreen('hazard-assessments', 'Confirmed on site.');
+
   await app.press('Reassess risk');
   await app.captureScreen('hazard-assessment', 'Save assessment');
 
@@ -28,6 +31,8 @@ test('the first hazard, offline', async ({ app, airport }) => {
   await app.press('New hazard');
   await app.fillField('Title', 'Blind road crossing');
   await app.press('How likely is it?');
+  await app.captureScreen('hazard-likelihood', 'About once a month');
+
   await app.press('Probable');
   await app.press('How bad would it be?');
   await app.press('Hazardous');

@@ -84,6 +84,7 @@ export const hazardFieldsSchema = z.object({
   likelihood: likelihoodSchema,
   severity: severitySchema,
 });
+export type HazardFields = z.infer<typeof hazardFieldsSchema>;
 
 export const hazardSchema = recordSchema.extend({
   ...hazardFieldsSchema.shape,

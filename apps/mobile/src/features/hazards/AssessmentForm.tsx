@@ -4,7 +4,8 @@ import { useDraftForm } from '../../sync/useDraftForm.ts';
 import { FormScreen } from '../../ui/form/FormScreen.tsx';
 import { TextField } from '../../ui/form/TextField.tsx';
 import { goBack } from '../../ui/navigation.ts';
-import { SectionHeader } from '../../ui/Section.tsx';
+import { Section } from '../../ui/Section.tsx';
+import { Text } from '../../ui/Text.tsx';
 import { useHazardMutations } from './mutations.ts';
 import { RiskFields } from './RiskFields.tsx';
 
@@ -23,15 +24,28 @@ export function AssessmentForm({ hazard }: { hazard: Hazard }): ReactElement {
       onSubmit={submitWith(assessHazard, goBack)}
       onDiscardDraft={discardDraft}
     >
-      <RiskFields control={control} likelihoodName="likelihood" severityName="severity" />
-      <SectionHeader title="Once the actions are done" />
-      <RiskFields
+      <Text variant="title" numberOfLines={3}>
+        {hazard.title}
+      </Text>
+      <Section title="As it is now">
+        <RiskFields control={control} likelihoodName="likelihood" severityName="severity" />
+      </Section>
+      <Section title="Once the actions are done">
+        <RiskFields
+          control={control}
+          likelihoodName="residualLikelihood"
+          severityName="residualSeverity"
+          isOptional
+        />
+      </Section>
+      <TextField
         control={control}
-        likelihoodName="residualLikelihood"
-        severityName="residualSeverity"
+        name="note"
+        label="Reasoning"
+        placeholder="What the ratings rest on"
         isOptional
+        multiline
       />
-      <TextField control={control} name="note" label="Reasoning" isOptional multiline />
     </FormScreen>
   );
 }

@@ -1,30 +1,24 @@
-import { getRiskLevel, getRiskScore, needsEscalation } from '@airfield/domain/hazards/risk';
 import { hazardFieldsSchema, type Hazard } from '@airfield/domain/hazards/schemas';
 import { mediaFilesSchema } from '@airfield/domain/media/schemas';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useMembership } from '../../sync/airportContext.ts';
 import { useDraftForm } from '../../sync/useDraftForm.ts';
-import { useRecordMutations } from '../../sync/useRecordMutations.ts';
 import { FormScreen } from '../../ui/form/FormScreen.tsx';
 import { TextField } from '../../ui/form/TextField.tsx';
 import { goBack } from '../../ui/navigation.ts';
 import { CustomFieldsInput } from '../customFields/CustomFieldsInput.tsx';
 import { useCustomFields } from '../customFields/useCustomFields.ts';
 import { ShapeField } from '../map/MapFields.tsx';
-import { useLocator } from '../map/useLocator.ts';
 import { MediaField } from '../media/MediaField.tsx';
 import { useEnqueueUploads } from '../media/mutations.ts';
-import { hazardCollection } from './queries.ts';
+import { useHazardEdits } from './mutations.ts';
 import { RiskFields } from './RiskFields.tsx';
 
 /** A rating of 0 is not chosen yet. */
 const NEW_HAZARD_FIELDS = { title: '', description: '', location: null, likelihood: 0, severity: 0 };
 
 export function HazardForm({ hazard }: { hazard?: Hazard }): ReactElement {
-  const { userId } = useMembership();
-  const { getLocationName } = useLocator();
-  const { createRecord, updateRecord } = useRecordMutations(hazardCollection);
+  const { createHazard, editHazard } = useHazardEdits();
   const enqueueUploads = useEnqueueUploads();
   const customFields = useCustomFields('hazard', hazard);
   const { control, recordId, baseRecord, discardDraft, submitWith } = useDraftForm({
@@ -36,27 +30,9 @@ export function HazardForm({ hazard }: { hazard?: Hazard }): ReactElement {
 
   const saveHazard = submitWith(
     ({ files, customFiles, ...fields }) => {
-      const { likelihood, severity, location } = fields;
       const isSaved = baseRecord
-        ? updateRecord(baseRecord, fields)
-        : createRecord(
-            { id: recordId, ...fields },
-            {
-              status: 'open',
-              closedAt: null,
-              riskScore: getRiskScore(fields),
-              riskLevel: getRiskLevel(fields),
-              locationName: location && getLocationName(location.coordinates),
-              assessments: [
-                { likelihood, severity, assessedBy: userId, assessedAt: new Date().toISOString() },
-              ],
-              customFields: customFields.fields,
-              correctiveActions: [],
-              comments: [],
-              media: [],
-            },
-            { isUrgent: needsEscalation(fields), confirmation: 'Hazard reported' },
-          );
+        ? editHazard(baseRecord, fields)
+        : createHazard(recordId, { ...fields, customFields: customFields.fields });
       return (
         isSaved &&
         enqueueUploads({ entity: 'hazard', recordId, recordTitle: fields.title }, [...files, ...customFiles])

@@ -1,8 +1,9 @@
-import { listOpenActions } from '@airfield/domain/hazards/rules';
+import { isActionOverdue, listOpenActions } from '@airfield/domain/hazards/rules';
 import { HAZARD_STATUS_LABELS, type Hazard, type HazardStatus } from '@airfield/domain/hazards/schemas';
 import { formatCount, joinDetails } from '@airfield/domain/text/format';
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
+import { useNow } from '../../sync/useNow.ts';
 import { Badge } from '../../ui/Badge.tsx';
 import { Row } from '../../ui/layout.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
@@ -17,6 +18,8 @@ export function HazardStatusBadge({ status }: { status: HazardStatus }): ReactEl
 }
 
 export const HazardRow = memo(function HazardRow({ hazard }: { hazard: Hazard }): ReactElement {
+  const now = useNow();
+  const hasOverdueAction = hazard.correctiveActions.some((action) => isActionOverdue(action, now));
   const openActionCount = listOpenActions(hazard).length;
   return (
     <ListRow
@@ -30,7 +33,11 @@ export const HazardRow = memo(function HazardRow({ hazard }: { hazard: Hazard })
     >
       <Row wrap>
         <LocationBadge locationName={hazard.locationName} />
-        <HazardStatusBadge status={hazard.status} />
+        {hasOverdueAction ? (
+          <Badge label="Action overdue" tone="danger" />
+        ) : (
+          <HazardStatusBadge status={hazard.status} />
+        )}
         <SyncBadge recordId={hazard.id} />
       </Row>
     </ListRow>

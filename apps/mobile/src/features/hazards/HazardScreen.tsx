@@ -2,12 +2,13 @@ import { HAZARD_ERRORS } from '@airfield/domain/hazards/errors';
 import { getRiskScore, toRisk } from '@airfield/domain/hazards/risk';
 import { getHazardRetentionEndDate, listOpenActions } from '@airfield/domain/hazards/rules';
 import type { Hazard } from '@airfield/domain/hazards/schemas';
+import { formatDay } from '@airfield/domain/time/format';
 import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Pencil from 'lucide-react-native/icons/pencil';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import type { ReactElement } from 'react';
-import { useAirport, usePermission } from '../../sync/airportContext.ts';
+import { useAirport, useAirportClock, usePermission } from '../../sync/airportContext.ts';
 import { BottomBar } from '../../ui/BottomBar.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { Card } from '../../ui/Card.tsx';
@@ -93,7 +94,7 @@ function RiskCard({ hazard }: { hazard: Hazard }): ReactElement {
 }
 
 export function HazardScreen(): ReactElement {
-  const { timezone } = useAirport();
+  const clock = useAirportClock();
   const canWrite = usePermission('safety:write');
   return (
     <RouteRecord collection={hazardCollection}>
@@ -103,6 +104,7 @@ export function HazardScreen(): ReactElement {
             <RecordHeading recordId={hazard.id} title={hazard.title}>
               <LocationBadge locationName={hazard.locationName} />
               <HazardStatusBadge status={hazard.status} />
+              <Text variant="caption">Reported {formatDay(hazard.createdAt, clock)}</Text>
             </RecordHeading>
             <RiskCard hazard={hazard} />
             <CorrectiveActionSection hazard={hazard} isEditable={canWrite && hazard.status !== 'closed'} />
@@ -136,7 +138,7 @@ export function HazardScreen(): ReactElement {
             <TimelineSection
               entity="hazard"
               recordId={hazard.id}
-              retentionEndDate={getHazardRetentionEndDate(hazard, timezone)}
+              retentionEndDate={getHazardRetentionEndDate(hazard, clock.timezone)}
             />
           </ScrollContent>
           {canWrite && <HazardActions hazard={hazard} />}

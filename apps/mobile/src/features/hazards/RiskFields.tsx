@@ -7,6 +7,24 @@ import type { FieldProps } from '../../ui/form/useField.ts';
 import type { Option } from '../../ui/OptionSheet.tsx';
 import { RiskSummary } from './RiskSummary.tsx';
 
+/** By rating, from 1 to 5. */
+const RATING_DESCRIPTIONS: Record<keyof Risk, string[]> = {
+  likelihood: [
+    'Less than once in 100 years',
+    'Once in 10 to 100 years',
+    'About once a year',
+    'About once a month',
+    'Every week, or more often',
+  ],
+  severity: [
+    'No damage and no injury to speak of',
+    'Slight damage, or a small disruption',
+    'Major damage, or minor injuries',
+    'Severe damage, or serious injuries',
+    'Loss of an aircraft or of life',
+  ],
+};
+
 interface RiskFieldsProps<Values extends FieldValues> extends Pick<
   FieldProps<Values>,
   'control' | 'isOptional'
@@ -16,7 +34,11 @@ interface RiskFieldsProps<Values extends FieldValues> extends Pick<
 }
 
 function listRatingOptions(dimension: keyof Risk, isOptional = false): Option<number | null>[] {
-  const options = RATINGS.map((rating) => ({ value: rating, label: getRatingLabel(dimension, rating) }));
+  const options = RATINGS.map((rating) => ({
+    value: rating,
+    label: getRatingLabel(dimension, rating),
+    description: RATING_DESCRIPTIONS[dimension][rating - 1],
+  }));
   return isOptional ? [{ value: null, label: 'Not assessed' }, ...options] : options;
 }
 

@@ -10,7 +10,7 @@ import { getRiskTone } from './RiskSummary.tsx';
 const ROW_LABEL_WIDTH = 62;
 
 interface RiskMatrixProps {
-  /** A cell with 0 stays blank. */
+  /** A cell with 0 stays blank, and cannot be pressed. */
   getCellValue: (cell: Risk) => number;
   selectedCell: Risk | null;
   outlinedCell?: Risk | null;
@@ -47,9 +47,10 @@ function MatrixCell({
   return (
     <Touchable
       aria-label={`${describeRisk(cell)}: ${value}`}
+      disabled={value === 0}
       hitSlop={SPACING.xxs}
       onPress={() => onPressCell(cell)}
-      style={[style, styles.pressable]}
+      style={[style, styles.pressable, value > 0 && { borderColor: colors[tone] }]}
     >
       {valueText}
     </Touchable>

@@ -1,9 +1,52 @@
-import { needsEscalation } from '@airfield/domain/hazards/risk';
+import type { CustomAnswers } from '@airfield/domain/customFields/schemas';
+import { getRiskLevel, getRiskScore, needsEscalation } from '@airfield/domain/hazards/risk';
 import { getActiveStatus } from '@airfield/domain/hazards/rules';
-import type { ActionFields, CorrectiveAction, Hazard, NewAssessment } from '@airfield/domain/hazards/schemas';
+import type {
+  ActionFields,
+  CorrectiveAction,
+  Hazard,
+  HazardFields,
+  NewAssessment,
+} from '@airfield/domain/hazards/schemas';
 import { useMembership } from '../../sync/airportContext.ts';
 import { useRecordMutations } from '../../sync/useRecordMutations.ts';
+import { useLocator } from '../map/useLocator.ts';
 import { hazardCollection } from './queries.ts';
+
+interface HazardEdits {
+  createHazard: (id: string, fields: HazardFields & CustomAnswers) => boolean;
+  editHazard: (hazard: Hazard, fields: HazardFields) => boolean;
+}
+
+export function useHazardEdits(): HazardEdits {
+  const { userId } = useMembership();
+  const { getLocationName } = useLocator();
+  const { createRecord, updateRecord } = useRecordMutations(hazardCollection);
+
+  return {
+    createHazard(id, { customFields, ...fields }) {
+      const { likelihood, severity, location } = fields;
+      return createRecord(
+        { id, ...fields },
+        {
+          status: 'open',
+          closedAt: null,
+          riskScore: getRiskScore(fields),
+          riskLevel: getRiskLevel(fields),
+          locationName: location && getLocationName(location.coordinates),
+          assessments: [{ likelihood, severity, assessedBy: userId, assessedAt: new Date().toISOString() }],
+          customFields,
+          correctiveActions: [],
+          comments: [],
+          media: [],
+        },
+        { isUrgent: needsEscalation(fields), confirmation: 'Hazard reported' },
+      );
+    },
+
+    editHazard: updateRecord,
+  };
+}
 
 interface HazardMutations {
   assessHazard: (assessment: NewAssessment) => boolean;
@@ -14,7 +57,7 @@ interface HazardMutations {
   reopenHazard: () => boolean;
 }
 
-function withActions(correctiveActions: CorrectiveAction[]): Partial<Hazard> {
+function buildActionFields(correctiveActions: CorrectiveAction[]): Partial<Hazard> {
   return { correctiveActions, status: getActiveStatus(correctiveActions) };
 }
 
@@ -49,7 +92,7 @@ export function useHazardMutations(hazard: Hazard): HazardMutations {
         label: 'Save corrective action',
         confirmation: 'Action saved',
         body: { id, ...fields },
-        optimisticFields: withActions(
+        optimisticFields: buildActionFields(
           isNew ? [...actions, { id, ...fields, done: false, doneAt: null }] : changeAction(id, fields),
         ),
       });
@@ -59,7 +102,7 @@ export function useHazardMutations(hazard: Hazard): HazardMutations {
         label: done ? 'Complete corrective action' : 'Reopen corrective action',
         confirmation: done ? 'Action done' : 'Action reopened',
         body: { id, done },
-        optimisticFields: withActions(
+        optimisticFields: buildActionFields(
           changeAction(id, { done, doneAt: done ? new Date().toISOString() : null }),
         ),
       }),
@@ -68,7 +111,7 @@ export function useHazardMutations(hazard: Hazard): HazardMutations {
         label: 'Remove corrective action',
         confirmation: 'Action removed',
         body: { id },
-        optimisticFields: withActions(actions.filter((action) => action.id !== id)),
+        optimisticFields: buildActionFields(actions.filter((action) => action.id !== id)),
       }),
     closeHazard: () =>
       performAction(hazard, 'close', {
@@ -80,7 +123,7 @@ export function useHazardMutations(hazard: Hazard): HazardMutations {
       performAction(hazard, 'reopen', {
         label: 'Reopen hazard',
         confirmation: 'Hazard reopened',
-        optimisticFields: withActions(actions),
+        optimisticFields: buildActionFields(actions),
       }),
   };
 }
