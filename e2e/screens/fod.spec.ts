@@ -9,7 +9,7 @@ test('FOD', async ({ app }) => {
   await app.captureScreen('fod-counts', 'By surface');
 
   await app.press('Reports');
-  await app.captureScreen('fod-reports', 'Picked up');
+  await app.captureScreen('fod-reports', 'Removed');
 
   await app.press('Steel bolt');
   await app.captureScreen('fod-report', 'Mark removed');

@@ -14,6 +14,10 @@ test('runway status', async ({ app }) => {
   await app.captureScreen('runway-status', 'RWY 10R/28L CLSD');
 
   await app.press('Back');
+  await app.press('Runway 10L-28R: Lights');
+  await app.captureScreen('runway-status-lighting', 'Lighting warning');
+
+  await app.press('Back');
   await app.setOnline(false);
   await app.captureScreen('home-runways-offline', /^Runway status as of/);
 });
@@ -28,6 +32,12 @@ test('NOTAM log', async ({ app }) => {
   await app.press('More actions');
   await app.press('Edit NOTAM');
   await app.captureScreen('notam-edit', 'Save NOTAM');
+});
+
+test('a pasted NOTAM', async ({ app }) => {
+  await app.openPath('/notams/new', await signInAs('supervisor'));
+  await app.fillField('Text', '!ZHP 03/021 ZHP RWY 03/21 CLSD 2703081400-2703082300');
+  await app.captureScreen('notam-new-pasted', 'Found in the text');
 });
 
 test('a reportable finding', async ({ app, airport }) => {

@@ -60,6 +60,7 @@ test('a sighting', async ({ app, page }) => {
   await app.press('Search or use a photo');
   await app.press('Identify from a photo');
   await chooseFiles(page, ['fence']);
+  await app.getText('From your photo').evaluate((title) => title.scrollIntoView({ block: 'center' }));
   await app.captureScreen('species-picker', 'Demo suggestions (fixed list)');
 
   await app.press('Confirm Canada goose');

@@ -17,7 +17,7 @@ const TAP_ZOOM = 17;
 export interface TestMap {
   services: MapServices;
   /** What the location service answers. */
-  location: Position | LocationFailure;
+  location: Position | LocationFailure | Promise<Position>;
   isCameraAllowed: boolean;
   printJobs: PrintJob[];
 }

@@ -24,7 +24,7 @@ export function measureArea(geometry: Geometry): number {
   return area(geometry);
 }
 
-function formatLength(meters: number, units: Units): string {
+export function formatLength(meters: number, units: Units): string {
   return units === 'us'
     ? `${formatNumber(Math.round(meters / METERS_PER_FOOT))} ft`
     : `${formatNumber(Math.round(meters))} m`;

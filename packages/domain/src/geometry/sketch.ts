@@ -3,7 +3,8 @@ import { measurePixelDistance } from './mercator.ts';
 import { interpolatePosition, listSegments } from './positions.ts';
 import type { Geometry, Position } from './schemas.ts';
 
-export type ShapeType = 'Point' | 'LineString' | 'Polygon';
+export const ALL_SHAPE_TYPES = ['Point', 'LineString', 'Polygon'] as const;
+export type ShapeType = (typeof ALL_SHAPE_TYPES)[number];
 export type Shape = Extract<Geometry, { type: ShapeType }>;
 
 /** A shape that is being drawn. */

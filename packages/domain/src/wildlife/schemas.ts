@@ -17,7 +17,7 @@ import {
 } from '../records/schemas.ts';
 import { countRangeSchema, DEFAULT_STRIKE_FIELDS, strikeFieldsSchema } from './strikeSchemas.ts';
 
-const MAX_ANIMAL_COUNT = 1_000_000;
+export const MAX_ANIMAL_COUNT = 1_000_000;
 
 export const EVENT_TYPE_LABELS = { sighting: 'Sighting', strike: 'Strike' };
 export const eventTypeSchema = createEnumSchema(EVENT_TYPE_LABELS);

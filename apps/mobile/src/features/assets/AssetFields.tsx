@@ -4,10 +4,14 @@ import { FieldFrame } from '../../ui/form/FieldFrame.tsx';
 import { useField, type FieldProps } from '../../ui/form/useField.ts';
 import { AssetInput, MultiAssetInput } from './AssetInputs.tsx';
 
-type AssetFieldProps<Values extends FieldValues> = FieldProps<Values> & { initialLayerName?: string };
+type AssetFieldProps<Values extends FieldValues> = FieldProps<Values> & {
+  initialLayerName?: string;
+  placeholder?: string;
+};
 
 export function AssetField<Values extends FieldValues>({
   initialLayerName,
+  placeholder,
   ...props
 }: AssetFieldProps<Values>): ReactElement {
   const { value, setValue, isInvalid, frameProps } = useField<Values, string | null>(props);
@@ -16,6 +20,7 @@ export function AssetField<Values extends FieldValues>({
       <AssetInput
         label={props.label}
         initialLayerName={initialLayerName}
+        placeholder={placeholder}
         value={value}
         onChange={setValue}
         isInvalid={isInvalid}
@@ -26,6 +31,7 @@ export function AssetField<Values extends FieldValues>({
 
 export function MultiAssetField<Values extends FieldValues>({
   initialLayerName,
+  placeholder,
   ...props
 }: AssetFieldProps<Values>): ReactElement {
   const { value, setValue, isInvalid, frameProps } = useField<Values, string[]>(props);
@@ -34,6 +40,7 @@ export function MultiAssetField<Values extends FieldValues>({
       <MultiAssetInput
         label={props.label}
         initialLayerName={initialLayerName}
+        placeholder={placeholder}
         value={value}
         onChange={setValue}
         isInvalid={isInvalid}

@@ -1,6 +1,7 @@
 import { STANDARD_LAYERS } from '@airfield/domain/assets/layers';
 import { assetFieldsSchema, type Asset } from '@airfield/domain/assets/schemas';
 import { geometrySchema } from '@airfield/domain/geometry/schemas';
+import { ALL_SHAPE_TYPES } from '@airfield/domain/geometry/sketch';
 import { nameSchema } from '@airfield/domain/records/schemas';
 import { compact, uniq } from 'es-toolkit/array';
 import { useState, type ReactElement } from 'react';
@@ -81,7 +82,7 @@ export function AssetForm({ asset, initialLayerName = '' }: AssetFormProps): Rea
         control={control}
         name="geometry"
         label="Location"
-        types={['Point', 'LineString', 'Polygon']}
+        types={ALL_SHAPE_TYPES}
         layerNames={[layerName]}
       />
       <AttributesField control={control} name="attributes" label="Details" isOptional />

@@ -16,6 +16,7 @@ interface AssetInputProps<Value> {
   value: Value;
   onChange: (value: Value) => void;
   isInvalid?: boolean;
+  placeholder?: string;
   /** The layer filter that the picker opens with. */
   initialLayerName?: string;
 }
@@ -27,6 +28,7 @@ export function AssetInput({
   onChange,
   isInvalid,
   initialLayerName,
+  placeholder = 'Choose an asset',
 }: AssetInputProps<string | null>): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   const asset = useAssetLookup()(value);
@@ -35,7 +37,7 @@ export function AssetInput({
       <PickerButton
         label={label}
         text={asset && formatAssetTitle(asset)}
-        placeholder="Choose an asset"
+        placeholder={placeholder}
         isInvalid={isInvalid}
         onPress={() => setIsOpen(true)}
       />
@@ -59,6 +61,7 @@ export function MultiAssetInput({
   onChange,
   isInvalid,
   initialLayerName,
+  placeholder = 'Add assets',
 }: AssetInputProps<string[]>): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   const assets = compact(value.map(useAssetLookup()));
@@ -85,7 +88,7 @@ export function MultiAssetInput({
       <PickerButton
         label={label}
         text={null}
-        placeholder="Add assets"
+        placeholder={placeholder}
         icon={Plus}
         isInvalid={isInvalid}
         onPress={() => setIsOpen(true)}

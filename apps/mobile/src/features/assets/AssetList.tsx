@@ -1,45 +1,19 @@
 import { ASSET_STATUS_LABELS, type AssetSummary } from '@airfield/domain/assets/schemas';
 import { formatCount } from '@airfield/domain/text/format';
-import Layers from 'lucide-react-native/icons/layers';
 import { useDeferredValue, useMemo, type ReactElement } from 'react';
-import type { ButtonProps } from '../../ui/Button.tsx';
-import { EmptyState, NoMatches } from '../../ui/EmptyState.tsx';
+import { NoMatches } from '../../ui/EmptyState.tsx';
 import { mapLoadState } from '../../ui/loadState.ts';
 import { RecordList } from '../../ui/RecordList.tsx';
-import { SelectChip } from '../../ui/SelectChip.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { useAssetCatalog, useAssetLayers } from './catalog.ts';
+import { useAssetCatalog } from './catalog.ts';
+import { NoAssets } from './NoAssets.tsx';
 import { searchAssets, type AssetFilters } from './searchAssets.ts';
-
-export function NoAssets({ action }: { action?: ButtonProps | false }): ReactElement {
-  return (
-    <EmptyState
-      icon={Layers}
-      title="No assets yet"
-      message="Runways, lights and signs appear here once they are imported or added."
-      action={action}
-    />
-  );
-}
-
-export function LayerChip(props: {
-  value: string | null;
-  onChange: (layerName: string | null) => void;
-}): ReactElement {
-  const layerOptions = useAssetLayers().map(({ name, assets }) => ({
-    value: name,
-    label: name,
-    description: formatCount(assets.length, 'asset'),
-  }));
-  return (
-    <SelectChip title="Layer" options={[{ value: null, label: 'All layers' }, ...layerOptions]} {...props} />
-  );
-}
 
 interface AssetListProps extends AssetFilters {
   renderRow: (asset: AssetSummary) => ReactElement;
   onClearFilters: () => void;
-  emptyAction?: ButtonProps | false;
+  /** Offers to add the airport's first assets. */
+  hasEmptyAction?: boolean;
 }
 
 export function AssetList({
@@ -48,7 +22,7 @@ export function AssetList({
   status,
   renderRow,
   onClearFilters,
-  emptyAction,
+  hasEmptyAction,
 }: AssetListProps): ReactElement {
   const catalog = useAssetCatalog();
   const deferredSearch = useDeferredValue(search);
@@ -68,7 +42,7 @@ export function AssetList({
       renderRow={renderRow}
       empty={
         catalog.data?.length === 0 ? (
-          <NoAssets action={emptyAction} />
+          <NoAssets hasAction={hasEmptyAction} />
         ) : (
           <NoMatches
             filterLabels={[search && `“${search}”`, layerName, status && ASSET_STATUS_LABELS[status]]}

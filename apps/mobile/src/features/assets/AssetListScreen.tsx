@@ -10,10 +10,11 @@ import { toOptions } from '../../ui/OptionSheet.tsx';
 import { Screen, Toolbar } from '../../ui/Screen.tsx';
 import { SearchField } from '../../ui/SearchField.tsx';
 import { SelectChip } from '../../ui/SelectChip.tsx';
-import { AssetList, LayerChip } from './AssetList.tsx';
+import { AssetList } from './AssetList.tsx';
 import { AssetRow } from './AssetRow.tsx';
 import { useAssetLayers } from './catalog.ts';
 import { LabelSheet } from './LabelSheet.tsx';
+import { LayerChip } from './LayerChip.tsx';
 
 export function AssetListScreen(): ReactElement {
   const parameters = useLocalSearchParams<{ layer?: string }>();
@@ -23,10 +24,9 @@ export function AssetListScreen(): ReactElement {
   const [status, setStatus] = useState<AssetStatus | null>(null);
   const [isPrinting, setIsPrinting] = useState(false);
   const layer = useAssetLayers().find(({ name }) => name === layerName);
-  const addAction = {
-    label: 'Add asset',
-    onPress: () => router.push({ pathname: '/assets/new', params: { layer: layerName ?? '' } }),
-  };
+  function openNewAsset(): void {
+    router.push({ pathname: '/assets/new', params: { layer: layerName ?? '' } });
+  }
 
   function clearFilters(): void {
     setSearch('');
@@ -39,7 +39,7 @@ export function AssetListScreen(): ReactElement {
       {layer && (
         <IconButton icon={QrCode} label="Print labels for this layer" onPress={() => setIsPrinting(true)} />
       )}
-      {canWrite && <IconButton icon={Plus} isFilled {...addAction} />}
+      {canWrite && <IconButton icon={Plus} label="New asset" onPress={openNewAsset} />}
     </>
   );
   return (
@@ -62,7 +62,7 @@ export function AssetListScreen(): ReactElement {
         status={status}
         renderRow={(asset) => <AssetRow asset={asset} onPress={() => router.push(`/assets/${asset.id}`)} />}
         onClearFilters={clearFilters}
-        emptyAction={canWrite && addAction}
+        hasEmptyAction
       />
       {isPrinting && layer && (
         <LabelSheet title={layer.name} assets={layer.assets} onClose={() => setIsPrinting(false)} />

@@ -1,6 +1,5 @@
 import type { Asset } from '@airfield/domain/assets/schemas';
 import { router } from 'expo-router';
-import Flag from 'lucide-react-native/icons/flag';
 import Move from 'lucide-react-native/icons/move';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactElement } from 'react';
@@ -23,11 +22,6 @@ export function AssetMenu({ asset }: { asset: Asset }): ReactElement {
         title={asset.name}
         items={[
           { label: 'Edit asset', icon: Pencil, onPress: () => router.push(`/assets/${asset.id}/edit`) },
-          {
-            label: 'Report a discrepancy',
-            icon: Flag,
-            onPress: () => router.push(`/discrepancies/new?assetId=${asset.id}`),
-          },
           deleteItem,
         ]}
       />

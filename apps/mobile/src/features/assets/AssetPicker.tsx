@@ -16,10 +16,11 @@ import { SearchField } from '../../ui/SearchField.tsx';
 import { SegmentedControl } from '../../ui/SegmentedControl.tsx';
 import { AirfieldMap } from '../map/AirfieldMap.tsx';
 import { buildAssetMarker } from './assetAppearance.ts';
-import { AssetList, LayerChip } from './AssetList.tsx';
+import { AssetList } from './AssetList.tsx';
 import { AssetRow } from './AssetRow.tsx';
 import { AssetScanner } from './AssetScanner.tsx';
 import { useAssetLayers, useAssetLookup } from './catalog.ts';
+import { LayerChip } from './LayerChip.tsx';
 import { useTappedAssetFinder } from './useTappedAssetFinder.ts';
 
 const MODE_LABELS = { search: 'Search', map: 'Map', scan: 'Scan' };
@@ -112,6 +113,7 @@ export function AssetPicker({
             tone: 'primary',
             onPress: () => toggleAsset(asset),
           }))}
+          highlights={selectedIds.map((assetId) => ({ assetId, tone: 'primary' }))}
           onPress={(position, zoom) => toggleAsset(findTappedAsset(position, zoom))}
         />
       )}

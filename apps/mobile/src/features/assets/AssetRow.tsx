@@ -1,5 +1,8 @@
 import { ASSET_STATUS_LABELS, type AssetStatus, type AssetSummary } from '@airfield/domain/assets/schemas';
+import { describeSize } from '@airfield/domain/geometry/measurements';
+import { joinDetails } from '@airfield/domain/text/format';
 import type { ReactElement, ReactNode } from 'react';
+import { useAirport } from '../../sync/airportContext.ts';
 import { Badge } from '../../ui/Badge.tsx';
 import { IconTile } from '../../ui/IconTile.tsx';
 import { Row } from '../../ui/layout.tsx';
@@ -25,6 +28,8 @@ interface AssetRowProps {
 }
 
 export function AssetRow({ asset, trailing, onPress }: AssetRowProps): ReactElement {
+  // The parts of a taxiway share one name, so only their sizes tell them apart.
+  const size = describeSize(asset.geometry, useAirport().units);
   return (
     <ListRow
       title={asset.name}
@@ -35,7 +40,7 @@ export function AssetRow({ asset, trailing, onPress }: AssetRowProps): ReactElem
       <Row wrap>
         <AssetLocationBadge asset={asset} />
         {asset.status === 'in_service' ? (
-          <Text variant="caption">{asset.layer}</Text>
+          <Text variant="caption">{joinDetails(asset.layer, size)}</Text>
         ) : (
           <AssetStatusBadge status={asset.status} />
         )}

@@ -4,7 +4,6 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useAirport, usePermission } from '../../sync/airportContext.ts';
 import { BottomBar } from '../../ui/BottomBar.tsx';
-import { ButtonRow } from '../../ui/Button.tsx';
 import { Card } from '../../ui/Card.tsx';
 import { DetailRow } from '../../ui/DetailRow.tsx';
 import { FallbackScreen } from '../../ui/LoadFallback.tsx';
@@ -14,19 +13,25 @@ import { ScrollContent } from '../../ui/ScrollContent.tsx';
 import { SegmentedControl } from '../../ui/SegmentedControl.tsx';
 import { RecordMap } from '../map/RecordMap.tsx';
 import { MediaSection } from '../media/MediaSection.tsx';
+import { NotamCard } from '../notams/NotamCard.tsx';
+import { useAssetNotams, useClosureHighlights } from '../notams/queries.ts';
 import { RecordHeading } from '../records/RecordHeading.tsx';
-import { ASSET_STATUS_TONES, getLayerAppearance } from './assetAppearance.ts';
-import { MainAssetButton, NewWorkOrderButton, PrintLabelButton } from './AssetButtons.tsx';
+import { AssetActions } from './AssetActions.tsx';
+import { buildAssetMarker } from './assetAppearance.ts';
+import { AssetButtons } from './AssetButtons.tsx';
 import { AssetFacts } from './AssetFacts.tsx';
 import { AssetHistorySection } from './AssetHistorySection.tsx';
 import { AssetMenu } from './AssetMenu.tsx';
 import { LightRowStatus } from './LightRowStatus.tsx';
 import { useAssetMutations } from './mutations.ts';
-import { listShownAttributes } from './shownAttributes.ts';
+import { listFormattedAttributes } from './shownAttributes.ts';
 import { useAsset } from './useAsset.ts';
 
 export function AssetScreen(): ReactElement {
-  const state = useAsset(useLocalSearchParams<{ id: string }>().id);
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const state = useAsset(id);
+  const notams = useAssetNotams(id);
+  const closureHighlights = useClosureHighlights();
   const { units } = useAirport();
   const canWrite = usePermission('asset:write');
   const canInspect = usePermission('inspection:run');
@@ -35,19 +40,23 @@ export function AssetScreen(): ReactElement {
 
   const asset = state.data;
   const size = describeSize(asset.geometry, units);
+  const { icon, tone } = buildAssetMarker(asset);
+  const closure = closureHighlights.find(({ assetId }) => assetId === id);
   return (
     <Screen title="Asset" actions={canWrite && <AssetMenu asset={asset} />}>
       <ScrollContent onRefresh={state.refetch}>
-        <RecordMap
-          geometry={asset.geometry}
-          title={asset.name}
-          icon={getLayerAppearance(asset.layer).icon}
-          tone={ASSET_STATUS_TONES[asset.status]}
-          layerNames={[asset.layer]}
-        />
         <RecordHeading recordId={asset.id} title={asset.name}>
           <AssetFacts asset={asset} />
         </RecordHeading>
+        <RecordMap
+          geometry={asset.geometry}
+          title={asset.name}
+          icon={icon}
+          tone={closure?.tone ?? tone}
+          layerNames={[asset.layer]}
+          highlights={closureHighlights}
+        />
+        <NotamCard notams={notams} />
         {canWrite && (
           <SegmentedControl
             label="Status"
@@ -60,21 +69,16 @@ export function AssetScreen(): ReactElement {
         <Card>
           <DetailRow label="Layer" value={asset.layer} />
           {size ? <DetailRow label="Size" value={size} /> : null}
-          {listShownAttributes(asset.attributes).map(({ key, label, text }) => (
+          {listFormattedAttributes(asset.attributes, units).map(({ key, label, text }) => (
             <DetailRow key={key} label={label} value={text} />
           ))}
         </Card>
-        {canInspect && (
-          <ButtonRow>
-            <NewWorkOrderButton asset={asset} variant="tinted" />
-          </ButtonRow>
-        )}
+        {canInspect && <AssetActions assetId={asset.id} />}
         <MediaSection entity="asset" record={asset} recordTitle={asset.name} />
         <AssetHistorySection assetId={asset.id} />
       </ScrollContent>
       <BottomBar>
-        <PrintLabelButton asset={asset} />
-        <MainAssetButton asset={asset} />
+        <AssetButtons asset={asset} />
       </BottomBar>
     </Screen>
   );

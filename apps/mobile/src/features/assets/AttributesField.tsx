@@ -28,13 +28,14 @@ export function AttributesField<Values extends FieldValues>(props: FieldProps<Va
 
   return (
     <FieldFrame {...frameProps}>
-      {listShownAttributes(value).map(({ key, label, text }) => (
+      {listShownAttributes(value).map(({ key, label, text, isInMeters }) => (
         <Row key={key} align="flex-end">
           <Column fill gap="xs">
             <Text variant="caption">{label}</Text>
             <TextInput
               aria-label={label}
               value={text}
+              trailing={isInMeters && <Text color="textSecondary">m</Text>}
               onChangeText={(newText) => setValue({ ...value, [key]: newText })}
             />
           </Column>

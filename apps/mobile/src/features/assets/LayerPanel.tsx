@@ -6,7 +6,6 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
-import { usePermission } from '../../sync/airportContext.ts';
 import { Badge } from '../../ui/Badge.tsx';
 import { Icon } from '../../ui/Icon.tsx';
 import { IconTile } from '../../ui/IconTile.tsx';
@@ -16,8 +15,8 @@ import { Text } from '../../ui/Text.tsx';
 import { RADIUS, SPACING, useColors } from '../../ui/theme.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
 import { getLayerAppearance } from './assetAppearance.ts';
-import { NoAssets } from './AssetList.tsx';
 import { listImpairedAssets, useAssetCatalog, type CatalogLayer } from './catalog.ts';
+import { NoAssets } from './NoAssets.tsx';
 
 /** Fractions of the window's height. */
 const COLLAPSED_HEIGHT_RATIO = 0.21;
@@ -63,7 +62,6 @@ function sortLayers(layers: CatalogLayer[]): CatalogLayer[] {
 export function LayerPanel(): ReactElement {
   const colors = useColors();
   const catalog = useAssetCatalog();
-  const canWrite = usePermission('asset:write');
   const { height } = useWindowDimensions();
   const [isExpanded, setIsExpanded] = useState(false);
   const dragGesture = usePanGesture({
@@ -92,9 +90,7 @@ export function LayerPanel(): ReactElement {
         }}
       >
         {catalog.status !== 'ready' && <LoadFallback state={catalog} />}
-        {catalog.data?.length === 0 && (
-          <NoAssets action={canWrite && { label: 'Add asset', onPress: () => router.push('/assets/new') }} />
-        )}
+        {catalog.data?.length === 0 && <NoAssets hasAction />}
         {sortLayers(catalog.data ?? []).map((layer) => (
           <LayerRow key={layer.name} layer={layer} />
         ))}

@@ -1,9 +1,9 @@
 import type { AssetSummary } from '@airfield/domain/assets/schemas';
-import { compact, uniqBy } from 'es-toolkit/array';
+import { compact, uniqBy, xor } from 'es-toolkit/array';
 import { router } from 'expo-router';
 import Layers from 'lucide-react-native/icons/layers';
 import List from 'lucide-react-native/icons/list';
-import { use, useRef, useState, type ReactElement } from 'react';
+import { use, useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Chip, ChipBar } from '../../ui/Chip.tsx';
@@ -11,45 +11,58 @@ import { Column, Row } from '../../ui/layout.tsx';
 import { ScreenBannerContext, Toolbar } from '../../ui/Screen.tsx';
 import { SearchField } from '../../ui/SearchField.tsx';
 import { RADIUS, SPACING, useColors } from '../../ui/theme.ts';
+import { useAndroidBackButton } from '../../ui/useAndroidBackButton.ts';
 import { AirfieldMap, type AirfieldMapHandle } from '../map/AirfieldMap.tsx';
 import { FLOATING_STYLE, MapButton } from '../map/MapButton.tsx';
+import { useLocator } from '../map/useLocator.ts';
 import { useClosureHighlights } from '../notams/queries.ts';
 import { buildAssetMarker } from './assetAppearance.ts';
 import { AssetList } from './AssetList.tsx';
 import { AssetRow } from './AssetRow.tsx';
 import { useAssetLookup } from './catalog.ts';
-import { LayerKindChips } from './LayerKindChips.tsx';
+import { LayerKindChip } from './LayerKindChip.tsx';
 import { LayerPanel } from './LayerPanel.tsx';
 import { LayerSheet } from './LayerSheet.tsx';
 import { SelectedAssetPanel, SelectedRecordPanel } from './SelectionPanel.tsx';
 import { useLayerVisibility } from './useLayerVisibility.ts';
-import { useOpenItems } from './useOpenItems.tsx';
+import { useHazardItems, useOpenItems, useWildlifeItems } from './useMapItems.ts';
 import { useTappedAssetFinder } from './useTappedAssetFinder.ts';
-import { useWildlifeItems } from './useWildlifeItems.tsx';
+
+type ItemGroup = 'open' | 'wildlife' | 'hazards';
 
 export function MapScreen(): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const mapRef = useRef<AirfieldMapHandle>(null);
-  const openItems = useOpenItems();
-  const wildlifeItems = useWildlifeItems();
+  const itemsByGroup = { open: useOpenItems(), wildlife: useWildlifeItems(), hazards: useHazardItems() };
   const closureHighlights = useClosureHighlights();
   const visibility = useLayerVisibility();
   const findTappedAsset = useTappedAssetFinder(visibility.shownLayerNames);
+  const { findNamedAsset } = useLocator();
   const [search, setSearch] = useState('');
   const [selectedId, setSelectedId] = useState<string | null>(null);
-  const [showsOpenItems, setShowsOpenItems] = useState(true);
-  const [showsWildlife, setShowsWildlife] = useState(false);
+  const [shownGroups, setShownGroups] = useState<ItemGroup[]>(['open']);
   const [isChoosingLayers, setIsChoosingLayers] = useState(false);
   const [headerHeight, setHeaderHeight] = useState(0);
   const [panelHeight, setPanelHeight] = useState(0);
 
+  const isSearching = search !== '';
   const selectedAsset = useAssetLookup()(selectedId);
-  const shownItems = [...(showsOpenItems ? openItems : []), ...(showsWildlife ? wildlifeItems : [])];
+  const shownItems = shownGroups.flatMap((group) => itemsByGroup[group]);
   const selectedSummary = shownItems.find((item) => item.id === selectedId)?.summary;
   const markers = uniqBy(
     compact([selectedAsset && buildAssetMarker(selectedAsset), ...shownItems]),
     (marker) => marker.id,
+  );
+
+  const revealSelection = useEffectEvent(() => {
+    const marker = markers.find(({ id }) => id === selectedId);
+    if (marker) mapRef.current?.revealPosition(marker.position);
+  });
+  useEffect(() => revealSelection(), [selectedId, panelHeight]);
+
+  useAndroidBackButton(isSearching || Boolean(selectedAsset ?? selectedSummary), () =>
+    isSearching ? setSearch('') : setSelectedId(null),
   );
 
   function showAsset(asset: AssetSummary): void {
@@ -57,6 +70,17 @@ export function MapScreen(): ReactElement {
     setSearch('');
     setSelectedId(asset.id);
     mapRef.current?.showGeometries([asset.geometry]);
+  }
+
+  function renderGroupChip(group: ItemGroup, label: string): ReactElement {
+    return (
+      <Chip
+        role="checkbox"
+        label={label}
+        isSelected={shownGroups.includes(group)}
+        onPress={() => setShownGroups(xor(shownGroups, [group]))}
+      />
+    );
   }
 
   function renderPanel(): ReactElement {
@@ -69,7 +93,7 @@ export function MapScreen(): ReactElement {
 
   return (
     <Column fill>
-      <Column fill aria-hidden={search !== ''}>
+      <Column fill aria-hidden={isSearching}>
         <AirfieldMap
           ref={mapRef}
           topInset={headerHeight}
@@ -84,6 +108,7 @@ export function MapScreen(): ReactElement {
             selectedAsset && { assetId: selectedAsset.id, tone: 'primary' as const },
             ...closureHighlights,
           ])}
+          onSignPress={({ name, position }) => setSelectedId(findNamedAsset(name, position)?.id ?? null)}
           onPress={(position, zoom) => {
             Keyboard.dismiss();
             setSelectedId(findTappedAsset(position, zoom)?.id ?? null);
@@ -96,7 +121,7 @@ export function MapScreen(): ReactElement {
           {renderPanel()}
         </View>
       </Column>
-      {search !== '' && (
+      {isSearching && (
         <View
           style={[StyleSheet.absoluteFill, { paddingTop: headerHeight, backgroundColor: colors.background }]}
         >
@@ -116,27 +141,23 @@ export function MapScreen(): ReactElement {
             <Column fill style={FLOATING_STYLE}>
               <SearchField label="Search assets" value={search} onChange={setSearch} />
             </Column>
-            <MapButton icon={Layers} label="Map layers" onPress={() => setIsChoosingLayers(true)} />
-            <MapButton icon={List} label="Asset list" onPress={() => router.push('/assets')} />
+            {!isSearching && visibility.optionalLayers.length > 0 && (
+              <MapButton icon={Layers} label="Map layers" onPress={() => setIsChoosingLayers(true)} />
+            )}
+            {!isSearching && (
+              <MapButton icon={List} label="Asset list" onPress={() => router.push('/assets')} />
+            )}
           </Row>
         </Toolbar>
-        {search === '' && (
+        {!isSearching && (
           <ChipBar>
-            <Chip
-              role="checkbox"
-              label={`Open items ${openItems.length}`}
-              isSelected={showsOpenItems}
-              onPress={() => setShowsOpenItems(!showsOpenItems)}
-            />
-            <LayerKindChips {...visibility} />
-            {wildlifeItems.length > 0 && (
-              <Chip
-                role="checkbox"
-                label="Wildlife"
-                isSelected={showsWildlife}
-                onPress={() => setShowsWildlife(!showsWildlife)}
-              />
-            )}
+            {renderGroupChip('open', `Open items ${itemsByGroup.open.length}`)}
+            <LayerKindChip kind="light" label="Lights" visibility={visibility} />
+            <LayerKindChip kind="sign" label="Signs" visibility={visibility} />
+            {itemsByGroup.wildlife.length > 0 && renderGroupChip('wildlife', 'Wildlife')}
+            {itemsByGroup.hazards.length > 0 && renderGroupChip('hazards', 'Hazards')}
+            <LayerKindChip kind="stand" label="Stands" visibility={visibility} />
+            <LayerKindChip kind="other" label="Equipment" visibility={visibility} />
           </ChipBar>
         )}
         {use(ScreenBannerContext)}

@@ -11,8 +11,10 @@ import { Column, Row } from '../../ui/layout.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { SPACING } from '../../ui/theme.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
+import { NotamCard } from '../notams/NotamCard.tsx';
+import { useAssetNotams } from '../notams/queries.ts';
 import { SyncBadge } from '../sync/SyncBadge.tsx';
-import { MainAssetButton, PrintLabelButton } from './AssetButtons.tsx';
+import { AssetButtons } from './AssetButtons.tsx';
 import { AssetFacts } from './AssetFacts.tsx';
 import { LightRowStatus } from './LightRowStatus.tsx';
 
@@ -47,6 +49,7 @@ export function SelectedRecordPanel({
 }
 
 export function SelectedAssetPanel({ asset, onClose }: PanelProps & { asset: AssetSummary }): ReactElement {
+  const notams = useAssetNotams(asset.id);
   return (
     <>
       <PanelHeader onClose={onClose}>
@@ -68,12 +71,12 @@ export function SelectedAssetPanel({ asset, onClose }: PanelProps & { asset: Ass
           <AssetFacts asset={asset} />
           <SyncBadge recordId={asset.id} />
         </Row>
+        <NotamCard notams={notams} />
         <LightRowStatus asset={asset} />
       </ScrollView>
       <Column style={styles.buttons}>
         <ButtonRow>
-          <PrintLabelButton asset={asset} />
-          <MainAssetButton asset={asset} />
+          <AssetButtons asset={asset} />
         </ButtonRow>
       </Column>
     </>

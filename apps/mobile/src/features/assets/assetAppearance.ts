@@ -11,6 +11,7 @@ import Plane from 'lucide-react-native/icons/plane';
 import PlaneTakeoff from 'lucide-react-native/icons/plane-takeoff';
 import Route from 'lucide-react-native/icons/route';
 import Signpost from 'lucide-react-native/icons/signpost';
+import Wind from 'lucide-react-native/icons/wind';
 import type { IconComponent } from '../../ui/Icon.tsx';
 import type { Tone } from '../../ui/theme.ts';
 import type { MapMarker } from '../map/overlays.ts';
@@ -31,8 +32,12 @@ const APPEARANCES: Record<LayerKind, LayerAppearance> = {
   building: { icon: Building, tone: 'neutral' },
   boundary: { icon: Fence, tone: 'neutral' },
 };
-/** Green and blue lights, by layer tag. */
-const LIGHT_TONES: Partial<Record<string, Tone>> = { txc: 'success', rwt: 'success', txe: 'primary' };
+const OVERRIDES_BY_LAYER_TAG: Partial<Record<string, Partial<LayerAppearance>>> = {
+  txc: { tone: 'success' },
+  rwt: { tone: 'success' },
+  txe: { tone: 'primary' },
+  windsock: { icon: Wind },
+};
 
 export const ASSET_STATUS_TONES: Record<AssetStatus, Tone> = {
   in_service: 'success',
@@ -41,8 +46,7 @@ export const ASSET_STATUS_TONES: Record<AssetStatus, Tone> = {
 };
 
 export function getLayerAppearance(layerName: string): LayerAppearance {
-  const { icon, tone } = APPEARANCES[getLayerKind(layerName)];
-  return { icon, tone: LIGHT_TONES[getLayerTag(layerName)] ?? tone };
+  return { ...APPEARANCES[getLayerKind(layerName)], ...OVERRIDES_BY_LAYER_TAG[getLayerTag(layerName)] };
 }
 
 export function buildAssetMarker(asset: AssetSummary): MapMarker {
@@ -50,7 +54,8 @@ export function buildAssetMarker(asset: AssetSummary): MapMarker {
     id: asset.id,
     position: getAnchorPosition(asset.geometry),
     icon: getLayerAppearance(asset.layer).icon,
-    tone: ASSET_STATUS_TONES[asset.status],
+    // A green marker on a surface would read as "open", which the app cannot know.
+    tone: asset.status === 'in_service' ? 'primary' : ASSET_STATUS_TONES[asset.status],
     label: formatAssetTitle(asset),
   };
 }

@@ -1,7 +1,11 @@
 import { createAsset } from '@airfield/testing/factories/assets';
 import { reportDiscrepancy } from '@airfield/testing/factories/discrepancies';
+import { reportFod } from '@airfield/testing/factories/fod';
+import { reportHazard } from '@airfield/testing/factories/hazards';
+import { createNotam } from '@airfield/testing/factories/notams';
 import { createSighting } from '@airfield/testing/factories/wildlife';
-import { screen } from '@testing-library/react-native';
+import { QueryClient } from '@tanstack/react-query';
+import { act, screen } from '@testing-library/react-native';
 import {
   createAirport,
   reconnectPhone,
@@ -11,6 +15,10 @@ import {
 } from '../../../test/renderApp.tsx';
 import { scanCode, tapMap } from '../../../test/testMap.tsx';
 import { fillField, press } from '../../../test/userActions.ts';
+import { syncLayers } from './layerCache.ts';
+import { listFormattedAttributes } from './shownAttributes.ts';
+
+const PIN = { type: 'Point', coordinates: [-105, 40] };
 
 async function renderWithAsset(route) {
   const airport = await createAirport();
@@ -29,11 +37,80 @@ it('shows a discrepancy on the map as it is reported', async () => {
 
 it('shows recent wildlife on the map on request', async () => {
   const { airport } = await renderWithAsset('/map');
-  await createSighting(airport, { geometry: { type: 'Point', coordinates: [-105, 40] } });
+  await createSighting(airport, { geometry: PIN });
 
   await press('Wildlife');
 
   expect(await screen.findByLabelText('Canada goose sighting')).toBeOnTheScreen();
+});
+
+it('shows debris on the map as it is reported', async () => {
+  const { airport } = await renderWithAsset('/map');
+
+  await reportFod(airport, { item: 'Steel bolt', location: PIN });
+
+  expect(await screen.findByLabelText('Steel bolt')).toBeOnTheScreen();
+});
+
+it('shows open hazards on the map on request', async () => {
+  const { airport } = await renderWithAsset('/map');
+  await reportHazard(airport, { title: 'Blind road crossing', location: PIN });
+
+  await press('Hazards');
+
+  expect(await screen.findByLabelText('Blind road crossing')).toBeOnTheScreen();
+});
+
+describe('a closed runway', () => {
+  async function createClosedRunway(airport) {
+    const geometry = {
+      type: 'LineString',
+      coordinates: [
+        [-105.01, 40],
+        [-104.99, 40],
+      ],
+    };
+    const runway = await createAsset(airport, { layer: 'Runways', name: 'Runway 9-27', geometry });
+    await createNotam(airport, { text: 'RWY 9/27 CLSD', assetIds: [runway.id], closesSurfaces: true });
+  }
+
+  it('keeps its cross beside a marker at its middle', async () => {
+    const airport = await createAirport();
+    await createClosedRunway(airport);
+    await reportDiscrepancy(airport, { severity: 'high', lat: 40, lng: -105 });
+
+    await renderApp(airport.supervisor, '/map');
+
+    expect(await screen.findByLabelText('Runway 9-27 is closed')).toBeOnTheScreen();
+  });
+
+  it('shows its NOTAM when its cross is pressed', async () => {
+    const airport = await createAirport();
+    await createClosedRunway(airport);
+    await renderApp(airport.maintenance, '/map');
+
+    await press('Runway 9-27 is closed');
+
+    expect(screen.getByText('RWY 9/27 CLSD')).toBeOnTheScreen();
+  });
+
+  it('reads "Closed" in place of "In service"', async () => {
+    const airport = await createAirport();
+    await createClosedRunway(airport);
+    await renderApp(airport.supervisor, '/map');
+
+    await tapMap([-105.005, 40]);
+
+    expect(screen.getByText(/^(Closed|In service)$/)).toHaveTextContent('Closed');
+  });
+});
+
+it.each([
+  [{ aeroway: 'runway', width: '61' }, '200 ft'],
+  [{ aeroway: 'runway', runway: 'displaced_threshold' }, 'Displaced threshold'],
+  [{ width: '61' }, '61'],
+])('shows the attributes %j as "%s"', (attributes, expectedText) => {
+  expect(listFormattedAttributes(attributes, 'us')).toMatchObject([{ text: expectedText }]);
 });
 
 it("shows a colleague's change to an asset without downloading its layer again", async () => {
@@ -46,6 +123,20 @@ it("shows a colleague's change to an asset without downloading its layer again",
 
   const layerUrls = fetchSpy.mock.calls.map(([url]) => url).filter((url) => url.includes('asset-layers'));
   expect(layerUrls).toEqual([expect.stringMatching(/asset-layers$/)]);
+});
+
+it('downloads a layer once for two overlapping syncs', async () => {
+  const downloadLayer = jest.fn(async () => ({ features: [] }));
+  const layerPage = { items: [{ name: 'Signs', checksum: 'new' }] };
+  const account = {
+    api: { request: async ({ path }) => (path.endsWith('/features') ? downloadLayer() : layerPage) },
+    queryClient: new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } }),
+  };
+  const { signal } = new AbortController();
+
+  await Promise.all([syncLayers(account, 'airport', signal), syncLayers(account, 'airport', signal)]);
+
+  expect(downloadLayer).toHaveBeenCalledTimes(1);
 });
 
 it('opens a scanned asset after an offline restart, and queues a change of its status', async () => {
@@ -83,6 +174,25 @@ it('places a new asset by hand when location access is denied', async () => {
 
   expect(await airport.field.list('assets?layer=Drains')).toMatchObject([
     { name: 'Drain 7', geometry: { coordinates: [-105.001, 40.001] } },
+  ]);
+});
+
+it('keeps a pin placed by hand when the location arrives later', async () => {
+  const { airport, phone } = await renderWithAsset('/assets/new?layer=Drains');
+  const location = Promise.withResolvers();
+  phone.map.location = location.promise;
+  await fillField('Name', 'Drain 7');
+  await press('Use my location');
+  await press('Place on the map');
+  await tapMap([-105.001, 40.001]);
+  await press('Use this pin');
+
+  await act(() => location.resolve([-105.5, 40.5]));
+  await press('Save asset');
+  await waitUntilSynced(phone);
+
+  expect(await airport.field.list('assets?layer=Drains')).toMatchObject([
+    { geometry: { coordinates: [-105.001, 40.001] } },
   ]);
 });
 

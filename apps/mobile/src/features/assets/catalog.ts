@@ -65,6 +65,12 @@ export function useAssetLayers(): CatalogLayer[] {
   return useAssetCatalog().data ?? NO_LAYERS;
 }
 
+export function useLayerAssets(layerNames: string[]): AssetSummary[] {
+  return useAssetLayers()
+    .filter((layer) => layerNames.includes(layer.name))
+    .flatMap((layer) => layer.assets);
+}
+
 export function useAssetLookup(): (id: string | null | undefined) => AssetSummary | undefined {
   const layers = useAssetLayers();
   return useCallback((id) => (id ? findAsset(layers, id) : undefined), [layers]);

@@ -1,8 +1,6 @@
 import { getLayerKind, isBaseLayer } from '@airfield/domain/assets/layers';
-import { useState } from 'react';
-import { readStoredValue, writeStoredValue } from '../../platform/storage.ts';
-import { useAccount } from '../../sync/accountContext.ts';
 import { useAirport } from '../../sync/airportContext.ts';
+import { usePreference } from '../../sync/usePreference.ts';
 import { useAssetLayers, type CatalogLayer } from './catalog.ts';
 
 export interface LayerVisibility {
@@ -14,11 +12,11 @@ export interface LayerVisibility {
 
 /** The Map tab's choice of layers, which is kept on the phone. Lights are shown until the user hides them. */
 export function useLayerVisibility(): LayerVisibility {
-  const { durableStorage } = useAccount();
-  const storageKey = `mapLayers|${useAirport().id}`;
-  const [choices, setChoices] = useState(
-    () => new Map(readStoredValue<[string, boolean][]>(durableStorage, storageKey)),
+  const [entries, setEntries] = usePreference<[layerName: string, isShown: boolean][]>(
+    `mapLayers|${useAirport().id}`,
+    [],
   );
+  const choices = new Map(entries);
   const optionalLayers = useAssetLayers().filter((layer) => !isBaseLayer(layer.name));
 
   return {
@@ -28,8 +26,7 @@ export function useLayerVisibility(): LayerVisibility {
       .filter((name) => choices.get(name) ?? getLayerKind(name) === 'light'),
     setLayersShown(layerNames, isShown) {
       const newChoices = new Map([...choices, ...layerNames.map((name) => [name, isShown] as const)]);
-      writeStoredValue(durableStorage, storageKey, [...newChoices]);
-      setChoices(newChoices);
+      setEntries([...newChoices]);
     },
   };
 }

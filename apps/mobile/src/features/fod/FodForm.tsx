@@ -1,6 +1,6 @@
 import { getLayerKind } from '@airfield/domain/assets/layers';
 import { SURFACE_LAYER_NAMES } from '@airfield/domain/assets/locationName';
-import { getRemovedAt, isOnRunway, toFodSurface } from '@airfield/domain/fod/rules';
+import { getRemovedAt, toFodSurface } from '@airfield/domain/fod/rules';
 import {
   DETECTION_METHOD_LABELS,
   FOD_TYPE_LABELS,
@@ -15,7 +15,6 @@ import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useAirportClock } from '../../sync/airportContext.ts';
 import { useDraftForm } from '../../sync/useDraftForm.ts';
-import { useRecordMutations } from '../../sync/useRecordMutations.ts';
 import { InstantField } from '../../ui/form/DateFields.tsx';
 import { FormScreen } from '../../ui/form/FormScreen.tsx';
 import { SegmentedField } from '../../ui/form/SegmentedField.tsx';
@@ -25,16 +24,24 @@ import { TextField } from '../../ui/form/TextField.tsx';
 import { goBack } from '../../ui/navigation.ts';
 import { toOptions } from '../../ui/OptionSheet.tsx';
 import { SectionHeader } from '../../ui/Section.tsx';
-import { useAssetLayers } from '../assets/catalog.ts';
+import { useLayerAssets } from '../assets/catalog.ts';
 import { CustomFieldsInput } from '../customFields/CustomFieldsInput.tsx';
 import { useCustomFields } from '../customFields/useCustomFields.ts';
 import { ShapeField } from '../map/MapFields.tsx';
 import { useLocator } from '../map/useLocator.ts';
 import { MediaField } from '../media/MediaField.tsx';
 import { useEnqueueUploads } from '../media/mutations.ts';
-import { FOD_DETAIL_FIELDS, fodCollection } from './queries.ts';
+import { useFodMutations } from './mutations.ts';
+import { FOD_DETAIL_FIELDS } from './queries.ts';
 
-const TEXT_DETAIL_NAMES = ['size', 'color', 'likelySource', 'finderName', 'weather'] as const;
+const TEXT_DETAILS = [
+  { name: 'size', placeholder: 'Such as 3 in' },
+  { name: 'color', placeholder: 'Such as silver' },
+  { name: 'likelySource', placeholder: 'Where it may have come from' },
+  { name: 'finderName', placeholder: 'If it was not you' },
+  { name: 'weather', placeholder: 'Such as clear, light wind' },
+] as const;
+const NOT_RECORDED_OPTION = { value: null, label: 'Not recorded' };
 
 /** No surface is preselected, because it decides whether anyone is alerted. */
 const NEW_REPORT_FIELDS = {
@@ -54,9 +61,9 @@ const NEW_REPORT_FIELDS = {
 
 export function FodForm({ report }: { report?: FodReport }): ReactElement {
   const clock = useAirportClock();
-  const layers = useAssetLayers();
+  const surfaces = useLayerAssets(SURFACE_LAYER_NAMES);
   const { getLocationName } = useLocator();
-  const { createRecord, updateRecord } = useRecordMutations(fodCollection);
+  const { createReport, editReport } = useFodMutations();
   const enqueueUploads = useEnqueueUploads();
   const customFields = useCustomFields('fod', report);
   const { control, recordId, baseRecord, discardDraft, submitWith, subscribe, setValue } = useDraftForm({
@@ -75,11 +82,9 @@ export function FodForm({ report }: { report?: FodReport }): ReactElement {
 
   const prefillSurface = useEffectEvent((position: Position) => {
     const locationName = getLocationName(position);
-    const layer = layers.find(
-      ({ name, assets }) =>
-        SURFACE_LAYER_NAMES.includes(name) && assets.some((asset) => asset.name === locationName),
-    );
-    setValue('surface', toFodSurface(layer && getLayerKind(layer.name)), { shouldValidate: true });
+    const surface = surfaces.find(({ name }) => name === locationName);
+    // A pin off the mapped surfaces says nothing: the runway may be missing from the map.
+    if (surface) setValue('surface', toFodSurface(getLayerKind(surface.layer)), { shouldValidate: true });
   });
   useEffect(
     () =>
@@ -95,16 +100,8 @@ export function FodForm({ report }: { report?: FodReport }): ReactElement {
   const saveReport = submitWith(({ files, customFiles, ...values }) => {
     const fields = { ...values, removedAt: getRemovedAt(values, new Date().toISOString()) };
     const isSaved = baseRecord
-      ? updateRecord(baseRecord, fields, { isUrgent: isOnRunway(fields) && !isOnRunway(baseRecord) })
-      : createRecord(
-          { id: recordId, ...fields },
-          {
-            locationName: fields.location && getLocationName(fields.location.coordinates),
-            customFields: customFields.fields,
-            media: [],
-          },
-          { isUrgent: isOnRunway(fields) },
-        );
+      ? editReport(baseRecord, fields)
+      : createReport(recordId, { ...fields, customFields: customFields.fields });
     return (
       isSaved &&
       enqueueUploads({ entity: 'fod_report', recordId, recordTitle: fields.item }, [...files, ...customFiles])
@@ -128,33 +125,43 @@ export function FodForm({ report }: { report?: FodReport }): ReactElement {
         hint="Debris left on a runway alerts supervisors at once."
       />
       <MediaField control={control} name="files" label="Photos" isOptional record={report} />
-      <SectionHeader title="Details, all optional" />
+      <SectionHeader title="Details" />
       <SelectField
         control={control}
         name="type"
         label="Type"
-        placeholder="Choose a type"
-        options={toOptions(FOD_TYPE_LABELS)}
+        isOptional
+        placeholder={NOT_RECORDED_OPTION.label}
+        options={[NOT_RECORDED_OPTION, ...toOptions(FOD_TYPE_LABELS)]}
       />
       <SelectField
         control={control}
         name="detectionMethod"
         label="Detected by"
-        placeholder="Choose how"
-        options={toOptions(DETECTION_METHOD_LABELS)}
+        isOptional
+        placeholder={NOT_RECORDED_OPTION.label}
+        options={[NOT_RECORDED_OPTION, ...toOptions(DETECTION_METHOD_LABELS)]}
       />
-      <InstantField control={control} name="foundAt" label="Found" clock={clock} />
+      <InstantField control={control} name="foundAt" label="Time found" clock={clock} />
       {isRemoved && (
         <InstantField
           control={control}
           name="removedAt"
-          label="Picked up"
+          label="Time removed"
+          isOptional
           hint="Without a time, it is now."
           clock={clock}
         />
       )}
-      {TEXT_DETAIL_NAMES.map((name) => (
-        <TextField key={name} control={control} name={name} label={FOD_DETAIL_FIELDS[name].label} />
+      {TEXT_DETAILS.map(({ name, placeholder }) => (
+        <TextField
+          key={name}
+          control={control}
+          name={name}
+          label={FOD_DETAIL_FIELDS[name].label}
+          placeholder={placeholder}
+          isOptional
+        />
       ))}
       <CustomFieldsInput control={control} customFields={customFields} />
     </FormScreen>

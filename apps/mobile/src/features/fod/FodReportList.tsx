@@ -75,7 +75,7 @@ export function FodReportList(): ReactElement {
             : history
         }
         renderRow={(report) => <FodRow report={report} />}
-        getSectionTitle={(report) => (report.removed ? 'Picked up' : 'Still out')}
+        getSectionTitle={(report) => (report.removed ? 'Removed' : 'To remove')}
         empty={emptyState}
       />
     </>

@@ -7,7 +7,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 import { useAirport } from '../../sync/airportContext.ts';
 import { getFieldValue } from '../../sync/fields.ts';
-import { useRecordMutations } from '../../sync/useRecordMutations.ts';
+import { Badge } from '../../ui/Badge.tsx';
 import { BottomBar } from '../../ui/BottomBar.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { Card } from '../../ui/Card.tsx';
@@ -15,6 +15,7 @@ import { DetailRow } from '../../ui/DetailRow.tsx';
 import { OverflowMenu } from '../../ui/OverflowMenu.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { ScrollContent } from '../../ui/ScrollContent.tsx';
+import { Section } from '../../ui/Section.tsx';
 import { TimelineSection } from '../audit/TimelineSection.tsx';
 import { CustomAnswersSection } from '../customFields/CustomAnswersSection.tsx';
 import { RecordMap } from '../map/RecordMap.tsx';
@@ -24,7 +25,8 @@ import { RecordHeading } from '../records/RecordHeading.tsx';
 import { RouteRecord } from '../records/RouteRecord.tsx';
 import { useDeleteMenuItem } from '../records/useDeleteMenuItem.tsx';
 import { useFieldFormatter } from '../sync/useFieldFormatter.ts';
-import { FodBadges, getFodStatus } from './FodRow.tsx';
+import { FodLocationBadge, getFodStatus } from './FodRow.tsx';
+import { useFodMutations } from './mutations.ts';
 import { FOD_DETAIL_FIELDS, fodCollection } from './queries.ts';
 
 function FodReportDetail({
@@ -35,7 +37,7 @@ function FodReportDetail({
   onRefresh: () => Promise<unknown>;
 }): ReactElement {
   const { timezone } = useAirport();
-  const { updateRecord } = useRecordMutations(fodCollection);
+  const { markRemoved } = useFodMutations();
   const { getLabel, formatValue } = useFieldFormatter('fod_report');
   const reporterName = useMemberNames()(report.createdBy);
   const retentionEndDate = getFodRetentionEndDate(report, timezone);
@@ -47,19 +49,12 @@ function FodReportDetail({
   };
   const recordedFieldNames = Object.keys(FOD_DETAIL_FIELDS).filter((name) => getFieldValue(report, name));
 
-  function markRemoved(): void {
-    updateRecord(
-      report,
-      { removed: true, removedAt: new Date().toISOString() },
-      { label: 'Mark removed', confirmation: 'Debris removed' },
-    );
-  }
-
   return (
     <Screen title="FOD report" actions={<OverflowMenu title={report.item} items={[editItem, deleteItem]} />}>
       <ScrollContent onRefresh={onRefresh}>
         <RecordHeading recordId={report.id} title={report.item}>
-          <FodBadges report={report} />
+          <FodLocationBadge report={report} />
+          <Badge {...getFodStatus(report)} />
         </RecordHeading>
         {report.location && (
           <RecordMap
@@ -70,18 +65,20 @@ function FodReportDetail({
           />
         )}
         <MediaSection entity="fod_report" record={report} recordTitle={report.item} title="Photos" />
-        <Card>
-          {recordedFieldNames.map((name) => (
-            <DetailRow key={name} label={getLabel(name)} value={formatValue(report, name)} />
-          ))}
-          {reporterName ? <DetailRow label="Reported by" value={reporterName} /> : null}
-        </Card>
+        <Section title="Details">
+          <Card>
+            {recordedFieldNames.map((name) => (
+              <DetailRow key={name} label={getLabel(name)} value={formatValue(report, name)} />
+            ))}
+            {reporterName ? <DetailRow label="Reported by" value={reporterName} /> : null}
+          </Card>
+        </Section>
         <CustomAnswersSection module="fod" record={report} />
         <TimelineSection entity="fod_report" recordId={report.id} retentionEndDate={retentionEndDate} />
       </ScrollContent>
       {!report.removed && (
         <BottomBar>
-          <Button label="Mark removed" icon={Check} onPress={markRemoved} />
+          <Button label="Mark removed" icon={Check} onPress={() => markRemoved(report)} />
         </BottomBar>
       )}
     </Screen>

@@ -1,6 +1,6 @@
 import { isOnRunway } from '@airfield/domain/fod/rules';
 import { FOD_TYPE_LABELS, SURFACE_LABELS, type FodReport } from '@airfield/domain/fod/schemas';
-import { joinDetails } from '@airfield/domain/text/format';
+import { capitalizeText, joinDetails } from '@airfield/domain/text/format';
 import { formatAge } from '@airfield/domain/time/format';
 import { router } from 'expo-router';
 import Bolt from 'lucide-react-native/icons/bolt';
@@ -21,16 +21,11 @@ export function getFodStatus(report: FodReport): { label: string; tone: Tone } {
     : { label: 'Not removed', tone: 'warning' };
 }
 
-export function FodBadges({ report }: { report: FodReport }): ReactElement {
-  return (
-    <>
-      {report.locationName ? (
-        <LocationBadge locationName={report.locationName} />
-      ) : (
-        <Badge label={SURFACE_LABELS[report.surface]} />
-      )}
-      <Badge {...getFodStatus(report)} />
-    </>
+export function FodLocationBadge({ report }: { report: FodReport }): ReactElement {
+  return report.locationName ? (
+    <LocationBadge locationName={report.locationName} />
+  ) : (
+    <Badge label={SURFACE_LABELS[report.surface]} />
   );
 }
 
@@ -39,7 +34,9 @@ export const FodRow = memo(function FodRow({ report }: { report: FodReport }): R
   return (
     <ListRow
       title={report.item}
-      subtitle={joinDetails(report.type && FOD_TYPE_LABELS[report.type], formatAge(report.foundAt, clock))}
+      subtitle={capitalizeText(
+        joinDetails(report.type && FOD_TYPE_LABELS[report.type], formatAge(report.foundAt, clock)),
+      )}
       leading={
         <RecordThumbnail
           record={report}
@@ -50,7 +47,8 @@ export const FodRow = memo(function FodRow({ report }: { report: FodReport }): R
       onPress={() => router.push(`/fod-reports/${report.id}`)}
     >
       <Row wrap>
-        <FodBadges report={report} />
+        <FodLocationBadge report={report} />
+        {!report.removed && <Badge {...getFodStatus(report)} />}
         <SyncBadge recordId={report.id} />
       </Row>
     </ListRow>

@@ -1,44 +1,47 @@
 import { FOD_TYPE_LABELS, SURFACE_LABELS, type FodSummary } from '@airfield/domain/fod/schemas';
 import { formatCount } from '@airfield/domain/text/format';
+import { round, sumBy } from 'es-toolkit/math';
 import Bolt from 'lucide-react-native/icons/bolt';
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useAirportView } from '../../sync/useAirportView.ts';
 import { BarRow } from '../../ui/BarRow.tsx';
 import { Card } from '../../ui/Card.tsx';
 import { Chip, ChipBar } from '../../ui/Chip.tsx';
 import { EmptyState } from '../../ui/EmptyState.tsx';
-import { Column } from '../../ui/layout.tsx';
+import { Row } from '../../ui/layout.tsx';
 import { LoadFallback } from '../../ui/LoadFallback.tsx';
 import { ScrollContent } from '../../ui/ScrollContent.tsx';
 import { Section } from '../../ui/Section.tsx';
-import { AirfieldMap } from '../map/AirfieldMap.tsx';
+import { StatTile } from '../../ui/StatTile.tsx';
+import type { Tone } from '../../ui/theme.ts';
+import { EnlargeableMap } from '../map/EnlargeableMap.tsx';
 
 const PERIODS = [
   { dayCount: 30, label: '30 days' },
   { dayCount: 90, label: '90 days' },
   { dayCount: 365, label: '12 months' },
 ];
+const MAP_HEIGHT = 240;
 
-function CountSection<Group extends { reportCount: number }>({
-  title,
-  groups,
-  getLabel,
-}: {
+interface CountSectionProps {
   title: string;
-  groups: Group[];
-  getLabel: (group: Group) => string;
-}): ReactElement | null {
+  /** In descending order of `reportCount`. */
+  groups: { label: string; reportCount: number; tone?: Tone }[];
+}
+
+function CountSection({ title, groups }: CountSectionProps): ReactElement | null {
   const maxCount = groups[0]?.reportCount;
   if (!maxCount) return null;
   return (
     <Section title={title}>
       <Card>
-        {groups.map((group) => (
+        {groups.map(({ label, reportCount, tone }) => (
           <BarRow
-            key={getLabel(group)}
-            title={getLabel(group)}
-            valueText={formatCount(group.reportCount, 'report')}
-            ratio={group.reportCount / maxCount}
+            key={label}
+            title={label}
+            valueText={formatCount(reportCount, 'report')}
+            ratio={reportCount / maxCount}
+            tone={tone}
           />
         ))}
       </Card>
@@ -46,45 +49,56 @@ function CountSection<Group extends { reportCount: number }>({
   );
 }
 
-function SummarySections({
-  summary,
-  tab,
-}: {
-  summary: FodSummary;
-  tab: 'hotSpots' | 'counts';
-}): ReactElement {
-  const isEmpty = (tab === 'counts' ? summary.byType : summary.positions).length === 0;
-  if (isEmpty)
-    return (
-      <EmptyState
-        icon={Bolt}
-        title="Nothing in this period"
-        message={
-          tab === 'counts'
-            ? 'Reports are counted here by type and surface.'
-            : 'Reports with a pin show here where debris collects.'
-        }
-      />
-    );
-  if (tab === 'hotSpots')
-    return (
-      <CountSection
-        title="Where debris collects"
-        groups={summary.byLocation}
-        getLabel={({ locationName }) => locationName ?? ''}
-      />
-    );
+function NoReports({ message }: { message: string }): ReactElement {
+  return <EmptyState icon={Bolt} title="Nothing in this period" message={message} />;
+}
+
+function HotSpots({ summary: { positions, byLocation } }: { summary: FodSummary }): ReactElement {
+  const heatPoints = useMemo(() => positions.map((position) => ({ position, reportCount: 1 })), [positions]);
+  if (positions.length === 0)
+    return <NoReports message="Reports with a pin show here where debris collects." />;
+
   return (
     <>
+      <EnlargeableMap title="Hot spots" height={MAP_HEIGHT} heatPoints={heatPoints} />
+      <CountSection
+        title="Where debris collects"
+        groups={byLocation.map(({ locationName, reportCount }) => ({
+          label: locationName ?? 'Off the pavement',
+          reportCount,
+        }))}
+      />
+    </>
+  );
+}
+
+function Counts({ summary, dayCount }: { summary: FodSummary; dayCount: number }): ReactElement {
+  const { bySurface, byType } = summary;
+  const totalCount = sumBy(bySurface, (group) => group.reportCount);
+  const runwayCount = bySurface.find(({ surface }) => surface === 'runway')?.reportCount ?? 0;
+  if (totalCount === 0) return <NoReports message="Reports are counted here by type and surface." />;
+
+  return (
+    <>
+      <Row align="stretch">
+        <StatTile label="Total" value={totalCount} />
+        <StatTile label="Per week" value={round((7 * totalCount) / dayCount, 1)} />
+        <StatTile label="On runways" value={runwayCount} accent="danger" />
+      </Row>
       <CountSection
         title="By surface"
-        groups={summary.bySurface}
-        getLabel={({ surface }) => SURFACE_LABELS[surface]}
+        groups={bySurface.map(({ surface, reportCount }) => ({
+          label: SURFACE_LABELS[surface],
+          reportCount,
+          tone: surface === 'runway' ? 'danger' : 'primary',
+        }))}
       />
       <CountSection
         title="By type"
-        groups={summary.byType}
-        getLabel={({ type }) => (type ? FOD_TYPE_LABELS[type] : 'No type recorded')}
+        groups={byType.map(({ type, reportCount }) => ({
+          label: type ? FOD_TYPE_LABELS[type] : 'No type recorded',
+          reportCount,
+        }))}
       />
     </>
   );
@@ -97,6 +111,7 @@ export function FodSummaryView({ tab }: { tab: 'hotSpots' | 'counts' }): ReactEl
     query: { dayCount },
     entities: ['fod_report'],
   });
+
   return (
     <>
       <ChipBar>
@@ -110,17 +125,10 @@ export function FodSummaryView({ tab }: { tab: 'hotSpots' | 'counts' }): ReactEl
           />
         ))}
       </ChipBar>
-      {tab === 'hotSpots' && (
-        <Column style={{ height: '40%', flexShrink: 0 }}>
-          <AirfieldMap heatPositions={state.data?.positions} />
-        </Column>
-      )}
-      <ScrollContent onRefresh={state.refetch}>
-        {state.status === 'ready' ? (
-          <SummarySections summary={state.data} tab={tab} />
-        ) : (
-          <LoadFallback state={state} />
-        )}
+      <ScrollContent key={tab} onRefresh={state.refetch}>
+        {state.status !== 'ready' && <LoadFallback state={state} />}
+        {state.data && tab === 'hotSpots' && <HotSpots summary={state.data} />}
+        {state.data && tab === 'counts' && <Counts summary={state.data} dayCount={dayCount} />}
       </ScrollContent>
     </>
   );

@@ -33,6 +33,21 @@ it('takes the surface from the pin', async () => {
   ]);
 });
 
+it('keeps the chosen surface when the pin is on no mapped surface', async () => {
+  const airport = await createAirport();
+  const phone = await renderApp(airport.supervisor, '/fod-reports/new');
+
+  await fillField('Item', 'Steel bolt');
+  await press('Runway');
+  await press(/^Location: /);
+  await tapMap([-105, 40]);
+  await press('Use this pin');
+  await press('Save report');
+  await waitUntilSynced(phone);
+
+  expect(await airport.manager.list('fod-reports')).toMatchObject([{ surface: 'runway' }]);
+});
+
 describe('debris on a runway', () => {
   it('leads Home, ahead of a high discrepancy', async () => {
     const airport = await createAirport();

@@ -1,11 +1,17 @@
 import { lightingSettingsSchema, type LightingSystem } from '@airfield/domain/lighting/schemas';
-import { getSystemType, LIGHTING_LIMIT_CITATION } from '@airfield/domain/lighting/systemTypes';
+import {
+  formatSystemName,
+  getSystemType,
+  LIGHTING_LIMIT_CITATION,
+} from '@airfield/domain/lighting/systemTypes';
 import type { ReactElement } from 'react';
 import { useDraftForm } from '../../sync/useDraftForm.ts';
 import { useRecordMutations } from '../../sync/useRecordMutations.ts';
 import { FormScreen } from '../../ui/form/FormScreen.tsx';
 import { NumberField } from '../../ui/form/NumberField.tsx';
 import { SelectField } from '../../ui/form/SelectField.tsx';
+import { Row } from '../../ui/layout.tsx';
+import { LocationBadge } from '../../ui/LocationBadge.tsx';
 import { goBack } from '../../ui/navigation.ts';
 import { Text } from '../../ui/Text.tsx';
 import { MultiAssetField } from '../assets/AssetFields.tsx';
@@ -43,7 +49,10 @@ function LightingSystemForm({ system }: { system: LightingSystem }): ReactElemen
       onSubmit={submitWith((fields) => updateRecord(baseRecord, fields), goBack)}
       onDiscardDraft={discardDraft}
     >
-      <Text variant="heading">{lightingSystemCollection.getTitle(system)}</Text>
+      <Row wrap>
+        <Text variant="title">{formatSystemName(system)}</Text>
+        <LocationBadge locationName={system.runwayName} />
+      </Row>
       <NumberField
         control={control}
         name="minWorkingPercent"
@@ -64,13 +73,14 @@ function LightingSystemForm({ system }: { system: LightingSystem }): ReactElemen
         name="sparePartId"
         label="Spare lamp"
         isOptional
-        placeholder="Choose a part"
-        options={partOptions}
+        placeholder="None"
+        options={[{ value: null, label: 'None' }, ...partOptions]}
       />
       <MultiAssetField
         control={control}
         name="addedLightIds"
         label="Lights to add"
+        placeholder="Choose lights"
         isOptional
         hint="Each joins the row on its side of the runway."
         initialLayerName={system.layer}
@@ -79,6 +89,7 @@ function LightingSystemForm({ system }: { system: LightingSystem }): ReactElemen
         control={control}
         name="excludedLightIds"
         label="Lights to leave out"
+        placeholder="Choose lights"
         isOptional
         hint="Your changes stay after a new import."
         initialLayerName={system.layer}

@@ -1,49 +1,45 @@
-import { describeMargin, describeWorkingCount, type EvaluatedSystem } from '@airfield/domain/lighting/limits';
-import { formatSystemName, SYSTEM_TYPES } from '@airfield/domain/lighting/systemTypes';
+import { LIGHTING_LEVELS, type EvaluatedSystem, type LightingLevel } from '@airfield/domain/lighting/limits';
 import { sortBy } from 'es-toolkit/array';
+import { sumBy } from 'es-toolkit/math';
 import { router } from 'expo-router';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
-import { memo, type ReactElement } from 'react';
-import { BarRow } from '../../ui/BarRow.tsx';
+import type { ReactElement } from 'react';
 import { EmptyState } from '../../ui/EmptyState.tsx';
+import { Row } from '../../ui/layout.tsx';
+import { mapLoadState } from '../../ui/loadState.ts';
 import { RecordList } from '../../ui/RecordList.tsx';
 import { Screen } from '../../ui/Screen.tsx';
-import { LEVEL_BADGES } from './levelAppearance.ts';
+import { StatTile } from '../../ui/StatTile.tsx';
+import { LightingSystemRow } from './LightingSystemRow.tsx';
 import { useLightingSystems } from './queries.ts';
 import { UngroupedLights } from './UngroupedLights.tsx';
 
-const LAYER_ORDER = [...SYSTEM_TYPES.keys()];
-
-const SystemRow = memo(function SystemRow({ system }: { system: EvaluatedSystem }): ReactElement {
-  const { label, tone } = LEVEL_BADGES[system.level];
-  // Rounded down, so that a system below its limit never shows the limit's percentage.
-  const workingPercent = Math.floor((100 * system.workingCount) / Math.max(1, system.lightCount));
+function LightingTiles({ systems }: { systems: EvaluatedSystem[] }): ReactElement {
+  const countSystems = (levels: LightingLevel[]): number =>
+    systems.filter(({ level }) => levels.includes(level)).length;
   return (
-    <BarRow
-      title={formatSystemName(system)}
-      valueText={`${workingPercent}%`}
-      ratio={workingPercent / 100}
-      tone={tone}
-      caption={`${label} · ${describeWorkingCount(system)}\n${describeMargin(system)}`}
-      onPress={() => router.push(`/lighting-systems/${system.id}`)}
-    />
+    <Row align="stretch">
+      <StatTile label="Below limit" value={countSystems(['below_limit'])} accent="danger" />
+      <StatTile label="Warnings" value={countSystems(['at_limit', 'adjacent_outage'])} accent="warning" />
+      <StatTile label="Lights out" value={sumBy(systems, (system) => system.failedLightIds.length)} />
+    </Row>
   );
-});
+}
 
 export function LightingListScreen(): ReactElement {
   const state = useLightingSystems();
-  const systems = sortBy(state.data ?? [], [
-    'runwayName',
-    ({ layer }) => LAYER_ORDER.indexOf(layer),
-    'runwayEndIndex',
-  ]);
+  const { data: systems = [] } = state;
+
   return (
     <Screen title="Lighting limits">
       {state.status === 'ready' && <UngroupedLights systems={systems} />}
       <RecordList
-        state={state.status === 'ready' ? { ...state, data: systems } : state}
-        renderRow={(system) => <SystemRow system={system} />}
-        getSectionTitle={(system) => system.runwayName}
+        state={mapLoadState(state, () => sortBy(systems, [({ level }) => -LIGHTING_LEVELS.indexOf(level)]))}
+        header={systems.length > 0 && <LightingTiles systems={systems} />}
+        renderRow={(system) => <LightingSystemRow system={system} />}
+        getSectionTitle={({ level, runwayName }) =>
+          level === 'within_limit' ? runwayName : 'Needs attention'
+        }
         empty={
           <EmptyState
             icon={Lightbulb}

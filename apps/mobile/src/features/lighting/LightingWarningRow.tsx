@@ -2,11 +2,11 @@ import { describeLevel, describeWorkingCount, type EvaluatedSystem } from '@airf
 import { router } from 'expo-router';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import type { ReactElement } from 'react';
+import { IconTile } from '../../ui/IconTile.tsx';
 import { Row } from '../../ui/layout.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { LocationBadge } from '../../ui/LocationBadge.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { RecordThumbnail } from '../media/RecordThumbnail.tsx';
 import { LEVEL_BADGES } from './levelAppearance.ts';
 import { useSpareLamps } from './queries.ts';
 
@@ -15,13 +15,7 @@ export function LightingWarningRow({ system }: { system: EvaluatedSystem }): Rea
   return (
     <ListRow
       title={describeLevel(system)}
-      leading={
-        <RecordThumbnail
-          record={{ id: system.id, media: [] }}
-          icon={Lightbulb}
-          tone={LEVEL_BADGES[system.level].tone}
-        />
-      }
+      leading={<IconTile size={48} icon={Lightbulb} tone={LEVEL_BADGES[system.level].tone} />}
       onPress={() => router.push(`/lighting-systems/${system.id}`)}
     >
       <Row wrap>

@@ -1,17 +1,16 @@
 import type { EvaluatedSystem } from '@airfield/domain/lighting/limits';
 import { formatSystemName } from '@airfield/domain/lighting/systemTypes';
-import { hasPermission, hasScope } from '@airfield/domain/members/permissions';
 import { formatCount } from '@airfield/domain/text/format';
 import { router } from 'expo-router';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactElement } from 'react';
 import { useServices } from '../../platform/services.ts';
-import { useMembership } from '../../sync/airportContext.ts';
 import { BottomBar } from '../../ui/BottomBar.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { useCategoryNames } from '../categories/queries.ts';
 import { useWorkOrderEdits } from '../workOrders/useWorkOrderEdits.ts';
 import { useSpareLamps } from './queries.ts';
+import { useCanOrderRepairs } from './useCanOrderRepairs.ts';
 
 const REPAIR_CATEGORY = 'Electrical';
 const PRIORITIES_BY_LEVEL = {
@@ -30,11 +29,11 @@ export function RepairBar({
   lightIds: string[];
 }): ReactElement | null {
   const { createId } = useServices();
-  const membership = useMembership();
+  const canOrderRepairs = useCanOrderRepairs();
   const hasCategory = useCategoryNames().includes(REPAIR_CATEGORY);
   const partId = useSpareLamps(system)?.part.id;
   const { createWorkOrder } = useWorkOrderEdits();
-  if (!hasPermission(membership, 'work_order:write') || !hasScope(membership, 'airfield')) return null;
+  if (!canOrderRepairs) return null;
 
   function orderRepair(): void {
     const title = `${formatSystemName(system)}: replace ${formatCount(lightIds.length, 'lamp')}`;

@@ -1,9 +1,10 @@
 import { evaluateSystem, type EvaluatedSystem } from '@airfield/domain/lighting/limits';
 import type { LightingSystem } from '@airfield/domain/lighting/schemas';
-import { formatSystemName } from '@airfield/domain/lighting/systemTypes';
+import { formatSystemName, SYSTEM_TYPES } from '@airfield/domain/lighting/systemTypes';
 import { formatCount, joinDetails } from '@airfield/domain/text/format';
 import { getUsableQuantity } from '@airfield/domain/warehouse/rules';
 import type { Part } from '@airfield/domain/warehouse/schemas';
+import { sortBy } from 'es-toolkit/array';
 import { useMemo } from 'react';
 import { ALL_RECORDS, type Collection } from '../../sync/collection.ts';
 import { useActiveRecords } from '../../sync/useActiveRecords.ts';
@@ -11,6 +12,8 @@ import { useAirportDate } from '../../sync/useAirportDate.ts';
 import { mapLoadState, type LoadState } from '../../ui/loadState.ts';
 import { listImpairedAssets, useAssetCatalog, useAssetLayers } from '../assets/catalog.ts';
 import { partCollection, useBinLabels } from '../warehouse/queries.ts';
+
+const LAYER_ORDER = [...SYSTEM_TYPES.keys()];
 
 export const lightingSystemCollection: Collection<LightingSystem> = {
   entity: 'lighting_system',
@@ -37,14 +40,14 @@ export function useFailedAssetIds(): ReadonlySet<string> {
   }, [layers]);
 }
 
-/** Evaluates the systems against the phone's asset catalog, so queued outages count at once. */
+/** Returns the systems by runway, evaluated against the phone's assets so that queued outages count at once. */
 export function useLightingSystems(): LoadState<EvaluatedSystem[]> {
   const catalog = useAssetCatalog();
   const state = useActiveRecords(lightingSystemCollection);
   const failedIds = useFailedAssetIds();
   const systems = useMemo(
     () =>
-      (state.data ?? [])
+      sortBy(state.data ?? [], ['runwayName', ({ layer }) => LAYER_ORDER.indexOf(layer), 'runwayEndIndex'])
         .filter(({ rows, excludedLightIds }) => rows.length > 0 || excludedLightIds.length > 0)
         .map((system) => evaluateSystem(system, failedIds)),
     [state.data, failedIds],

@@ -1,8 +1,6 @@
 import { measurePixelDistance } from '@airfield/domain/geometry/mercator';
-import { getAnchorPosition } from '@airfield/domain/geometry/positions';
 import type { Geometry, Position } from '@airfield/domain/geometry/schemas';
-import { compact, uniqBy } from 'es-toolkit/array';
-import X from 'lucide-react-native/icons/x';
+import { compact } from 'es-toolkit/array';
 import { useImperativeHandle, useState, type ReactElement, type Ref } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import type { MapAnnotation } from '../../platform/mapServices.ts';
@@ -12,11 +10,12 @@ import { OptionSheet } from '../../ui/OptionSheet.tsx';
 import { TOUCH_TARGET_SIZE } from '../../ui/theme.ts';
 import { useAssetLayers, useAssetLookup } from '../assets/catalog.ts';
 import { clusterMarkers, type MarkerCluster } from './clusterMarkers.ts';
-import { MapAttribution } from './MapAttribution.tsx';
-import { getControlsBox, MapControls } from './MapControls.tsx';
+import { MapAttribution, useAttributionBox } from './MapAttribution.tsx';
+import { getButtonBox, MapControls } from './MapControls.tsx';
 import { ClusterSymbol, CurrentLocationSymbol, SignSymbol } from './MapSymbols.tsx';
-import type { MapMarker, MapOverlays, SurfaceHighlight } from './overlays.ts';
+import type { MapMarker, MapOverlays } from './overlays.ts';
 import { placeSigns } from './placeSigns.ts';
+import { listClosureCandidates, listDesignatorCandidates, type MapSign } from './signCandidates.ts';
 import { useMapCamera } from './useMapCamera.ts';
 import { useMapStyle } from './useMapStyle.ts';
 
@@ -27,6 +26,7 @@ const CLUSTER_ZOOM_STEP = 2;
 
 export interface AirfieldMapHandle {
   showGeometries: (geometries: Geometry[], maxZoom?: number) => void;
+  revealPosition: (position: Position) => void;
 }
 
 export interface AirfieldMapProps extends MapOverlays {
@@ -41,6 +41,8 @@ export interface AirfieldMapProps extends MapOverlays {
   /** Tells the user what to do when the current location is not available. */
   locationFallbackHint?: string;
   onPress?: (position: Position, zoom: number) => void;
+  /** Without it, a press on a sign counts as a press on the map at the sign's position. */
+  onSignPress?: (sign: MapSign) => void;
   /** Called when the current location button has found the user. */
   onLocate?: (position: Position) => void;
   ref?: Ref<AirfieldMapHandle>;
@@ -48,18 +50,6 @@ export interface AirfieldMapProps extends MapOverlays {
 
 function toPoint(coordinates: Position): Geometry {
   return { type: 'Point', coordinates };
-}
-
-function useClosureMarkers(highlights: SurfaceHighlight[] = []): MapMarker[] {
-  const getAsset = useAssetLookup();
-  const closedAssets = compact(highlights.map(({ assetId, isClosed }) => isClosed && getAsset(assetId)));
-  return uniqBy(closedAssets, (asset) => asset.name).map(({ id, name, geometry }) => ({
-    id: `closed:${id}`,
-    position: getAnchorPosition(geometry),
-    icon: X,
-    tone: 'danger',
-    label: `${name} is closed`,
-  }));
 }
 
 /** The airport's map with the caller's overlays. */
@@ -71,6 +61,7 @@ export function AirfieldMap({
   hasControls = true,
   locationFallbackHint,
   onPress,
+  onSignPress,
   onLocate,
   ref,
   markers = [],
@@ -78,33 +69,40 @@ export function AirfieldMap({
 }: AirfieldMapProps): ReactElement {
   const { MapView } = useServices();
   const layers = useAssetLayers();
+  const getAsset = useAssetLookup();
   const windowSize = useWindowDimensions();
   const [size, setSize] = useState({ width: windowSize.width, height: height ?? windowSize.height });
   const [userPosition, setUserPosition] = useState<Position | null>(null);
   const [listedMarkers, setListedMarkers] = useState<MapMarker[] | null>(null);
 
   const frame = { width: size.width, height: size.height, topInset, bottomInset };
+  const attributionBox = useAttributionBox(frame);
   const overlayGeometries = [
     ...markers.map((marker) => toPoint(marker.position)),
     ...(overlays.shapes ?? []).map((shape) => shape.geometry),
   ];
-  const { camera, viewport, setVisibleCamera, holdCamera, showGeometries, showAirfield } = useMapCamera(
-    focus,
-    frame,
-    overlayGeometries,
+  const { camera, viewport, setVisibleCamera, holdCamera, showGeometries, showAirfield, revealPosition } =
+    useMapCamera(focus, frame, overlayGeometries);
+  const closedAssets = compact(
+    (overlays.highlights ?? []).map(({ assetId, isClosed }) => isClosed && getAsset(assetId)),
   );
-  const closureMarkers = useClosureMarkers(overlays.highlights);
   const style = useMapStyle(overlays, viewport);
-  useImperativeHandle(ref, () => ({ showGeometries }));
+  useImperativeHandle(ref, () => ({ showGeometries, revealPosition }));
 
   function handlePress(position: Position): void {
     holdCamera();
     onPress?.(position, viewport.zoom);
   }
 
+  function handleSignPress(sign: MapSign): void {
+    if (!onSignPress) return handlePress(sign.position);
+    holdCamera();
+    onSignPress(sign);
+  }
+
   function handleClusterPress({ lead, markers: members }: MarkerCluster): void {
     holdCamera();
-    if (members.length === 1) return lead.onPress?.();
+    if (members.length === 1) return lead.onPress ? lead.onPress() : handlePress(lead.position);
     const isSeparable =
       viewport.zoom < MAX_CLUSTER_ZOOM &&
       members.some(
@@ -123,24 +121,34 @@ export function AirfieldMap({
     onLocate?.(position);
   }
 
-  function annotate(id: string, position: Position, content: ReactElement): MapAnnotation {
+  function buildAnnotation(id: string, position: Position, content: ReactElement): MapAnnotation {
     return { id, position, content, onPress: () => handlePress(position) };
   }
 
-  const clusters = clusterMarkers([...markers, ...closureMarkers], viewport);
+  const clusters = clusterMarkers(markers, viewport);
   const signs = placeSigns(
-    layers,
+    [...listClosureCandidates(closedAssets, viewport.zoom), ...listDesignatorCandidates(layers, viewport)],
     viewport,
     clusters.map((cluster) => cluster.pixel),
-    hasControls ? [getControlsBox(frame)] : [],
+    // A map without controls is a MapThumbnail, which has one button.
+    [getButtonBox(frame, hasControls ? 2 : 1), attributionBox],
   );
   const isUserMarked = markers.some((marker) => marker.position === userPosition);
   const annotations = [
-    ...signs.map((sign) => annotate(`sign:${sign.name}`, sign.position, <SignSymbol sign={sign} />)),
-    ...(userPosition && !isUserMarked ? [annotate('user', userPosition, <CurrentLocationSymbol />)] : []),
+    ...(userPosition && !isUserMarked
+      ? [buildAnnotation('user', userPosition, <CurrentLocationSymbol />)]
+      : []),
     ...clusters.map((cluster) => ({
-      ...annotate(`marker:${cluster.lead.id}`, cluster.lead.position, <ClusterSymbol cluster={cluster} />),
+      ...buildAnnotation(
+        `marker:${cluster.lead.id}`,
+        cluster.lead.position,
+        <ClusterSymbol cluster={cluster} />,
+      ),
       onPress: () => handleClusterPress(cluster),
+    })),
+    ...signs.map((sign) => ({
+      ...buildAnnotation(`${sign.kind}:${sign.name}`, sign.position, <SignSymbol sign={sign} />),
+      onPress: () => handleSignPress(sign),
     })),
   ];
 

@@ -6,18 +6,13 @@ import Maximize from 'lucide-react-native/icons/maximize';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { LocationFailure } from '../../platform/mapServices.ts';
-import { useServices } from '../../platform/services.ts';
 import { Banner } from '../../ui/Banner.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
 import { TextButton } from '../../ui/TextButton.tsx';
 import { SPACING, TOUCH_TARGET_SIZE } from '../../ui/theme.ts';
 import { MapButton } from './MapButton.tsx';
+import { LOCATION_FAILURE_TITLES, useCurrentLocation } from './useCurrentLocation.ts';
 import type { MapFrame } from './viewport.ts';
-
-export const LOCATION_FAILURE_TITLES: Record<LocationFailure, string> = {
-  denied: 'Location access is off',
-  unavailable: 'Your location was not found',
-};
 
 interface MapControlsProps {
   topInset: number;
@@ -27,13 +22,13 @@ interface MapControlsProps {
   onLocate: (position: Position) => void;
 }
 
-/** Returns the screen area of the buttons, as left, top, right and bottom. */
-export function getControlsBox({ width, topInset }: MapFrame): Bounds {
+/** Returns the screen area of the buttons at the top right, as left, top, right and bottom. */
+export function getButtonBox({ width, topInset }: MapFrame, buttonCount: number): Bounds {
   return [
     width - SPACING.lg - TOUCH_TARGET_SIZE,
     topInset,
     width,
-    topInset + 2 * (TOUCH_TARGET_SIZE + SPACING.sm),
+    topInset + buttonCount * (TOUCH_TARGET_SIZE + SPACING.sm),
   ];
 }
 
@@ -43,27 +38,24 @@ export function MapControls({
   onShowAirfield,
   onLocate,
 }: MapControlsProps): ReactElement {
-  const { getCurrentPosition } = useServices();
-  const [status, setStatus] = useState<'idle' | 'locating' | LocationFailure>('idle');
+  const [failure, setFailure] = useState<LocationFailure | null>(null);
+  const { isLocating, requestLocation } = useCurrentLocation(onLocate, setFailure);
 
-  async function locateUser(): Promise<void> {
-    setStatus('locating');
-    const result = await getCurrentPosition();
-    if (typeof result === 'string') return setStatus(result);
-    setStatus('idle');
-    onLocate(result);
+  function locateUser(): void {
+    setFailure(null);
+    requestLocation();
   }
 
   return (
     <Row align="flex-start" justify="flex-end" style={[styles.controls, { top: topInset + SPACING.sm }]}>
-      {(status === 'denied' || status === 'unavailable') && (
+      {failure && (
         <Column fill>
           <Banner
             icon={LocateOff}
             tone="warning"
-            title={LOCATION_FAILURE_TITLES[status]}
+            title={LOCATION_FAILURE_TITLES[failure]}
             message={fallbackHint}
-            action={<TextButton label="OK" onPress={() => setStatus('idle')} />}
+            action={<TextButton label="OK" onPress={() => setFailure(null)} />}
           />
         </Column>
       )}
@@ -73,8 +65,8 @@ export function MapControls({
           icon={LocateFixed}
           label="Current location"
           color="primary"
-          isBusy={status === 'locating'}
-          onPress={() => void locateUser()}
+          isBusy={isLocating}
+          onPress={locateUser}
         />
       </Column>
     </Row>

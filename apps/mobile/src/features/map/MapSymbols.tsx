@@ -1,10 +1,11 @@
+import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../ui/Text.tsx';
 import { RADIUS, SIGN_COLORS, TOUCH_TARGET_SIZE } from '../../ui/theme.ts';
 import type { MarkerCluster } from './clusterMarkers.ts';
 import { MARKER_COLORS } from './mapColors.ts';
-import type { MapSign } from './placeSigns.ts';
+import type { MapSign } from './signCandidates.ts';
 
 const { red, white, black, yellow } = SIGN_COLORS;
 const MAX_SHOWN_COUNT = 99;
@@ -35,7 +36,22 @@ export function ClusterSymbol({ cluster: { lead, markers } }: { cluster: MarkerC
   );
 }
 
+/** Yellow, like the cross that marks a closed surface on the airfield. */
+function ClosureSymbol({ name, legend }: MapSign): ReactElement {
+  return (
+    <View accessible collapsable={false} role="img" aria-label={`${name} is closed`} style={styles.closure}>
+      <X size={19} strokeWidth={4} color={yellow} />
+      {legend ? (
+        <Text variant="sign" allowFontScaling={false} numberOfLines={1} style={styles.closureLegend}>
+          {legend}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
 export function SignSymbol({ sign }: { sign: MapSign }): ReactElement {
+  if (sign.kind === 'closure') return <ClosureSymbol {...sign} />;
   const isRunway = sign.kind === 'runway';
   return (
     <View
@@ -89,6 +105,16 @@ const styles = StyleSheet.create({
   },
   locationDot: { width: 20, height: 20, borderWidth: 3, backgroundColor: MARKER_COLORS.primary },
   sign: { paddingHorizontal: 5, paddingVertical: 1, borderWidth: 1.5, borderRadius: RADIUS.sign },
+  closureLegend: { paddingRight: 4, color: yellow },
+  closure: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: 1,
+    borderWidth: 1.5,
+    borderRadius: RADIUS.sign,
+    borderColor: white,
+    backgroundColor: black,
+  },
   runwaySign: { backgroundColor: red, borderColor: red },
   taxiwaySign: { backgroundColor: black, borderColor: yellow },
 });

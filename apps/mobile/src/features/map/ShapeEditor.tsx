@@ -4,37 +4,26 @@ import {
   buildShape,
   createSketch,
   isSelfIntersecting,
-  listMidpoints,
   removeSelectedVertex,
   type Shape,
   type ShapeType,
   type Sketch,
 } from '@airfield/domain/geometry/sketch';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { BottomBar } from '../../ui/BottomBar.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { ConfirmSheet } from '../../ui/ConfirmSheet.tsx';
-import { Column, Row } from '../../ui/layout.tsx';
 import { ModalScreen } from '../../ui/ModalScreen.tsx';
 import { Toolbar } from '../../ui/Screen.tsx';
 import { SegmentedControl } from '../../ui/SegmentedControl.tsx';
-import { Text } from '../../ui/Text.tsx';
-import { TextButton } from '../../ui/TextButton.tsx';
-import { SPACING, useColors } from '../../ui/theme.ts';
-import { AirfieldMap } from './AirfieldMap.tsx';
-import { buildGeometryOverlays } from './buildGeometryOverlays.ts';
-import type { MapOverlays, MapShape } from './overlays.ts';
-import { ShapeSummary } from './ShapeSummary.tsx';
+import { AirfieldMap, type AirfieldMapHandle } from './AirfieldMap.tsx';
+import { buildSketchOverlays } from './buildSketchOverlays.ts';
+import { SketchStatus } from './SketchStatus.tsx';
 
 const SHAPE_LABELS: Record<ShapeType, string> = { Point: 'Pin', LineString: 'Path', Polygon: 'Zone' };
-const START_HINTS: Record<ShapeType, string> = {
-  Point: 'Tap the map to place the pin.',
-  LineString: 'Tap the map at each point of the path.',
-  Polygon: 'Tap the map at each corner of the zone.',
-};
-/** Fits the summary and two lines of hint, so that the map keeps its size during drawing. */
-const STATUS_HEIGHT = 88;
+/** A fingertip covers several taxiways below this zoom, so the map zooms in on a pin that is placed there. */
+const MIN_PRECISE_ZOOM = 14;
 
 export interface ShapeEditorProps {
   title: string;
@@ -46,32 +35,6 @@ export interface ShapeEditorProps {
   onClose: () => void;
 }
 
-function getHint(sketch: Sketch): string {
-  if (sketch.selectedIndex !== null) return 'Tap where this point belongs.';
-  if (!buildShape(sketch)) return START_HINTS[sketch.type];
-  return sketch.type === 'Point'
-    ? 'Tap elsewhere to move the pin.'
-    : 'Tap the map to add a point, or tap a point to move it.';
-}
-
-function buildSketchOverlays(sketch: Sketch): MapOverlays {
-  const outline = buildShape(sketch) ?? buildShape({ ...sketch, type: 'LineString' });
-  if (outline?.type === 'Point') return buildGeometryOverlays(outline, { label: 'Pin' });
-
-  const buildHandle = (coordinates: Position, style: Partial<MapShape>): MapShape => ({
-    geometry: { type: 'Point', coordinates },
-    tone: 'primary',
-    ...style,
-  });
-  const handles = [
-    ...listMidpoints(sketch).map((midpoint) => buildHandle(midpoint, { isMinor: true })),
-    ...sketch.vertices.map((vertex, index) =>
-      buildHandle(vertex, index === sketch.selectedIndex ? { tone: 'danger' } : {}),
-    ),
-  ];
-  return { shapes: outline ? [{ geometry: outline, tone: 'primary' }, ...handles] : handles };
-}
-
 /** A full-screen map for placing a pin, or drawing and editing a path or zone. */
 export function ShapeEditor({
   title,
@@ -81,16 +44,21 @@ export function ShapeEditor({
   onSave,
   onClose,
 }: ShapeEditorProps): ReactElement {
-  const colors = useColors();
+  const mapRef = useRef<AirfieldMapHandle>(null);
   const [edits, setEdits] = useState<Sketch[]>([]);
   const [isConfirmingClose, setIsConfirmingClose] = useState(false);
   const sketch = edits.at(-1) ?? createSketch(initialGeometry, types[0]);
-  const isCrossed = isSelfIntersecting(sketch);
-  const shape = isCrossed ? null : buildShape(sketch);
+  const shape = isSelfIntersecting(sketch) ? null : buildShape(sketch);
   const hasUnsavedDrawing = edits.length > 0 && sketch.vertices.length > 1;
 
   function addEdit(newSketch: Sketch): void {
     setEdits((previousEdits) => [...previousEdits, newSketch]);
+  }
+
+  function handleMapPress(position: Position, zoom: number): void {
+    addEdit(applyTap(sketch, position, zoom));
+    if (sketch.type === 'Point' && zoom < MIN_PRECISE_ZOOM)
+      mapRef.current?.showGeometries([{ type: 'Point', coordinates: position }]);
   }
 
   const discardSheet = isConfirmingClose && (
@@ -121,33 +89,15 @@ export function ShapeEditor({
         </Toolbar>
       )}
       <AirfieldMap
+        ref={mapRef}
         {...buildSketchOverlays(sketch)}
         layerNames={layerNames}
         focus={initialGeometry ? [initialGeometry] : []}
         locationFallbackHint="Tap the map to mark the spot by hand."
-        onPress={(position, zoom) => addEdit(applyTap(sketch, position, zoom))}
+        onPress={handleMapPress}
         onLocate={(position) => sketch.type === 'Point' && addEdit({ ...sketch, vertices: [position] })}
       />
-      <Column
-        aria-live="polite"
-        gap="xs"
-        padding="md"
-        justify="center"
-        style={{ minHeight: STATUS_HEIGHT, paddingHorizontal: SPACING.lg, backgroundColor: colors.surface }}
-      >
-        {shape && <ShapeSummary geometry={shape} />}
-        {isCrossed && (
-          <Text variant="label" color="danger">
-            The outline crosses itself.
-          </Text>
-        )}
-        <Row justify="space-between">
-          <Text variant="caption">{getHint(sketch)}</Text>
-          {sketch.selectedIndex !== null && (
-            <TextButton label="Remove point" onPress={() => addEdit(removeSelectedVertex(sketch))} />
-          )}
-        </Row>
-      </Column>
+      <SketchStatus sketch={sketch} onRemoveVertex={() => addEdit(removeSelectedVertex(sketch))} />
       <BottomBar>
         <Button
           label="Undo"

@@ -5,8 +5,9 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactElement } from 'react';
 import { PickerButton } from '../../ui/form/PickerButton.tsx';
-import { Column } from '../../ui/layout.tsx';
+import { Column, Row } from '../../ui/layout.tsx';
 import { buildGeometryOverlays } from './buildGeometryOverlays.ts';
+import { CurrentLocationButton } from './CurrentLocationButton.tsx';
 import { MapThumbnail } from './MapThumbnail.tsx';
 import { ShapeEditor, type ShapeEditorProps } from './ShapeEditor.tsx';
 import { ShapeSummary } from './ShapeSummary.tsx';
@@ -53,14 +54,21 @@ export function ShapeInput({
           <ShapeSummary geometry={value} />
         </>
       ) : (
-        <PickerButton
-          label={label}
-          text={null}
-          placeholder={isPin ? 'Place on the map' : 'Draw on the map'}
-          icon={isPin ? MapPin : Pencil}
-          isInvalid={isInvalid}
-          onPress={() => setIsEditing(true)}
-        />
+        <Row>
+          <Column fill>
+            <PickerButton
+              label={label}
+              text={null}
+              placeholder={isPin ? 'Place on the map' : 'Draw on the map'}
+              icon={isPin ? MapPin : Pencil}
+              isInvalid={isInvalid}
+              onPress={() => setIsEditing(true)}
+            />
+          </Column>
+          {isPin && (
+            <CurrentLocationButton onLocate={(coordinates) => onChange({ type: 'Point', coordinates })} />
+          )}
+        </Row>
       )}
       {isEditing && (
         <ShapeEditor

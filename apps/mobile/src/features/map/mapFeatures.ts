@@ -10,8 +10,9 @@ import type { Geometry, Position } from '@airfield/domain/geometry/schemas';
 import { range } from 'es-toolkit/math';
 import { MAX_MAP_ZOOM, type MapCamera } from '../../platform/mapServices.ts';
 import type { Tone } from '../../ui/theme.ts';
+import { getReportWeight } from './heatWeights.ts';
 import { getAssetColor, MARKER_COLORS } from './mapColors.ts';
-import type { MapShape } from './overlays.ts';
+import type { HeatPoint, MapShape } from './overlays.ts';
 import { listRunwayMarkings } from './runwayMarkings.ts';
 
 // Each function returns serialized GeoJSON features, separated by commas. A layer is serialized only once.
@@ -90,9 +91,17 @@ export function serializeHighlight(asset: AssetSummary, tone: Tone): string {
   });
 }
 
-export function serializeHeatPosition(coordinates: Position, weight = 1): string {
-  return serializeFeature({ type: 'Point', coordinates }, { kind: 'heat', weight });
-}
+export const serializeHeatPoints = memoizeByIdentity((points: HeatPoint[]): string => {
+  const reportWeight = getReportWeight(points);
+  return points
+    .map(({ position, reportCount }) =>
+      serializeFeature(
+        { type: 'Point', coordinates: position },
+        { kind: 'heat', weight: reportCount * reportWeight },
+      ),
+    )
+    .join(',');
+});
 
 export function serializeGrid(camera: MapCamera): string {
   const zoom = Math.floor(camera.zoom);

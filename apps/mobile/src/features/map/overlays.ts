@@ -29,12 +29,16 @@ export interface SurfaceHighlight {
   isClosed?: boolean;
 }
 
+export interface HeatPoint {
+  position: Position;
+  reportCount: number;
+}
+
 export interface MapOverlays {
   markers?: MapMarker[];
   shapes?: MapShape[];
-  heatPositions?: Position[];
-  /** The weight of each of `heatPositions`; 1 unless given. */
-  heatWeights?: number[];
+  /** Serialized again whenever the array's identity changes. */
+  heatPoints?: HeatPoint[];
   highlights?: SurfaceHighlight[];
   /** The asset layers to draw over the pavement and buildings, which are always drawn. */
   layerNames?: string[];

@@ -1,6 +1,6 @@
 import { getAssetRunway } from '@airfield/domain/assets/assetTitle';
 import { isBaseLayer } from '@airfield/domain/assets/layers';
-import { getLocationName, SURFACE_LAYER_NAMES } from '@airfield/domain/assets/locationName';
+import { getLocationName, listNearbyAssets, SURFACE_LAYER_NAMES } from '@airfield/domain/assets/locationName';
 import { findNearestAsset } from '@airfield/domain/assets/nearestAsset';
 import type { AssetFields, AssetSummary } from '@airfield/domain/assets/schemas';
 import { memoizeByIdentity } from '@airfield/domain/geometry/memoizeByIdentity';
@@ -9,6 +9,7 @@ import type { Position } from '@airfield/domain/geometry/schemas';
 import { useAssetLayers, type CatalogLayer } from '../assets/catalog.ts';
 
 const DEFAULT_RADIUS_METERS = 30;
+const AIRFIELD_RADIUS_METERS = 10_000;
 
 interface NearestAssetOptions {
   radiusMeters?: number;
@@ -22,6 +23,8 @@ interface Locator {
   /** Names the surface that an asset is on. Returns null for an asset that is itself a surface. */
   getAssetLocationName: (asset: AssetFields) => string | null;
   findNearestAsset: (position: Position, options?: NearestAssetOptions) => AssetSummary | undefined;
+  /** Of the assets called `name`, such as the parts of one taxiway, returns the nearest to `position`. */
+  findNamedAsset: (name: string, position: Position) => AssetSummary | undefined;
 }
 
 const createLocator = memoizeByIdentity((layers: CatalogLayer[]): Locator => {
@@ -38,6 +41,10 @@ const createLocator = memoizeByIdentity((layers: CatalogLayer[]): Locator => {
     }),
     findNearestAsset: (position, { radiusMeters = DEFAULT_RADIUS_METERS, layerNames } = {}) =>
       findNearestAsset(position, listAssets(layerNames), radiusMeters),
+    findNamedAsset(name, position) {
+      const parts = listAssets().filter((asset) => asset.name === name);
+      return listNearbyAssets(position, parts, AIRFIELD_RADIUS_METERS)[0]?.asset;
+    },
   };
 });
 

@@ -4,8 +4,9 @@ import { memoizeByIdentity } from '@airfield/domain/geometry/memoizeByIdentity';
 import type { Geometry, Position } from '@airfield/domain/geometry/schemas';
 import { useMemo, useState } from 'react';
 import type { MapCamera } from '../../platform/mapServices.ts';
+import { TOUCH_TARGET_SIZE } from '../../ui/theme.ts';
 import { useAssetLayers, type CatalogLayer } from '../assets/catalog.ts';
-import { fitCamera, type MapFrame, type Viewport } from './viewport.ts';
+import { fitCamera, toScreenPixel, type MapFrame, type Viewport } from './viewport.ts';
 
 /** Shows a point with the surfaces around it. */
 const CONTEXT_ZOOM = 15;
@@ -21,6 +22,8 @@ interface MapCameraControls {
   holdCamera: () => void;
   showGeometries: (geometries: Geometry[], maxZoom?: number) => void;
   showAirfield: () => void;
+  /** Centers a held camera on `position` if the bottom inset covers a marker there. */
+  revealPosition: (position: Position) => void;
 }
 
 const getAirfieldBounds = memoizeByIdentity((layers: CatalogLayer[]): Bounds | null => {
@@ -53,18 +56,26 @@ export function useMapCamera(
     [longitude, latitude, zoom, request],
   );
   const camera = heldCamera ?? fittedCamera;
+  const viewport = { ...(visibleCamera ?? camera), ...frame };
 
   function showGeometries(geometries: Geometry[], maxZoom?: number): void {
     setRequest({ geometries, maxZoom });
     setHeldCamera(null);
   }
 
+  function revealPosition(position: Position): void {
+    const markerBottom = toScreenPixel(position, viewport)[1] + TOUCH_TARGET_SIZE / 2;
+    if (heldCamera && markerBottom > frame.height - frame.bottomInset)
+      showGeometries([{ type: 'Point', coordinates: position }], viewport.zoom);
+  }
+
   return {
     camera,
-    viewport: { ...(visibleCamera ?? camera), ...frame },
+    viewport,
     setVisibleCamera,
     holdCamera: () => setHeldCamera(camera),
     showGeometries,
     showAirfield: () => showGeometries([]),
+    revealPosition,
   };
 }

@@ -9,7 +9,7 @@ import {
   joinFeatures,
   serializeAssets,
   serializeGrid,
-  serializeHeatPosition,
+  serializeHeatPoints,
   serializeHighlight,
   serializeShape,
   serializeSurfaces,
@@ -34,7 +34,7 @@ function useSource(
 
 /** Returns everything that the map's renderer draws. A source keeps its identity while its features do. */
 export function useMapStyle(
-  { shapes = [], heatPositions, heatWeights, highlights = [], layerNames = [] }: MapOverlays,
+  { shapes = [], heatPoints, highlights = [], layerNames = [] }: MapOverlays,
   camera: MapCamera,
 ): MapStyle {
   const colors = useIsDarkTheme() ? DARK_MAP_COLORS : LIGHT_MAP_COLORS;
@@ -48,11 +48,6 @@ export function useMapStyle(
 
   const baseLayers = layers.filter(({ name }) => isBaseLayer(name));
   const assetLayers = layers.filter(({ name }) => !isBaseLayer(name) && layerNames.includes(name));
-  const heatFeatures = useMemo(
-    () =>
-      heatPositions?.map((position, index) => serializeHeatPosition(position, heatWeights?.[index])) ?? [],
-    [heatPositions, heatWeights],
-  );
   const highlightFeatures = highlights.flatMap(({ assetId, tone }) => {
     const asset = getAsset(assetId);
     return asset ? serializeHighlight(asset, tone) : [];
@@ -70,7 +65,7 @@ export function useMapStyle(
       styleLayers,
       assetLayers.map((layer) => serializeAssets(layer.assets)),
     ),
-    useSource('heat', styleLayers, heatFeatures),
+    useSource('heat', styleLayers, heatPoints ? [serializeHeatPoints(heatPoints)] : []),
     useSource('overlays', styleLayers, [...highlightFeatures, ...shapes.map(serializeShape)]),
   ]);
   const tiles = useMemo(

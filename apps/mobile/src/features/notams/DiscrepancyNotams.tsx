@@ -7,11 +7,10 @@ import type { ReactElement } from 'react';
 import { usePermission } from '../../sync/airportContext.ts';
 import { useNow } from '../../sync/useNow.ts';
 import { Banner } from '../../ui/Banner.tsx';
-import { Card } from '../../ui/Card.tsx';
-import { NotamRow } from './NotamRow.tsx';
+import { NotamCard } from './NotamCard.tsx';
 import { useDiscrepancyNotams } from './queries.ts';
 
-/** A finding's NOTAMs, and a prompt while it lacks the one that it needs. */
+/** A discrepancy's NOTAMs, and a prompt while it lacks the one that it needs. */
 export function DiscrepancyNotams({ discrepancy }: { discrepancy: Discrepancy }): ReactElement {
   const now = useNow();
   const canWrite = usePermission('notam:write');
@@ -33,13 +32,7 @@ export function DiscrepancyNotams({ discrepancy }: { discrepancy: Discrepancy })
           onPress={canWrite ? () => router.push(`/notams/new?discrepancyId=${discrepancy.id}`) : undefined}
         />
       )}
-      {notams.length > 0 && (
-        <Card>
-          {notams.map((notam) => (
-            <NotamRow key={notam.id} notam={notam} />
-          ))}
-        </Card>
-      )}
+      <NotamCard notams={notams} />
     </>
   );
 }

@@ -6,7 +6,7 @@ import { notamCollection } from './queries.ts';
 export function EditNotamScreen(): ReactElement {
   return (
     <RouteRecord collection={notamCollection} permission="notam:write">
-      {(notam) => <NotamForm notam={notam} initialFields={notam} />}
+      {(notam) => <NotamForm draftKey={`notam:${notam.id}`} notam={notam} initialFields={notam} />}
     </RouteRecord>
   );
 }

@@ -4,30 +4,35 @@ import type { ReactElement } from 'react';
 import { useNow } from '../../sync/useNow.ts';
 import { useRecord } from '../../sync/useRecord.ts';
 import { FallbackScreen } from '../../ui/LoadFallback.tsx';
-import { useAssetCatalog } from '../assets/catalog.ts';
+import { useAssetCatalog, useLayerAssets } from '../assets/catalog.ts';
 import { discrepancyCollection } from '../discrepancies/queries.ts';
 import { PermissionGuard } from '../records/PermissionGuard.tsx';
 import { NotamForm } from './NotamForm.tsx';
 
 const TITLE = 'Record a NOTAM';
 
-/** The route parameter `discrepancyId` links the NOTAM to that finding and selects its surface. */
+type RouteParameters = {
+  /** Links the NOTAM to this discrepancy, and selects its surface. */
+  discrepancyId?: string;
+  /** Selects this surface. */
+  surfaceName?: string;
+};
+
 export function NewNotamScreen(): ReactElement {
   const now = useNow();
-  const { discrepancyId = null } = useLocalSearchParams<{ discrepancyId?: string }>();
+  const { discrepancyId = null, surfaceName = null } = useLocalSearchParams<RouteParameters>();
   const discrepancy = useRecord(discrepancyCollection, discrepancyId);
   const catalog = useAssetCatalog();
+  const surfaces = useLayerAssets(SURFACE_LAYER_NAMES);
   if (discrepancy.status === 'loading' || catalog.status === 'loading')
     return <FallbackScreen title={TITLE} state={{ status: 'loading' }} />;
 
-  const assetIds = (catalog.data ?? [])
-    .filter((layer) => SURFACE_LAYER_NAMES.includes(layer.name))
-    .flatMap((layer) => layer.assets)
-    .filter((surface) => surface.name === discrepancy.data?.locationName)
-    .map((surface) => surface.id);
+  const selectedName = discrepancy.data?.locationName ?? surfaceName;
+  const assetIds = surfaces.filter(({ name }) => name === selectedName).map(({ id }) => id);
   return (
     <PermissionGuard title={TITLE} permission="notam:write">
       <NotamForm
+        draftKey={`notam:new:${discrepancyId ?? surfaceName}`}
         initialFields={{
           number: '',
           text: '',

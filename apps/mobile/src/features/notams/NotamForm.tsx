@@ -2,13 +2,13 @@ import { suggestTitle } from '@airfield/domain/discrepancies/conversion';
 import { NOTAM_ERRORS } from '@airfield/domain/notams/errors';
 import { hasRequiredSurfaces, hasValidPeriod } from '@airfield/domain/notams/rules';
 import { notamFieldsSchema, type Notam, type NotamFields } from '@airfield/domain/notams/schemas';
-import { compact, uniq, uniqBy } from 'es-toolkit/array';
+import { compact, uniqBy } from 'es-toolkit/array';
 import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useAirportClock } from '../../sync/airportContext.ts';
 import { useActiveRecords } from '../../sync/useActiveRecords.ts';
 import { useDraftForm } from '../../sync/useDraftForm.ts';
 import { useRecord } from '../../sync/useRecord.ts';
-import { useRecordMutations } from '../../sync/useRecordMutations.ts';
 import { InstantField } from '../../ui/form/DateFields.tsx';
 import { FormScreen } from '../../ui/form/FormScreen.tsx';
 import { SelectField } from '../../ui/form/SelectField.tsx';
@@ -16,17 +16,18 @@ import { SwitchField } from '../../ui/form/SwitchField.tsx';
 import { TextField } from '../../ui/form/TextField.tsx';
 import { goBack } from '../../ui/navigation.ts';
 import type { Option } from '../../ui/OptionSheet.tsx';
-import { useAssetLookup } from '../assets/catalog.ts';
 import { discrepancyCollection } from '../discrepancies/queries.ts';
 import { FilingNotice } from './FilingNotice.tsx';
-import { notamCollection } from './queries.ts';
+import { formatZuluTime } from './formatZuluTime.ts';
+import { useNotamMutations } from './mutations.ts';
 import { SurfacesField } from './SurfacesField.tsx';
+import { TextSuggestion } from './TextSuggestion.tsx';
 
 const formSchema = notamFieldsSchema
   .refine(hasRequiredSurfaces, { path: ['assetIds'], error: NOTAM_ERRORS.notam_surface_required.message })
   .refine(hasValidPeriod, { path: ['endsAt'], error: NOTAM_ERRORS.notam_period_invalid.message });
 
-/** Offers the open findings, and the one with `linkedId` whatever its status. */
+/** Offers the open discrepancies, and the one with `linkedId` whatever its status. */
 function useDiscrepancyOptions(linkedId: string | null): Option<string>[] {
   const { data: openDiscrepancies = [] } = useActiveRecords(discrepancyCollection);
   const { data: linkedDiscrepancy } = useRecord(discrepancyCollection, linkedId);
@@ -37,37 +38,37 @@ function useDiscrepancyOptions(linkedId: string | null): Option<string>[] {
   }));
 }
 
-export function NotamForm({
-  notam,
-  initialFields,
-}: {
+function describeZuluTime(instant: string): string {
+  return `Airport time. In Zulu it is ${formatZuluTime(instant)}.`;
+}
+
+interface NotamFormProps {
+  draftKey: string;
+  /** Without it, the form creates a NOTAM. */
   notam?: Notam;
   initialFields: NotamFields;
-}): ReactElement {
+}
+
+export function NotamForm({ draftKey, notam, initialFields }: NotamFormProps): ReactElement {
   const clock = useAirportClock();
-  const getAsset = useAssetLookup();
   const discrepancyOptions = useDiscrepancyOptions(initialFields.discrepancyId);
-  const { createRecord, updateRecord } = useRecordMutations(notamCollection);
-  const { control, recordId, baseRecord, discardDraft, submitWith } = useDraftForm({
-    draftKey: notam ? `notam:${notam.id}` : `notam:new:${initialFields.discrepancyId}`,
+  const { createNotam, editNotam } = useNotamMutations();
+  const { control, setValue, recordId, baseRecord, discardDraft, submitWith } = useDraftForm({
+    draftKey,
     schema: formSchema,
     defaultValues: initialFields,
     record: notam,
   });
 
+  const values = useWatch({ control }) as NotamFields;
+
   function saveNotam(fields: NotamFields): boolean {
-    const surfaceNames = uniq(compact(fields.assetIds.map((id) => getAsset(id)?.name)));
-    const dependencyIds = compact([fields.discrepancyId, ...fields.assetIds]);
-    return baseRecord
-      ? updateRecord(baseRecord, fields, {
-          dependencyIds,
-          sideEffects: [{ type: 'update', entity: 'notam', recordId, fields: { surfaceNames } }],
-        })
-      : createRecord(
-          { id: recordId, ...fields },
-          { surfaceNames, cancelledAt: null, cancelledBy: null },
-          { dependencyIds },
-        );
+    return baseRecord ? editNotam(baseRecord, fields) : createNotam(recordId, fields);
+  }
+
+  function fillFields(fields: Partial<NotamFields>): void {
+    for (const [name, value] of Object.entries(fields))
+      setValue(name as keyof NotamFields, value, { shouldValidate: true });
   }
 
   return (
@@ -82,20 +83,22 @@ export function NotamForm({
         control={control}
         name="text"
         label="Text"
-        placeholder="As it was filed"
+        placeholder="Paste or type it as it was filed"
         autoCapitalize="characters"
         autoCorrect={false}
         multiline
       />
+      <TextSuggestion fields={values} onAccept={fillFields} />
       <TextField
         control={control}
         name="number"
         label="Number"
+        placeholder="Such as 01/014"
         isOptional
         autoCapitalize="characters"
         autoCorrect={false}
       />
-      <SurfacesField control={control} name="assetIds" label="Surfaces" />
+      <SurfacesField control={control} name="assetIds" label="Surfaces" isOptional={!values.closesSurfaces} />
       <SwitchField
         control={control}
         name="closesSurfaces"
@@ -106,7 +109,7 @@ export function NotamForm({
         control={control}
         name="startsAt"
         label="Starts"
-        hint="Airport time, not Zulu."
+        hint={describeZuluTime(values.startsAt)}
         clock={clock}
       />
       <InstantField
@@ -114,16 +117,18 @@ export function NotamForm({
         name="endsAt"
         label="Ends"
         isOptional
-        hint="Without an end, it runs until you cancel it."
+        hint={
+          values.endsAt ? describeZuluTime(values.endsAt) : 'Without an end, it runs until you cancel it.'
+        }
         clock={clock}
       />
       <SelectField
         control={control}
         name="discrepancyId"
-        label="Finding"
+        label="Discrepancy"
         isOptional
-        placeholder="Choose a finding"
-        options={discrepancyOptions}
+        placeholder="None"
+        options={[{ value: null, label: 'None' }, ...discrepancyOptions]}
       />
     </FormScreen>
   );

@@ -1,4 +1,6 @@
-import { isNotamCurrent } from '@airfield/domain/notams/rules';
+import { getNotamStatus, isNotamCurrent } from '@airfield/domain/notams/rules';
+import type { Notam } from '@airfield/domain/notams/schemas';
+import { isClosureInEffect } from '@airfield/domain/runwayStatus/rules';
 import { compareInstants } from '@airfield/domain/time/airportTime';
 import { router } from 'expo-router';
 import Megaphone from 'lucide-react-native/icons/megaphone';
@@ -22,15 +24,24 @@ const PERIOD_OPTIONS = [
 ];
 const NEW_NOTAM_ACTION = { label: 'Record a NOTAM', onPress: () => router.push('/notams/new') };
 
+const SECTION_TITLES = ['Closures', 'Conditions', 'Starting later'] as const;
+
+function getSectionTitle(notam: Notam, now: string): (typeof SECTION_TITLES)[number] {
+  if (getNotamStatus(notam, now) === 'scheduled') return 'Starting later';
+  return isClosureInEffect(notam, now) ? 'Closures' : 'Conditions';
+}
+
 export function NotamListScreen(): ReactElement {
   const now = useNow();
   const canWrite = usePermission('notam:write');
   const [isCurrent, setIsCurrent] = useState(true);
+  const getSectionIndex = (notam: Notam): number => SECTION_TITLES.indexOf(getSectionTitle(notam, now));
   const notams = useRecordList(notamCollection, {
     source: isCurrent ? 'active' : 'history',
     query: { isCurrent },
     matches: (notam) => isNotamCurrent(notam, now) === isCurrent,
-    compare: (first, second) => compareInstants(first.startsAt, second.startsAt),
+    compare: (first, second) =>
+      getSectionIndex(first) - getSectionIndex(second) || compareInstants(first.startsAt, second.startsAt),
   });
 
   return (
@@ -44,13 +55,18 @@ export function NotamListScreen(): ReactElement {
       <RecordList
         state={notams}
         header={<FilingNotice />}
+        getSectionTitle={isCurrent ? (notam) => getSectionTitle(notam, now) : undefined}
         renderRow={(notam) => <NotamRow notam={notam} />}
         empty={
           <EmptyState
             icon={Megaphone}
             title={isCurrent ? 'No current NOTAMs' : 'No ended NOTAMs'}
-            message="Record each NOTAM that you file. Closures then show on Home and on the map."
-            action={canWrite && NEW_NOTAM_ACTION}
+            message={
+              isCurrent
+                ? 'Each NOTAM that the airport files is recorded here. Closures then show on Home and on the map.'
+                : 'A NOTAM moves here once it expires or is cancelled.'
+            }
+            action={isCurrent && canWrite && NEW_NOTAM_ACTION}
           />
         }
       />

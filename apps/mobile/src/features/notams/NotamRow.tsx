@@ -1,11 +1,8 @@
-import {
-  formatNotamTitle,
-  getNotamStatus,
-  NOTAM_STATUS_LABELS,
-  type NotamStatus,
-} from '@airfield/domain/notams/rules';
+import { getNotamBody } from '@airfield/domain/notams/parseNotamText';
+import { getNotamStatus, NOTAM_STATUS_LABELS, type NotamStatus } from '@airfield/domain/notams/rules';
 import type { Notam } from '@airfield/domain/notams/schemas';
 import { isClosureInEffect } from '@airfield/domain/runwayStatus/rules';
+import { joinDetails } from '@airfield/domain/text/format';
 import { formatDayAndTime, type AirportClock } from '@airfield/domain/time/format';
 import { router } from 'expo-router';
 import Megaphone from 'lucide-react-native/icons/megaphone';
@@ -17,7 +14,6 @@ import { IconTile } from '../../ui/IconTile.tsx';
 import { Row } from '../../ui/layout.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { LocationBadge } from '../../ui/LocationBadge.tsx';
-import { Text } from '../../ui/Text.tsx';
 import type { Tone } from '../../ui/theme.ts';
 import { SyncBadge } from '../sync/SyncBadge.tsx';
 
@@ -48,10 +44,14 @@ export function NotamBadges({ notam }: { notam: Notam }): ReactElement {
       {notam.surfaceNames.map((name) => (
         <LocationBadge key={name} locationName={name} />
       ))}
-      {notam.closesSurfaces && (
-        <Badge label="Closure" icon={X} tone={status === 'active' ? 'danger' : 'neutral'} />
+      {isClosureInEffect(notam, now) ? (
+        <Badge label="Closed now" icon={X} tone="danger" />
+      ) : (
+        <>
+          {notam.closesSurfaces && <Badge label="Closure" icon={X} />}
+          <Badge label={NOTAM_STATUS_LABELS[status]} tone={STATUS_TONES[status]} />
+        </>
       )}
-      <Badge label={NOTAM_STATUS_LABELS[status]} tone={STATUS_TONES[status]} />
     </>
   );
 }
@@ -60,13 +60,11 @@ export const NotamRow = memo(function NotamRow({ notam }: { notam: Notam }): Rea
   const clock = useAirportClock();
   return (
     <ListRow
-      title={notam.text}
-      leading={<IconTile icon={Megaphone} tone={getNotamTone(notam, clock.now)} />}
+      title={getNotamBody(notam.text)}
+      subtitle={joinDetails(notam.number, describePeriod(notam, clock))}
+      leading={<IconTile icon={Megaphone} tone={getNotamTone(notam, clock.now)} size={48} />}
       onPress={() => router.push(`/notams/${notam.id}`)}
     >
-      <Text variant="caption">
-        {formatNotamTitle(notam)} · {describePeriod(notam, clock)}
-      </Text>
       <Row wrap>
         <NotamBadges notam={notam} />
         <SyncBadge recordId={notam.id} />

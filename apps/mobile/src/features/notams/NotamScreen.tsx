@@ -1,26 +1,27 @@
+import { getNotamBody } from '@airfield/domain/notams/parseNotamText';
 import { formatNotamTitle, getNotamRetentionEndDate, isNotamCurrent } from '@airfield/domain/notams/rules';
 import type { Notam } from '@airfield/domain/notams/schemas';
 import { isClosureInEffect } from '@airfield/domain/runwayStatus/rules';
-import { joinDetails } from '@airfield/domain/text/format';
-import { toAirportTime } from '@airfield/domain/time/airportTime';
 import { formatDateTime } from '@airfield/domain/time/format';
 import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactElement } from 'react';
-import { useAirportClock, useMembership, usePermission } from '../../sync/airportContext.ts';
+import { useAirportClock, usePermission } from '../../sync/airportContext.ts';
 import { useRecord } from '../../sync/useRecord.ts';
-import { useRecordMutations } from '../../sync/useRecordMutations.ts';
 import { Banner } from '../../ui/Banner.tsx';
 import { BottomBar } from '../../ui/BottomBar.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { Card } from '../../ui/Card.tsx';
 import { ConfirmSheet } from '../../ui/ConfirmSheet.tsx';
 import { DetailRow } from '../../ui/DetailRow.tsx';
+import { Column } from '../../ui/layout.tsx';
+import { ListRow } from '../../ui/ListRow.tsx';
 import { OverflowMenu } from '../../ui/OverflowMenu.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { ScrollContent } from '../../ui/ScrollContent.tsx';
 import { Section } from '../../ui/Section.tsx';
+import { Text } from '../../ui/Text.tsx';
 import { SurfaceMap } from '../assets/SurfaceMap.tsx';
 import { TimelineSection } from '../audit/TimelineSection.tsx';
 import { WorkOrderLinkRow } from '../discrepancies/DiscrepancyOutcome.tsx';
@@ -30,25 +31,31 @@ import { useMemberNames } from '../members/queries.ts';
 import { RecordHeading } from '../records/RecordHeading.tsx';
 import { RouteRecord } from '../records/RouteRecord.tsx';
 import { useDeleteMenuItem } from '../records/useDeleteMenuItem.tsx';
+import { formatZuluTime } from './formatZuluTime.ts';
+import { useNotamMutations } from './mutations.ts';
 import { getNotamTone, NotamBadges } from './NotamRow.tsx';
 import { notamCollection } from './queries.ts';
 
-function formatLocalAndZulu(instant: string, timezone: string): string {
-  return joinDetails(formatDateTime(instant, timezone), toAirportTime(instant, 'utc').toFormat("ddHHmm'Z'"));
+function InstantRow({ label, instant }: { label: string; instant: string }): ReactElement {
+  const { timezone } = useAirportClock();
+  return (
+    <ListRow
+      title={label}
+      titleVariant="body"
+      titleColor="textSecondary"
+      trailing={
+        <Column align="flex-end">
+          <Text>{formatDateTime(instant, timezone)}</Text>
+          <Text variant="caption">{formatZuluTime(instant)}</Text>
+        </Column>
+      }
+    />
+  );
 }
 
 function CancellationBar({ notam }: { notam: Notam }): ReactElement {
-  const { userId } = useMembership();
-  const { performAction } = useRecordMutations(notamCollection);
+  const { cancelNotam } = useNotamMutations();
   const [isConfirming, setIsConfirming] = useState(false);
-
-  function cancelNotam(): void {
-    performAction(notam, 'cancel', {
-      label: 'Cancel NOTAM',
-      confirmation: 'Cancellation recorded',
-      optimisticFields: { cancelledAt: new Date().toISOString(), cancelledBy: userId },
-    });
-  }
 
   return (
     <>
@@ -60,7 +67,7 @@ function CancellationBar({ notam }: { notam: Notam }): ReactElement {
           title={`Is ${formatNotamTitle(notam)} cancelled?`}
           message="This ends it in your log only. Cancel it with the FAA first."
           confirmLabel="Mark cancelled"
-          onConfirm={cancelNotam}
+          onConfirm={() => cancelNotam(notam)}
           onClose={() => setIsConfirming(false)}
         />
       )}
@@ -87,6 +94,7 @@ function NotamDetail({
     onPress: () => router.push(`/notams/${notam.id}/edit`),
   };
   const title = formatNotamTitle(notam);
+  const body = getNotamBody(notam.text);
   const isCurrent = isNotamCurrent(notam, now);
   const highlights = notam.assetIds.map((assetId) => ({
     assetId,
@@ -97,33 +105,39 @@ function NotamDetail({
   return (
     <Screen title={title} actions={canWrite && <OverflowMenu title={title} items={[editItem, deleteItem]} />}>
       <ScrollContent onRefresh={onRefresh}>
-        <RecordHeading recordId={notam.id} title={notam.text}>
+        <RecordHeading recordId={notam.id} title={body}>
           <NotamBadges notam={notam} />
         </RecordHeading>
         {isCurrent && discrepancy?.status === 'corrected' && (
           <Banner
             icon={TriangleAlert}
             tone="warning"
-            message="The finding is corrected, but this NOTAM has not been cancelled."
+            message="The discrepancy is corrected, but this NOTAM has not been cancelled."
           />
         )}
         <SurfaceMap title={title} assetIds={notam.assetIds} highlights={highlights} />
         <Card>
-          <DetailRow label="Starts" value={formatLocalAndZulu(notam.startsAt, timezone)} />
-          <DetailRow
-            label="Ends"
-            value={notam.endsAt ? formatLocalAndZulu(notam.endsAt, timezone) : 'When cancelled'}
-          />
+          <InstantRow label="Starts" instant={notam.startsAt} />
+          {notam.endsAt ? (
+            <InstantRow label="Ends" instant={notam.endsAt} />
+          ) : (
+            <DetailRow label="Ends" value="When cancelled" />
+          )}
           <DetailRow label="Recorded by" value={getMemberName(notam.createdBy) ?? 'A colleague'} />
-          {notam.cancelledAt ? (
-            <DetailRow label="Cancelled" value={formatLocalAndZulu(notam.cancelledAt, timezone)} />
-          ) : null}
+          {notam.cancelledAt ? <InstantRow label="Cancelled" instant={notam.cancelledAt} /> : null}
           {notam.cancelledBy ? (
             <DetailRow label="Cancelled by" value={getMemberName(notam.cancelledBy) ?? 'A colleague'} />
           ) : null}
         </Card>
+        {body !== notam.text && (
+          <Section title="As filed">
+            <Card isPadded>
+              <Text selectable>{notam.text}</Text>
+            </Card>
+          </Section>
+        )}
         {discrepancy && (
-          <Section title="Finding">
+          <Section title="Discrepancy">
             <Card>
               <DiscrepancyRow discrepancy={discrepancy} />
               {discrepancy.workOrderId ? <WorkOrderLinkRow workOrderId={discrepancy.workOrderId} /> : null}

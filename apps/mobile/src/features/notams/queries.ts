@@ -26,11 +26,11 @@ export const notamCollection: Collection<Notam> = {
     startsAt: { label: 'Starts', format: 'dateTime' },
     endsAt: { label: 'Ends', format: 'dateTime' },
     cancelledAt: { label: 'Cancelled', format: 'dateTime' },
-    discrepancyId: { label: 'Finding' },
+    discrepancyId: { label: 'Discrepancy' },
   },
 };
 
-/** Returns a finding's NOTAMs. The current ones are on the phone, so they show offline too. */
+/** Returns a discrepancy's NOTAMs. The current ones are on the phone, so they show offline too. */
 export function useDiscrepancyNotams(discrepancyId: string | null): LoadState<Notam[]> {
   const matches = (notam: Notam): boolean => discrepancyId !== null && notam.discrepancyId === discrepancyId;
   const { data: currentNotams = [] } = useActiveRecords(notamCollection);
@@ -41,6 +41,13 @@ export function useDiscrepancyNotams(discrepancyId: string | null): LoadState<No
   });
   const notams = uniqBy([...currentNotams.filter(matches), ...(history.data ?? [])], (notam) => notam.id);
   return notams.length > 0 ? { ...history, status: 'ready', data: notams } : history;
+}
+
+/** Returns the NOTAMs that name the asset and are in effect or upcoming. */
+export function useAssetNotams(assetId: string): Notam[] {
+  const now = useNow();
+  const { data: notams = [] } = useActiveRecords(notamCollection);
+  return notams.filter((notam) => notam.assetIds.includes(assetId) && isNotamCurrent(notam, now));
 }
 
 export function useClosureHighlights(): SurfaceHighlight[] {

@@ -1,8 +1,9 @@
 import { getDesignator } from '@airfield/domain/assets/locationSign';
 import { RUNWAY_CONDITION_LABELS, type RunwayCondition } from '@airfield/domain/runwayStatus/rules';
+import { chunk } from 'es-toolkit/array';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Column, Row } from '../../ui/layout.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { DARK_COLORS, RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../../ui/theme.ts';
@@ -11,14 +12,20 @@ import { useRunways } from '../assets/useRunways.ts';
 import { CONDITION_APPEARANCES } from './conditionAppearance.ts';
 import { useRunwayStatuses, useStalenessLabel } from './queries.ts';
 
+/** With its gap, at the default text size. */
+const MIN_TILE_WIDTH = 88;
+const TILE_GAP = SPACING.xs + SPACING.xxs;
+
 interface RunwayTileProps {
   runwayName: string;
   /** Undefined until the status has loaded. */
   condition: RunwayCondition | undefined;
   isStale: boolean;
+  /** Aligns the tiles of several rows. Otherwise a longer label gets more of the row. */
+  hasEqualWidth: boolean;
 }
 
-function RunwayTile({ runwayName, condition, isStale }: RunwayTileProps): ReactElement {
+function RunwayTile({ runwayName, condition, isStale, hasEqualWidth }: RunwayTileProps): ReactElement {
   const { icon: Glyph, tone } = CONDITION_APPEARANCES[condition ?? 'no_reports'];
   const color = DARK_COLORS[isStale ? 'neutral' : tone];
   const label = condition ? RUNWAY_CONDITION_LABELS[condition] : 'Not loaded';
@@ -26,7 +33,7 @@ function RunwayTile({ runwayName, condition, isStale }: RunwayTileProps): ReactE
     <Touchable
       aria-label={`${runwayName}: ${label}`}
       onPress={() => router.push({ pathname: '/runway-status', params: { runwayName } })}
-      style={styles.tile}
+      style={[styles.tile, hasEqualWidth && { flexBasis: 0 }]}
     >
       <Text variant="label" numberOfLines={1} style={{ color: isStale ? color : DARK_COLORS.text }}>
         {getDesignator(runwayName).replace('-', '/') || runwayName}
@@ -45,25 +52,36 @@ function RunwayTile({ runwayName, condition, isStale }: RunwayTileProps): ReactE
   );
 }
 
+/** Returns the count that fills the fewest rows evenly: four tiles that do not fit in one row make two rows of two. */
+function useColumnCount(tileCount: number): number {
+  const { width, fontScale } = useWindowDimensions();
+  const maxColumnCount = Math.max(1, Math.floor((width - 2 * SPACING.lg) / (MIN_TILE_WIDTH * fontScale)));
+  return Math.ceil(tileCount / Math.ceil(tileCount / maxColumnCount));
+}
+
 /** For Home's dark header. The tiles wrap, so that no closure is scrolled out of view. */
 export function RunwayStatusStrip(): ReactElement | null {
   const runways = useRunways();
   const { data: statuses } = useRunwayStatuses();
   const stalenessLabel = useStalenessLabel();
+  const columnCount = useColumnCount(runways.length);
   if (runways.length === 0) return null;
 
   return (
-    <Column gap="xs" style={styles.strip}>
-      <View style={styles.tiles}>
-        {runways.map(({ name }) => (
-          <RunwayTile
-            key={name}
-            runwayName={name}
-            condition={statuses?.find(({ runwayName }) => runwayName === name)?.condition}
-            isStale={stalenessLabel !== null}
-          />
-        ))}
-      </View>
+    <Column style={styles.strip}>
+      {chunk(runways, columnCount).map((rowRunways, rowIndex) => (
+        <View key={rowIndex} style={styles.row}>
+          {rowRunways.map(({ name }) => (
+            <RunwayTile
+              key={name}
+              runwayName={name}
+              condition={statuses?.find(({ runwayName }) => runwayName === name)?.condition}
+              isStale={stalenessLabel !== null}
+              hasEqualWidth={columnCount < runways.length}
+            />
+          ))}
+        </View>
+      ))}
       {stalenessLabel ? (
         <Text variant="caption" style={{ color: DARK_COLORS.textSecondary }}>
           Runway status {stalenessLabel}
@@ -74,12 +92,11 @@ export function RunwayStatusStrip(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  strip: { paddingTop: SPACING.md, paddingHorizontal: SPACING.lg },
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs + SPACING.xxs },
+  strip: { gap: TILE_GAP, paddingTop: SPACING.md, paddingHorizontal: SPACING.lg },
+  row: { flexDirection: 'row', gap: TILE_GAP },
   tile: {
     flexGrow: 1,
-    minWidth: 84,
-    maxWidth: '100%',
+    flexShrink: 1,
     minHeight: TOUCH_TARGET_SIZE,
     gap: SPACING.xxs,
     padding: SPACING.sm,

@@ -10,27 +10,46 @@ import type { Tone } from '../../ui/theme.ts';
 interface ConditionAppearance {
   icon: IconComponent;
   tone: Tone;
+  title: string;
   message: string;
 }
 
 export const CONDITION_APPEARANCES: Record<RunwayCondition, ConditionAppearance> = {
-  closed: { icon: X, tone: 'danger', message: 'A NOTAM in your log closes this runway.' },
-  debris: { icon: Bolt, tone: 'danger', message: 'Debris on this runway has not been removed.' },
+  closed: { icon: X, tone: 'danger', title: 'Closed', message: 'A NOTAM in your log closes this runway.' },
+  debris: {
+    icon: Bolt,
+    tone: 'danger',
+    title: 'Debris',
+    message: 'Debris on this runway has not been removed.',
+  },
   possible_debris: {
     icon: Bolt,
     tone: 'danger',
+    title: 'Possible debris',
     message: 'Debris is on a runway, and the report does not say which.',
   },
-  lights_below_limit: { icon: Lightbulb, tone: 'danger', message: 'A lighting system is below its limit.' },
+  lights_below_limit: {
+    icon: Lightbulb,
+    tone: 'danger',
+    title: 'Lights out',
+    message: 'A lighting system is below its limit.',
+  },
   lights_warning: {
     icon: Lightbulb,
     tone: 'warning',
+    title: 'Lighting warning',
     message: 'A lighting system is at its limit, or has lights out side by side.',
   },
-  notam: { icon: Megaphone, tone: 'primary', message: 'A NOTAM for this runway is in effect or upcoming.' },
+  notam: {
+    icon: Megaphone,
+    tone: 'primary',
+    title: 'NOTAM',
+    message: 'A NOTAM for this runway is in effect or upcoming.',
+  },
   no_reports: {
     icon: Info,
     tone: 'neutral',
+    title: 'No reports',
     message: 'No NOTAM or debris is logged, and no lighting system has reached its limit.',
   },
 };

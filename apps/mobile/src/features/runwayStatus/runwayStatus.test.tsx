@@ -1,9 +1,11 @@
+import { reportDiscrepancy } from '@airfield/testing/factories/discrepancies';
 import { reportFod } from '@airfield/testing/factories/fod';
 import {
   createLightedRunway,
   createRunwayLight,
   markOutOfService,
 } from '@airfield/testing/factories/lighting';
+import { createNotam } from '@airfield/testing/factories/notams';
 import { createPart } from '@airfield/testing/factories/warehouse';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createAirport, renderApp, waitUntilSynced } from '../../../test/renderApp.tsx';
@@ -37,6 +39,47 @@ it('shows a closure that was recorded offline, with the age of the status', asyn
   expect(await screen.findByText(/^Runway status as of/)).toBeOnTheScreen();
 });
 
+it("lists only the discrepancies on a runway with that runway's status", async () => {
+  const airport = await createAirport();
+  await createLightedRunway(airport);
+  await reportDiscrepancy(airport, { description: 'Hole in the runway', lat: 40, lng: -104.995 });
+  await reportDiscrepancy(airport, { description: 'Hole in the fence', lat: 40.01, lng: -104.995 });
+
+  await renderApp(airport.supervisor, '/runway-status?runwayName=Runway 9-27');
+
+  expect(screen.getByText(/^Hole in/)).toHaveTextContent('Hole in the runway');
+});
+
+describe('the NOTAM form', () => {
+  it('fills in its fields from the filed text', async () => {
+    const airport = await createAirport();
+    const { runway } = await createLightedRunway(airport);
+    const phone = await renderApp(airport.supervisor, '/notams/new');
+
+    await fillField('Text', '!ZCR 05/014 ZCR RWY 09/27 CLSD 2605011200-2605021200');
+    await press('Fill in');
+    await press('Save NOTAM');
+    await waitUntilSynced(phone);
+
+    expect(await airport.manager.list('notams')).toMatchObject([
+      { number: '05/014', assetIds: [runway.id], closesSurfaces: true, endsAt: '2026-05-02T12:00:00.000Z' },
+    ]);
+  });
+
+  it('unlinks a discrepancy', async () => {
+    const airport = await createAirport();
+    const { id } = await createNotam(airport, { discrepancyId: (await reportDiscrepancy(airport)).id });
+    const phone = await renderApp(airport.supervisor, `/notams/${id}/edit`);
+
+    await press(/^Discrepancy: /);
+    await press('None');
+    await press('Save NOTAM');
+    await waitUntilSynced(phone);
+
+    expect(await airport.manager.get(`notams/${id}`)).toMatchObject({ discrepancyId: null });
+  });
+});
+
 describe('lighting', () => {
   it('creates the work order with the failed lights and their lamps in one tap', async () => {
     const airport = await createAirport();
@@ -56,6 +99,16 @@ describe('lighting', () => {
     expect(await airport.manager.list('work-orders')).toMatchObject([
       { assetIds: [lights[0].id], neededParts: [{ partId: part.id, quantityNeeded: 1 }], part139: true },
     ]);
+  });
+
+  it('stays off the Home of a maintenance lead without the airfield scope', async () => {
+    const airport = await createAirport();
+    const { lights } = await createLightedRunway(airport);
+    await markOutOfService(airport, lights[0]);
+
+    await renderApp(await airport.addMember({ role: 'maintenance', scopes: ['non_airfield'] }));
+
+    expect(await screen.findByText('Nothing needs attention.')).toBeOnTheScreen();
   });
 
   it('lets a manager add an ungrouped light to a system', async () => {

@@ -13,7 +13,7 @@ import { ListRow } from '../../ui/ListRow.tsx';
 import { ModalScreen } from '../../ui/ModalScreen.tsx';
 import { useFlags } from '../system/queries.ts';
 import { IdentificationCard } from './IdentificationCard.tsx';
-import { useSpecies, useSpeciesUsage } from './queries.ts';
+import { useMostSeenSpecies, useSpecies } from './queries.ts';
 import { SpeciesImage } from './SpeciesImage.tsx';
 import { SpeciesPicker } from './SpeciesPicker.tsx';
 import { SpeciesTileRow } from './SpeciesTileRow.tsx';
@@ -30,7 +30,7 @@ export function SpeciesField<Values extends FieldValues>({
 }: SpeciesFieldProps<Values>): ReactElement {
   const { value: name, setValue, isInvalid, frameProps } = useField<Values, string | null>(props);
   const { catalogSpecies } = useSpecies(name);
-  const mostSeenNames = useSpeciesUsage().map((species) => species.name);
+  const mostSeenNames = useMostSeenSpecies().map((species) => species.name);
   const identifier = useServices().createSpeciesIdentifier(useAccount().api, useFlags());
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [photo, setPhoto] = useState<MediaFile | null>(null);

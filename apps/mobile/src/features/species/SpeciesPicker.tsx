@@ -58,7 +58,7 @@ export function SpeciesPicker({ header, onSelect }: SpeciesPickerProps): ReactEl
         ListHeaderComponent={<View style={search ? styles.hidden : undefined}>{header}</View>}
         ListEmptyComponent={
           state.status === 'ready' ? (
-            <NoMatches filterLabels={[search]} onClear={() => setSearchText('')} />
+            <NoMatches filterLabels={[`“${search}”`]} onClear={() => setSearchText('')} />
           ) : (
             <LoadFallback state={state} />
           )

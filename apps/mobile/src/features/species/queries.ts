@@ -5,6 +5,7 @@ import {
   type SpeciesFields,
   type SpeciesUsage,
 } from '@airfield/domain/species/schemas';
+import { differenceBy } from 'es-toolkit/array';
 import { usePermission } from '../../sync/airportContext.ts';
 import { ALL_RECORDS, type Collection } from '../../sync/collection.ts';
 import { useActiveRecords } from '../../sync/useActiveRecords.ts';
@@ -35,6 +36,12 @@ export function useSpeciesCatalog(): LoadState<CatalogSpecies[]> {
 /** Returns the species that the airport has reported, the most frequent first. */
 export function useSpeciesUsage(): SpeciesUsage[] {
   return useViewItems<SpeciesUsage>({ path: '/species/usage', entities: ['wildlife_event'] }).data ?? [];
+}
+
+/** Like `useSpeciesUsage`, but without entries such as "Unknown bird", which lead most imported strike records. */
+export function useMostSeenSpecies(): SpeciesUsage[] {
+  const unidentifiedSpecies = useSpeciesCatalog().data?.filter(({ group }) => group === 'unknown') ?? [];
+  return differenceBy(useSpeciesUsage(), unidentifiedSpecies, ({ name }) => name);
 }
 
 /** What is known about a species name, which may be in neither the catalog nor the airport's list. */

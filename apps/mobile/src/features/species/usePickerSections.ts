@@ -3,7 +3,7 @@ import { matchesSearch } from '@airfield/domain/text/format';
 import { differenceBy, sortBy } from 'es-toolkit/array';
 import { useActiveRecords } from '../../sync/useActiveRecords.ts';
 import { mapLoadState, type LoadState } from '../../ui/loadState.ts';
-import { speciesCollection, useSpeciesCatalog, useSpeciesUsage } from './queries.ts';
+import { speciesCollection, useMostSeenSpecies, useSpeciesCatalog, useSpeciesUsage } from './queries.ts';
 
 const MOST_SEEN_COUNT = 9;
 
@@ -26,6 +26,7 @@ function listGroupSections(listedSpecies: SpeciesFields[]): PickerSection[] {
 /** Returns the picker's non-empty sections: the most seen species and each group, or else the matches of `search`. */
 export function usePickerSections(search: string): LoadState<PickerSection[]> {
   const usage = useSpeciesUsage();
+  const mostSeenSpecies = useMostSeenSpecies();
   const { data: airportSpecies = [] } = useActiveRecords(speciesCollection);
   const getEventCount = (name: string): number =>
     usage.find((species) => species.name === name)?.eventCount ?? 0;
@@ -40,7 +41,7 @@ export function usePickerSections(search: string): LoadState<PickerSection[]> {
     const sections = search
       ? [{ title: 'Matches', species: sortBy(matches, [({ name }) => -getEventCount(name), 'name']) }]
       : [
-          { title: 'Most seen here', species: usage.slice(0, MOST_SEEN_COUNT) },
+          { title: 'Most seen here', species: mostSeenSpecies.slice(0, MOST_SEEN_COUNT) },
           ...listGroupSections(listedSpecies),
           { title: 'Also reported here', species: sortBy(unlistedSpecies, ['name']) },
         ];

@@ -1,6 +1,6 @@
 import type { Facts } from '@airfield/domain/text/facts';
 import { formatCount } from '@airfield/domain/text/format';
-import { formatOccurrence, getEventTitle, listFactSections } from '@airfield/domain/wildlife/format';
+import { getEventTitle, listFactSections } from '@airfield/domain/wildlife/format';
 import { listAssessmentTriggers } from '@airfield/domain/wildlife/rules';
 import type { WildlifeEvent } from '@airfield/domain/wildlife/schemas';
 import type { ReactElement } from 'react';
@@ -13,7 +13,6 @@ import { Text } from '../../ui/Text.tsx';
 import { CustomAnswersSection } from '../customFields/CustomAnswersSection.tsx';
 import { RecordMap } from '../map/RecordMap.tsx';
 import { MediaSection } from '../media/MediaSection.tsx';
-import { useMemberNames } from '../members/queries.ts';
 import { useSpecies } from '../species/queries.ts';
 import { SpeciesImage } from '../species/SpeciesImage.tsx';
 import { AssessmentBanner } from './AssessmentBanner.tsx';
@@ -45,8 +44,7 @@ function FactSection({ title, facts }: { title: string; facts: Facts }): ReactEl
 }
 
 export function EventDetails({ event }: { event: WildlifeEvent }): ReactElement {
-  const { timezone, currency } = useAirport();
-  const reporterName = useMemberNames()(event.createdBy);
+  const { currency } = useAirport();
   const title = getEventTitle(event);
   return (
     <>
@@ -54,21 +52,23 @@ export function EventDetails({ event }: { event: WildlifeEvent }): ReactElement 
       {event.geometry && (
         <RecordMap geometry={event.geometry} title={title} {...EVENT_APPEARANCES[event.type]} />
       )}
-      <Card>
-        {event.species ? <SpeciesHistoryRow name={event.species} /> : null}
-        <DetailRow label="When" value={formatOccurrence(event, timezone)} />
-        {reporterName ? <DetailRow label="Reported by" value={reporterName} /> : null}
-      </Card>
+      <MediaSection entity="wildlife_event" record={event} recordTitle={title} />
       {event.remarks ? (
-        <Card isPadded>
-          <Text selectable>{event.remarks}</Text>
-        </Card>
+        <Section title="Remarks">
+          <Card isPadded>
+            <Text selectable>{event.remarks}</Text>
+          </Card>
+        </Section>
       ) : null}
       {listFactSections(event, currency).map(([sectionTitle, facts]) => (
         <FactSection key={sectionTitle} title={sectionTitle} facts={facts} />
       ))}
       <CustomAnswersSection module="wildlife" record={event} />
-      <MediaSection entity="wildlife_event" record={event} recordTitle={title} />
+      {event.species ? (
+        <Card>
+          <SpeciesHistoryRow name={event.species} />
+        </Card>
+      ) : null}
     </>
   );
 }

@@ -1,9 +1,8 @@
 import { capitalizeText, joinDetails } from '@airfield/domain/text/format';
 import { formatDay, formatTime } from '@airfield/domain/time/format';
-import { formatAnimalCount, getEventLocationName, getSpeciesLabel } from '@airfield/domain/wildlife/format';
+import { getEventLocationName, getSpeciesLabel } from '@airfield/domain/wildlife/format';
 import { listAssessmentTriggers } from '@airfield/domain/wildlife/rules';
 import { CONTROL_RESULT_LABELS, type WildlifeEvent } from '@airfield/domain/wildlife/schemas';
-import { DAMAGE_LABELS } from '@airfield/domain/wildlife/strikeSchemas';
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { useAirportClock } from '../../sync/airportContext.ts';
@@ -14,6 +13,7 @@ import { LocationBadge } from '../../ui/LocationBadge.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { SpeciesImage } from '../species/SpeciesImage.tsx';
 import { SyncBadge } from '../sync/SyncBadge.tsx';
+import { describeEvent } from './describeEvent.ts';
 
 const RESULT_TONES = {
   dispersed: 'success',
@@ -32,19 +32,13 @@ export const EventRow = memo(function EventRow({
   const clock = useAirportClock();
   const { id, species, occurredAt, controlResult } = event;
   const isStrike = event.type === 'strike';
-  const animalCount = formatAnimalCount(event);
   const locationName = getEventLocationName(event);
   const timeText = event.isTimeKnown ? formatTime(occurredAt, clock.timezone) : '';
 
   return (
     <ListRow
       title={getSpeciesLabel(species)}
-      subtitle={joinDetails(
-        showsDay && capitalizeText(formatDay(occurredAt, clock)),
-        animalCount && `${animalCount} ${isStrike ? 'struck' : 'seen'}`,
-        event.activity && capitalizeText(event.activity),
-        event.damage && DAMAGE_LABELS[event.damage],
-      )}
+      subtitle={joinDetails(showsDay && capitalizeText(formatDay(occurredAt, clock)), describeEvent(event))}
       leading={<SpeciesImage name={species} />}
       trailing={<SyncBadge recordId={id} fallback={<Text variant="caption">{timeText}</Text>} />}
       onPress={() => router.push(`/wildlife-events/${id}`)}

@@ -1,32 +1,26 @@
-import {
-  getEventLocationName,
-  getEventTitle,
-  getPdfFileName,
-  getSpeciesLabel,
-} from '@airfield/domain/wildlife/format';
-import { EVENT_TYPE_LABELS, type WildlifeEvent } from '@airfield/domain/wildlife/schemas';
+import { getEventTitle, getPdfFileName } from '@airfield/domain/wildlife/format';
+import { type WildlifeEvent } from '@airfield/domain/wildlife/schemas';
 import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactElement } from 'react';
 import { useAirport } from '../../sync/airportContext.ts';
-import { Badge } from '../../ui/Badge.tsx';
 import { BottomBar } from '../../ui/BottomBar.tsx';
 import { Button } from '../../ui/Button.tsx';
-import { LocationBadge } from '../../ui/LocationBadge.tsx';
 import { OverflowMenu } from '../../ui/OverflowMenu.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { ScrollContent } from '../../ui/ScrollContent.tsx';
-import { TabStrip } from '../../ui/TabStrip.tsx';
+import { SegmentedControl } from '../../ui/SegmentedControl.tsx';
 import { showToast } from '../../ui/toast.ts';
 import { CommentSection } from '../comments/CommentSection.tsx';
 import { useShareServerFile } from '../media/useShareServerFile.ts';
-import { RecordHeading } from '../records/RecordHeading.tsx';
 import { RouteRecord } from '../records/RouteRecord.tsx';
 import { useDeleteMenuItem } from '../records/useDeleteMenuItem.tsx';
 import { useQueuedMutation } from '../sync/queries.ts';
-import { EVENT_APPEARANCES } from './eventAppearance.ts';
 import { EventDetails } from './EventDetails.tsx';
+import { EventHeading } from './EventHeading.tsx';
+import { openNewEvent } from './navigation.ts';
 import { wildlifeEventCollection } from './queries.ts';
 
 function SharePdfButton({ event }: { event: WildlifeEvent }): ReactElement {
@@ -65,19 +59,17 @@ function EventView({
 
   return (
     <Screen title={`Wildlife ${type}`} actions={<OverflowMenu title={title} items={[deleteItem]} />}>
-      <TabStrip
-        options={[
-          { value: 'details', label: 'Details' },
-          { value: 'comments', label: 'Comments', count: comments.length || undefined },
-        ]}
-        value={tab}
-        onChange={setTab}
-      />
       <ScrollContent onRefresh={onRefresh}>
-        <RecordHeading recordId={id} title={getSpeciesLabel(event.species)}>
-          <LocationBadge locationName={getEventLocationName(event)} />
-          <Badge label={EVENT_TYPE_LABELS[type]} {...EVENT_APPEARANCES[type]} />
-        </RecordHeading>
+        <EventHeading event={event} />
+        <SegmentedControl
+          label="Show"
+          options={[
+            { value: 'details', label: 'Details' },
+            { value: 'comments', label: comments.length > 0 ? `Comments ${comments.length}` : 'Comments' },
+          ]}
+          value={tab}
+          onChange={setTab}
+        />
         {tab === 'details' ? (
           <EventDetails event={event} />
         ) : (
@@ -91,7 +83,15 @@ function EventView({
           variant="muted"
           onPress={() => router.push(`/wildlife-events/${id}/edit`)}
         />
-        {type === 'strike' && <SharePdfButton event={event} />}
+        {type === 'strike' ? (
+          <SharePdfButton event={event} />
+        ) : (
+          <Button
+            label="Seen again"
+            icon={Plus}
+            onPress={() => openNewEvent('sighting', { species: event.species })}
+          />
+        )}
       </BottomBar>
     </Screen>
   );

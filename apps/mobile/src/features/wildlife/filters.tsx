@@ -22,7 +22,7 @@ const FILTERS_BY_KIND: Record<Kind, WildlifeFilters> = {
 
 /** Each value is a number of days that ends with today. */
 const PERIOD_OPTIONS = [
-  { value: null, label: 'Any time' },
+  { value: undefined, label: 'Any time' },
   { value: 1, label: 'Today' },
   { value: 7, label: '7 days' },
   { value: 30, label: '30 days' },
@@ -56,13 +56,14 @@ interface EventFilters {
   clearFilters: () => void;
 }
 
-export function useEventFilters(initialDayCount: number | null): EventFilters {
+export function useEventFilters(initialDayCount?: number): EventFilters {
   const { timezone } = useAirport();
   const today = useAirportDate();
   const [kind, setKind] = useState<Kind>('all');
   const [dayCount, setDayCount] = useState(initialDayCount);
   const [species, setSpecies] = useState<string>();
-  const from = dayCount === null ? undefined : toInstant(addDays(today, 1 - dayCount), '00:00', timezone);
+  const from =
+    dayCount === undefined ? undefined : toInstant(addDays(today, 1 - dayCount), '00:00', timezone);
 
   return {
     filters: { ...FILTERS_BY_KIND[kind], species, from },
@@ -75,7 +76,13 @@ export function useEventFilters(initialDayCount: number | null): EventFilters {
           isSelected={kind !== 'all'}
           onChange={setKind}
         />
-        <SelectChip title="Period" options={PERIOD_OPTIONS} value={dayCount} onChange={setDayCount} />
+        <SelectChip
+          title="Period"
+          options={PERIOD_OPTIONS}
+          value={dayCount}
+          isSelected={dayCount !== undefined}
+          onChange={setDayCount}
+        />
         <SpeciesChip species={species} onChange={setSpecies} />
       </>
     ),
@@ -86,7 +93,7 @@ export function useEventFilters(initialDayCount: number | null): EventFilters {
     ]),
     clearFilters() {
       setKind('all');
-      setDayCount(null);
+      setDayCount(undefined);
       setSpecies(undefined);
     },
   };

@@ -1,14 +1,17 @@
-import type { Shape } from '@airfield/domain/geometry/sketch';
-import type { WildlifeEventType } from '@airfield/domain/wildlife/schemas';
+import type { WildlifeEventFields, WildlifeEventType } from '@airfield/domain/wildlife/schemas';
 import { router } from 'expo-router';
 
 export function openNewEvent(
   type: WildlifeEventType,
-  { species, shape }: { species?: string; shape?: Shape } = {},
+  { species, geometry }: Partial<Pick<WildlifeEventFields, 'species' | 'geometry'>> = {},
 ): void {
   router.push({
     pathname: '/wildlife-events/new',
-    params: { type, species, geometry: shape && JSON.stringify(shape) },
+    params: {
+      type,
+      species: species ?? undefined,
+      geometry: geometry ? JSON.stringify(geometry) : undefined,
+    },
   });
 }
 

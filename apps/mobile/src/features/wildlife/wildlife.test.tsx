@@ -24,6 +24,16 @@ it('logs a located sighting in five taps', async () => {
   ]);
 });
 
+it('does not offer an unidentified bird among the most seen species', async () => {
+  const airport = await createAirport();
+  await createStrike(airport, { species: 'Unknown bird' });
+  await createStrike(airport, { species: 'Osprey' });
+
+  await renderApp(airport.supervisor, '/wildlife-events/new');
+
+  expect(screen.getByText(/^(Osprey|Unknown bird)$/)).toHaveTextContent('Osprey');
+});
+
 it("saves a sighting's comment with it", async () => {
   const airport = await createAirport();
   const phone = await renderApp(airport.supervisor, '/wildlife-events/new?species=Coyote');
@@ -230,6 +240,16 @@ describe('a handover note', () => {
       body: 'All quiet.',
       shiftStart: previousNote.shiftEnd,
     });
+  });
+
+  it("is offered on the next person's log", async () => {
+    const airport = await createAirport();
+    await createHandoverNote(airport, { body: 'Geese on the pond.' });
+    await renderApp(airport.supervisor, '/wildlife-events');
+
+    await press('Handover from Dana Ortiz');
+
+    expect(await screen.findByText('Geese on the pond.')).toBeOnTheScreen();
   });
 
   it('is acknowledged by the next person', async () => {

@@ -1,3 +1,4 @@
+import { ALL_SHAPE_TYPES } from '@airfield/domain/geometry/sketch';
 import { capitalizeText } from '@airfield/domain/text/format';
 import {
   COMMON_ACTIVITIES,
@@ -12,9 +13,11 @@ import { FormScreen } from '../../../ui/form/FormScreen.tsx';
 import { TextField } from '../../../ui/form/TextField.tsx';
 import { toOptions } from '../../../ui/OptionSheet.tsx';
 import { CustomFieldsInput } from '../../customFields/CustomFieldsInput.tsx';
+import { ShapeField } from '../../map/MapFields.tsx';
 import { MediaField } from '../../media/MediaField.tsx';
 import { SpeciesField } from '../../species/SpeciesField.tsx';
-import { CountField, LocationField, OccurrenceField } from './fields.tsx';
+import { CountField } from './CountField.tsx';
+import { OccurrenceField } from './OccurrenceField.tsx';
 import { useEventForm, type EventFormProps } from './useEventForm.ts';
 
 export function SightingForm({ initialFields, event }: EventFormProps): ReactElement {
@@ -30,7 +33,7 @@ export function SightingForm({ initialFields, event }: EventFormProps): ReactEle
       <SpeciesField control={control} name="species" label="Species" onAddPhoto={addPhoto} />
       <CountField control={control} label="Count" />
       <ChipField control={control} name="activity" label="Activity" isOptional options={activityOptions} />
-      <LocationField control={control} />
+      <ShapeField control={control} name="geometry" label="Location" isOptional types={ALL_SHAPE_TYPES} />
       <ChipField
         control={control}
         name="controlAction"

@@ -16,8 +16,8 @@ import { IconTile } from '../../../ui/IconTile.tsx';
 import { Column } from '../../../ui/layout.tsx';
 import { ListRow } from '../../../ui/ListRow.tsx';
 import { Touchable } from '../../../ui/Touchable.tsx';
-import type { ControlProps } from './fields.tsx';
 import type { StrikeInput, StrikeSectionDefinition } from './strikeSections.ts';
+import type { ControlProps } from './useEventForm.ts';
 
 function StrikeField({ control, input }: ControlProps & { input: StrikeInput }): ReactElement {
   const { currency } = useAirport();

@@ -22,7 +22,9 @@ import { useWildlifeMutations } from '../mutations.ts';
 
 export type EventFormValues = WildlifeEventFields &
   CustomFormValues & { files: MediaFile[]; comment: string };
-export type EventFormControl = Control<EventFormValues, unknown, EventFormValues>;
+export interface ControlProps {
+  control: Control<EventFormValues, unknown, EventFormValues>;
+}
 
 export interface EventFormProps {
   initialFields: WildlifeEventFields;
@@ -30,8 +32,7 @@ export interface EventFormProps {
   event?: WildlifeEvent;
 }
 
-interface EventForm {
-  control: EventFormControl;
+interface EventForm extends ControlProps {
   customFields: CustomFieldsForm;
   addPhoto: (photo: MediaFile) => void;
   screenProps: { onSubmit: () => void; onDiscardDraft?: () => void };

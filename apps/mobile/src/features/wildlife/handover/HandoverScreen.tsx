@@ -5,7 +5,7 @@ import Bird from 'lucide-react-native/icons/bird';
 import Check from 'lucide-react-native/icons/check';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
-import { useMembership } from '../../../sync/airportContext.ts';
+import { useAirport, useMembership } from '../../../sync/airportContext.ts';
 import { useRecordMutations } from '../../../sync/useRecordMutations.ts';
 import { BottomBar } from '../../../ui/BottomBar.tsx';
 import { Button } from '../../../ui/Button.tsx';
@@ -14,10 +14,12 @@ import { EmptyState } from '../../../ui/EmptyState.tsx';
 import { OverflowMenu } from '../../../ui/OverflowMenu.tsx';
 import { RecordList } from '../../../ui/RecordList.tsx';
 import { Screen } from '../../../ui/Screen.tsx';
+import { EnlargeableMap } from '../../map/EnlargeableMap.tsx';
 import { RouteRecord } from '../../records/RouteRecord.tsx';
 import { useDeleteMenuItem } from '../../records/useDeleteMenuItem.tsx';
 import { SyncFailureNotice } from '../../sync/SyncFailureNotice.tsx';
 import { EventRow } from '../EventRow.tsx';
+import { buildEventOverlays } from '../map/buildEventOverlays.ts';
 import { useWildlifeEvents } from '../queries.ts';
 import { HandoverSummary } from './HandoverSummary.tsx';
 import { handoverNoteCollection } from './queries.ts';
@@ -26,6 +28,7 @@ function HandoverView({ note }: { note: HandoverNote }): ReactElement {
   const { userId } = useMembership();
   const { performAction } = useRecordMutations(handoverNoteCollection);
   const events = useWildlifeEvents({ from: note.shiftStart, to: note.shiftEnd });
+  const overlays = buildEventOverlays(events.data ?? [], useAirport().timezone);
   const deleteItem = useDeleteMenuItem(handoverNoteCollection, note);
   const editItem = canEditNote(note, userId) && {
     label: 'Edit handover note',
@@ -54,6 +57,9 @@ function HandoverView({ note }: { note: HandoverNote }): ReactElement {
             <SyncFailureNotice recordId={note.id} />
             <Card>
               <HandoverSummary note={note} />
+              {overlays.markers.length > 0 && (
+                <EnlargeableMap isInCard title="Wildlife during the shift" height={200} {...overlays} />
+              )}
             </Card>
           </>
         }

@@ -14,11 +14,13 @@ import { OverflowMenu } from '../../../ui/OverflowMenu.tsx';
 import { Screen } from '../../../ui/Screen.tsx';
 import { Section } from '../../../ui/Section.tsx';
 import { Text } from '../../../ui/Text.tsx';
+import { EnlargeableMap } from '../../map/EnlargeableMap.tsx';
 import { MediaSection } from '../../media/MediaSection.tsx';
 import { useDeleteMenuItem } from '../../records/useDeleteMenuItem.tsx';
 import { speciesCollection, useSpecies } from '../../species/queries.ts';
 import { SpeciesImage } from '../../species/SpeciesImage.tsx';
 import { EventList } from '../EventList.tsx';
+import { useHeatPoints } from '../map/useHeatPoints.ts';
 import { openNewEvent } from '../navigation.ts';
 import { useWildlifeTrends } from '../queries.ts';
 import { MonthChart } from '../trends/MonthChart.tsx';
@@ -61,6 +63,7 @@ function SpeciesMenu({ species }: { species: AirportSpecies }): ReactElement {
 export function SpeciesHistory({ name }: { name: string }): ReactElement {
   const { airportSpecies, usage } = useSpecies(name);
   const { data: trends } = useWildlifeTrends({ species: name });
+  const { data: heatPoints = [] } = useHeatPoints({ species: name });
 
   const header = (
     <>
@@ -69,6 +72,11 @@ export function SpeciesHistory({ name }: { name: string }): ReactElement {
       {usage && trends && (
         <Section title="Last 12 months">
           <MonthChart trends={trends} noun="report" />
+        </Section>
+      )}
+      {heatPoints.length > 0 && (
+        <Section title="Where it is reported">
+          <EnlargeableMap title={name} height={200} heatPoints={heatPoints} />
         </Section>
       )}
     </>

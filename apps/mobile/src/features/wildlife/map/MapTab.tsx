@@ -2,6 +2,7 @@ import type { Shape } from '@airfield/domain/geometry/sketch';
 import { MAX_PAGE_SIZE } from '@airfield/domain/records/pagination';
 import { formatCount } from '@airfield/domain/text/format';
 import type { WildlifeEvent } from '@airfield/domain/wildlife/schemas';
+import { sumBy } from 'es-toolkit/math';
 import Flame from 'lucide-react-native/icons/flame';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useIsReadOnly } from '../../../sync/accountContext.ts';
@@ -21,22 +22,18 @@ import { useWildlifeMutations } from '../mutations.ts';
 import { openNewEvent } from '../navigation.ts';
 import { useWildlifeEvents } from '../queries.ts';
 import { buildEventOverlays } from './buildEventOverlays.ts';
-import { useHeatOverlay } from './useHeatOverlay.ts';
+import { useHeatPoints } from './useHeatPoints.ts';
 
-function MapStatus({
-  state,
-  eventCount = 0,
-}: {
-  state: LoadState<unknown>;
-  eventCount?: number;
-}): ReactElement {
+function MapStatus({ state, eventCount }: { state: LoadState<unknown>; eventCount: number }): ReactElement {
   const { status, nextPage, refetch } = state;
   if (status === 'loading') return <Text variant="caption">Loading…</Text>;
   if (status === 'offline') return <Text variant="caption">Not available offline</Text>;
   if (status !== 'ready') return <TextButton label="Did not load. Retry" onPress={() => void refetch()} />;
   if (nextPage) return <TextButton label={`Latest ${eventCount}. Show more`} onPress={nextPage.load} />;
   return (
-    <Text variant="caption">{eventCount > 0 ? formatCount(eventCount, 'report') : 'No reports here'}</Text>
+    <Text variant="caption">
+      {eventCount > 0 ? formatCount(eventCount, 'report') : 'None with a location'}
+    </Text>
   );
 }
 
@@ -49,7 +46,7 @@ function ShapeButton({ event }: { event: WildlifeEvent | undefined }): ReactElem
 
   function saveShape(shape: Shape): void {
     if (editor?.baseEvent) editEvent(editor.baseEvent, { geometry: shape });
-    else openNewEvent('sighting', { shape });
+    else openNewEvent('sighting', { geometry: shape });
     setEditor(null);
   }
 
@@ -77,7 +74,7 @@ export function MapTab(): ReactElement {
   const [isHeatMap, setIsHeatMap] = useState(false);
   const [selectedId, setSelectedId] = useState<string | null>(null);
 
-  const heat = useHeatOverlay(filters, isHeatMap);
+  const heat = useHeatPoints(filters, isHeatMap);
   const eventsState = useWildlifeEvents(filters, MAX_PAGE_SIZE);
   const events = useStableArray(isHeatMap ? [] : (eventsState.data ?? []));
   const { markers, shapes } = useMemo(
@@ -101,15 +98,14 @@ export function MapTab(): ReactElement {
       <AirfieldMap
         markers={markers.map((marker) => ({ ...marker, isSelected: marker.id === selectedId }))}
         shapes={shapes}
-        heatPositions={isHeatMap ? heat.data?.heatPositions : undefined}
-        heatWeights={heat.data?.heatWeights}
+        heatPoints={isHeatMap ? heat.data : undefined}
         onPress={() => setSelectedId(null)}
       />
       <Column style={{ backgroundColor: colors.surface }}>
         {selectedEvent && <EventRow event={selectedEvent} showsDay />}
         <Row justify="space-between" style={{ minHeight: TOUCH_TARGET_SIZE, paddingHorizontal: SPACING.lg }}>
           {isHeatMap ? (
-            <MapStatus state={heat} eventCount={heat.data?.eventCount} />
+            <MapStatus state={heat} eventCount={sumBy(heat.data ?? [], (point) => point.reportCount)} />
           ) : (
             <MapStatus state={eventsState} eventCount={markers.length} />
           )}

@@ -9,7 +9,7 @@ import { EVENT_APPEARANCES } from '../eventAppearance.ts';
 export function buildEventOverlays(
   events: WildlifeEvent[],
   timezone: string,
-  onPress: (eventId: string) => void,
+  onPress?: (eventId: string) => void,
 ): { markers: MapMarker[]; shapes: MapShape[] } {
   const markers: MapMarker[] = [];
   const shapes: MapShape[] = [];
@@ -25,7 +25,7 @@ export function buildEventOverlays(
       icon,
       tone,
       label,
-      onPress: () => onPress(id),
+      onPress: onPress && (() => onPress(id)),
     });
     if (geometry.type !== 'Point') shapes.push({ geometry, tone });
   }

@@ -1,9 +1,10 @@
-import { formatCount, formatNumber, joinDetails } from '@airfield/domain/text/format';
+import { formatCount } from '@airfield/domain/text/format';
 import type { WildlifeTrends } from '@airfield/domain/wildlife/trendSchemas';
 import { sum } from 'es-toolkit/math';
 import type { ReactElement } from 'react';
 import { Card } from '../../../ui/Card.tsx';
 import { BarChart } from '../../../ui/charts/BarChart.tsx';
+import { Column } from '../../../ui/layout.tsx';
 import { Section } from '../../../ui/Section.tsx';
 import { Text } from '../../../ui/Text.tsx';
 
@@ -26,12 +27,14 @@ export function HourChart({ trends, noun }: { trends: WildlifeTrends; noun: stri
   return (
     <Section title="By hour of day">
       <Card isPadded>
-        <Text variant="caption">
-          {joinDetails(
-            `Peak ${formatHourRange(peakHour)} local`,
-            timedCount < eventCount && `${formatNumber(eventCount - timedCount)} with no time left out`,
+        <Column>
+          <Text variant="rowTitle">Most at {formatHourRange(peakHour)}</Text>
+          {timedCount < eventCount && (
+            <Text variant="caption">
+              Leaves out {formatCount(eventCount - timedCount, noun)} without a time
+            </Text>
           )}
-        </Text>
+        </Column>
         <BarChart
           bars={byHour.map((count, hour) => ({
             label: hour % LABEL_INTERVAL_HOURS === 0 ? formatHour(hour) : '',
