@@ -13,6 +13,9 @@ test('settings and members', async ({ app }) => {
   await app.press('Priya Nair');
   await app.captureScreen('member', 'Save access');
 
+  await app.press('Deactivate');
+  await app.captureScreen('member-deactivate', 'Deactivate member');
+
   await app.openPath('/members/new');
   await app.fillField('Name', 'Kim Lund');
   await app.fillField('E-mail', 'night@example.com');

@@ -7,6 +7,10 @@ test('parts', async ({ app }) => {
   await app.press('Joint sealant, 5 gal');
   await app.captureScreen('part', 'Movements');
 
+  await app.press('Issue');
+  await app.captureScreen('counter-work-order', 'Which work order?');
+
+  await app.press('Back');
   await app.press('Bin C2');
   await app.captureScreen('bin-map', 'Joint sealant, 5 gal is in bin C2.');
 

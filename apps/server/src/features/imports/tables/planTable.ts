@@ -18,7 +18,7 @@ import { inferNotation, listValues } from './notation.ts';
 import { parseDate } from './parseDate.ts';
 import { parseNumber } from './parseNumber.ts';
 import { RowReader } from './RowReader.ts';
-import type { SheetRow, Table } from './table.ts';
+import { FORMULA_ERRORS, type SheetRow, type Table } from './table.ts';
 
 const MAX_EXAMPLE_LENGTH = 60;
 const TOTAL_LABEL_PATTERN = /^(grand |sub-?)?totals?:?$/i;
@@ -45,12 +45,12 @@ function listColumnMatches(
   );
 }
 
-/** A label such as "Total", followed by numbers only. */
+/** A label such as "Total", followed by numbers and formulas only. */
 function isTotalRow({ cells }: SheetRow): boolean {
   const [label = '', ...amounts] = cells.filter((cell) => cell !== '');
   return (
     TOTAL_LABEL_PATTERN.test(String(label)) &&
-    amounts.every((cell) => listValues(parseNumber(String(cell))).length > 0)
+    amounts.every((cell) => FORMULA_ERRORS.has(cell) || listValues(parseNumber(String(cell))).length > 0)
   );
 }
 
