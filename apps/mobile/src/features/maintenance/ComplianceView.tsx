@@ -21,6 +21,8 @@ import { CategoryChips, type CategoryFilterProps } from './CategoryChips.tsx';
 import { openOccurrences } from './OccurrenceRow.tsx';
 import { getComplianceTone, SlipSection } from './SlipSection.tsx';
 
+/** Tells a month with nothing on time from a month with nothing due. */
+const MIN_BAR_PERCENT = 3;
 const PERIOD_OPTIONS = [3, 6, 12].map((monthCount) => ({ value: monthCount, label: `${monthCount} months` }));
 
 function buildMonthBars({ byMonth }: Compliance, filter: CategoryQuery): BarDatum[] {
@@ -30,7 +32,7 @@ function buildMonthBars({ byMonth }: Compliance, filter: CategoryQuery): BarDatu
     const percent = getCompliancePercent(totals);
     return {
       label: month.toFormat(byMonth.length > 6 ? 'LLLLL' : 'LLL'),
-      value: percent,
+      value: percent === null ? null : Math.max(percent, MIN_BAR_PERCENT),
       tone: getComplianceTone(percent),
       accessibilityLabel: `${monthName}: ${percent === null ? 'nothing due' : `${percent}% on time`}`,
       onPress: () =>

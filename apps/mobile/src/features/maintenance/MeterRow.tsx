@@ -31,7 +31,9 @@ export const MeterRow = memo(function MeterRow({ meter, onAddReading }: MeterRow
       />
       <Row padding="lg" style={{ paddingTop: 0 }}>
         <Column fill align="flex-start">
-          <Text variant="title">{latestReading ? formatNumber(latestReading.reading) : '–'}</Text>
+          <Text variant="title" numberOfLines={1} adjustsFontSizeToFit style={{ alignSelf: 'stretch' }}>
+            {latestReading ? formatNumber(latestReading.reading) : '–'}
+          </Text>
           <SyncBadge
             recordId={meter.id}
             fallback={

@@ -140,8 +140,8 @@ export function MediaPickerSheet({
         <Banner
           icon={Images}
           tone="primary"
-          title={`Use the ${formatCount(offeredFiles.length, 'file')} that the app kept`}
-          message="From before the phone restarted it"
+          title={`Use ${formatCount(offeredFiles.length, 'recovered file')}`}
+          message="Kept when the app restarted"
           onPress={takeRecoveredFiles}
         />
       )}

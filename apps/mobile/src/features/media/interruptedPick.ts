@@ -67,7 +67,7 @@ async function recoverInterruptedPick(services: Services, storage: KeyValueStora
   showToast({
     tone: 'warning',
     title: `${formatCount(fileCount, 'file is', 'files are')} not attached yet`,
-    body: 'The phone restarted the app. Tap Add, and choose what was kept.',
+    body: 'The phone restarted the app. Tap Add to use what was recovered.',
   });
 }
 

@@ -96,7 +96,7 @@ describe('picking', () => {
     phone.media.selectFiles([{ fileName: 'latch.png' }]);
     await restartApp(phone);
     await press('Add photos or files');
-    await press('Use the 2 files that the app kept');
+    await press('Use 2 recovered files');
     await press('Attach 2 files');
 
     await waitForMedia(airport, 'tasks', [PHOTO, { fileName: 'latch.png' }]);
