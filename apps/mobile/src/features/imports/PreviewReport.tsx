@@ -32,7 +32,7 @@ function OutcomeSummary({ report }: { report: ImportReport }): ReactElement {
           message="This file has nothing new for this airport."
         />
       )}
-      {notes.length > 0 && <Banner icon={Info} message={notes.join('\n')} />}
+      {counts.refused === 0 && notes.length > 0 && <Banner icon={Info} message={notes.join('\n')} />}
     </>
   );
 }
