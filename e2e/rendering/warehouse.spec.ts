@@ -10,7 +10,7 @@ test('dragging a bin onto another swaps them', async ({ app, page, airport }) =>
 
   await app.getLabeled(/^Bin A1/).hover();
   await page.mouse.down();
-  await expect(app.getLabeled(/^Bin A1/)).not.toHaveCSS('box-shadow', 'none');
+  await expect(page.getByText('A1', { exact: true })).toHaveCount(2);
   await page.mouse.move(target.x + target.width / 2, target.y + target.height / 2, { steps: 8 });
   await page.mouse.up();
 

@@ -5,12 +5,13 @@ import type { Part } from '@airfield/domain/warehouse/schemas';
 import { groupBy } from 'es-toolkit/array';
 import { range } from 'es-toolkit/math';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useServices } from '../../platform/services.ts';
 import { useAirportDate } from '../../sync/useAirportDate.ts';
 import { useRecordMutations } from '../../sync/useRecordMutations.ts';
 import { RADIUS, SPACING, useColors } from '../../ui/theme.ts';
-import { BIN_CELL_HEIGHT, BinTile, getCellStyle } from './BinTile.tsx';
+import { BinTile, type BinSummary } from './BinTile.tsx';
+import { BIN_CELL_HEIGHT, DraggableBin, getCellStyle } from './DraggableBin.tsx';
 import { binCollection } from './queries.ts';
 
 const MIN_ROW_COUNT = 4;
@@ -27,11 +28,42 @@ export function BinGrid({ layout, parts, highlightedBinIds }: BinGridProps): Rea
   const today = useAirportDate();
   const { playSuccessHaptic } = useServices();
   const { updateRecord } = useRecordMutations(binCollection);
+  const [translation] = useState(() => new Animated.ValueXY());
+  const [draggedIndex, setDraggedIndex] = useState<number | null>(null);
   const [hoveredIndex, setHoveredIndex] = useState<number | null>(null);
   const cellWidth = (useWindowDimensions().width - 2 * SPACING.md) / BIN_COLUMN_COUNT;
   const partsByBinId = groupBy(parts, (part) => part.binId ?? '');
   // One empty row follows the last bin, so the map can always grow.
   const rowCount = Math.max(MIN_ROW_COUNT, getCell(Math.max(...layout.keys())).y + 2);
+
+  function summarizeBin(bin: Bin): BinSummary {
+    const binParts = partsByBinId[bin.id] ?? [];
+    return {
+      bin,
+      partCount: binParts.length,
+      hasLowStock: binParts.some((part) => isLowStock(part, today)),
+      isHighlighted: highlightedBinIds.has(bin.id),
+    };
+  }
+
+  /** Raising the tile itself with zIndex would remount its native view on iOS, which cancels the drag. */
+  function renderDraggedCopy(cellIndex: number): ReactElement | undefined {
+    const bin = layout.get(cellIndex);
+    return (
+      bin && (
+        <Animated.View
+          aria-hidden
+          style={[
+            getCellStyle(getCell(cellIndex), cellWidth),
+            styles.copy,
+            { transform: translation.getTranslateTransform() },
+          ]}
+        >
+          <BinTile summary={summarizeBin(bin)} isRaised />
+        </Animated.View>
+      )
+    );
+  }
 
   function moveBin(bin: Bin, sourceIndex: number, targetIndex: number): void {
     if (targetIndex === sourceIndex) return;
@@ -48,33 +80,32 @@ export function BinGrid({ layout, parts, highlightedBinIds }: BinGridProps): Rea
           <View
             style={[
               styles.cell,
-              cellIndex === hoveredIndex
+              draggedIndex !== null && cellIndex === hoveredIndex
                 ? { borderColor: colors.primary, backgroundColor: colors.primaryTint }
                 : { borderColor: colors.border },
             ]}
           />
         </View>
       ))}
-      {[...layout].map(([cellIndex, bin]) => {
-        const binParts = partsByBinId[bin.id] ?? [];
-        return (
-          <BinTile
-            key={bin.id}
-            bin={bin}
-            cell={getCell(cellIndex)}
-            cellWidth={cellWidth}
-            partCount={binParts.length}
-            hasLowStock={binParts.some((part) => isLowStock(part, today))}
-            isHighlighted={highlightedBinIds.has(bin.id)}
-            onHover={setHoveredIndex}
-            onMove={(targetIndex) => moveBin(bin, cellIndex, targetIndex)}
-          />
-        );
-      })}
+      {[...layout].map(([cellIndex, bin]) => (
+        <DraggableBin
+          key={bin.id}
+          summary={summarizeBin(bin)}
+          cell={getCell(cellIndex)}
+          cellWidth={cellWidth}
+          isDragged={cellIndex === draggedIndex}
+          translation={translation}
+          onDragChange={(isDragged) => setDraggedIndex(isDragged ? cellIndex : null)}
+          onHover={setHoveredIndex}
+          onMove={(targetIndex) => moveBin(bin, cellIndex, targetIndex)}
+        />
+      ))}
+      {draggedIndex !== null && renderDraggedCopy(draggedIndex)}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  copy: { pointerEvents: 'none' },
   cell: { flex: 1, borderWidth: 1.5, borderStyle: 'dashed', borderRadius: RADIUS.control },
 });

@@ -12,7 +12,7 @@ import { ScrollContent } from '../../ui/ScrollContent.tsx';
 import { SearchField } from '../../ui/SearchField.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { BinGrid } from './BinGrid.tsx';
-import { BIN_CELL_HEIGHT } from './BinTile.tsx';
+import { BIN_CELL_HEIGHT } from './DraggableBin.tsx';
 import { useBinLabels, useParts } from './queries.ts';
 
 function describeMatches(matches: Part[], getBinLabel: (binId: string | null) => string | undefined): string {
