@@ -8,6 +8,7 @@ import { useServices } from '../platform/services.ts';
 import { readStoredValue, writeStoredValue } from '../platform/storage.ts';
 import { useAccount } from './accountContext.ts';
 import { mergeFields } from './fields.ts';
+import { tryToStore } from './tryToStore.ts';
 
 interface Draft<Values, Item> {
   values: Values;
@@ -77,7 +78,7 @@ export function useDraftForm<Values extends FieldValues, Item extends BaseRecord
         formState: { values: true },
         callback({ values }) {
           if (!isSavedRef.current)
-            writeStoredValue(durableStorage, storageKey, { values, recordId, baseRecord });
+            tryToStore(() => writeStoredValue(durableStorage, storageKey, { values, recordId, baseRecord }));
         },
       }),
     [form, durableStorage, storageKey, recordId, baseRecord],

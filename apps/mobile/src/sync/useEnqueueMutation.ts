@@ -3,6 +3,7 @@ import { showToast } from '../ui/toast.ts';
 import { useAccount, useIsReadOnly } from './accountContext.ts';
 import { useAirport } from './airportContext.ts';
 import type { MutationRequest } from './queuedMutation.ts';
+import { tryToStore } from './tryToStore.ts';
 
 export interface AirportMutation extends Omit<MutationRequest, 'airportId'> {
   /** The toast that confirms the change. Without it, the change is saved silently. */
@@ -13,7 +14,7 @@ export function showReadOnlyToast(): void {
   showToast({ tone: 'warning', title: 'Read-only', body: 'Connect and sign in again to make changes.' });
 }
 
-/** Returns the one write path. The function returns false if the app is read-only and refused the change. */
+/** Returns the one write path. The function returns false if the app is read-only or cannot store the change. */
 export function useEnqueueMutation(): (mutation: AirportMutation) => boolean {
   const { playSuccessHaptic } = useServices();
   const { api, mutationQueue } = useAccount();
@@ -25,7 +26,7 @@ export function useEnqueueMutation(): (mutation: AirportMutation) => boolean {
       if (!request.isDisposable) showReadOnlyToast();
       return false;
     }
-    mutationQueue.enqueueMutation({ ...request, airportId: airport.id });
+    if (!tryToStore(() => mutationQueue.enqueueMutation({ ...request, airportId: airport.id }))) return false;
     if (confirmation) {
       const isOffline = api.connectionStore.getState().offlineSince !== null;
       playSuccessHaptic();

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { readStoredValue, writeStoredValue } from '../platform/storage.ts';
 import { useAccount } from './accountContext.ts';
+import { tryToStore } from './tryToStore.ts';
 
 /** State that this phone remembers for the user. */
 export function usePreference<Value>(name: string, defaultValue: Value): [Value, (value: Value) => void] {
@@ -11,7 +12,7 @@ export function usePreference<Value>(name: string, defaultValue: Value): [Value,
   );
 
   function saveValue(newValue: Value): void {
-    writeStoredValue(durableStorage, storageKey, newValue);
+    tryToStore(() => writeStoredValue(durableStorage, storageKey, newValue));
     setValue(newValue);
   }
 

@@ -1,4 +1,4 @@
-import { matchesSearch } from '@airfield/domain/text/format';
+import { matchesSearch } from '@airfield/domain/text/search';
 import Check from 'lucide-react-native/icons/check';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';

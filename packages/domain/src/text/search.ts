@@ -2,7 +2,7 @@
 const MIN_INFIX_LENGTH = 3;
 const SEPARATOR_PATTERN = /[-/(#\s]/g;
 
-function toSearchText(text: string): string {
+export function toSearchText(text: string): string {
   return ` ${text.toLowerCase().replace(SEPARATOR_PATTERN, ' ')}`;
 }
 

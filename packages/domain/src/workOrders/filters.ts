@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { createListParameterSchema, pageQuerySchema } from '../records/pagination.ts';
 import { compareByPriorityDescending, prioritySchema } from '../records/priority.ts';
 import { idSchema, MAX_TITLE_LENGTH } from '../records/schemas.ts';
-import { matchesSearch } from '../text/format.ts';
+import { matchesSearch } from '../text/search.ts';
 import { getMissingQuantity } from './costs.ts';
 import { formatWorkOrderNumber, isWorkOrderOverdue, isWorkOrderUnfinished } from './rules.ts';
 import { workOrderStatusSchema, type WorkOrder } from './schemas.ts';

@@ -14,7 +14,7 @@ import { TextField } from '../../ui/form/TextField.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
 import { goBack } from '../../ui/navigation.ts';
 import { TextButton } from '../../ui/TextButton.tsx';
-import { ShapeField } from '../map/MapFields.tsx';
+import { ShapeField } from '../map/ShapeField.tsx';
 import { TextPromptSheet } from '../records/TextPromptSheet.tsx';
 import { AttributesField } from './AttributesField.tsx';
 import { useAssetLayers } from './catalog.ts';

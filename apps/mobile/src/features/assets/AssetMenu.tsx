@@ -7,8 +7,8 @@ import { IconButton } from '../../ui/IconButton.tsx';
 import { OverflowMenu } from '../../ui/OverflowMenu.tsx';
 import { ShapeEditor } from '../map/ShapeEditor.tsx';
 import { useDeleteMenuItem } from '../records/useDeleteMenuItem.tsx';
-import { assetCollection } from './collections.ts';
 import { useAssetMutations } from './mutations.ts';
+import { assetCollection } from './queries.ts';
 
 /** Moving is a button of its own because iOS cannot present the map's modal while it dismisses the menu's. */
 export function AssetMenu({ asset }: { asset: Asset }): ReactElement {

@@ -6,8 +6,8 @@ import { useAirport } from '../../sync/airportContext.ts';
 import { toLoadState } from '../../sync/toLoadState.ts';
 import { useOptimisticChanges } from '../../sync/useOptimisticChanges.ts';
 import type { LoadState } from '../../ui/loadState.ts';
+import { useStableArray } from '../../ui/useStableArray.ts';
 import { BaseMapContext, useSyncedBaseMap } from '../map/baseMap.ts';
-import { useStableArray } from '../map/useStableArray.ts';
 import { applyCatalogChanges, AssetCatalogContext, type CatalogLayer } from './catalog.ts';
 import { getLayerKey, mirrorAssetDetails, syncLayers } from './layerCache.ts';
 

@@ -5,7 +5,7 @@ import {
   type AssetStatus,
 } from '@airfield/domain/assets/schemas';
 import { useRecordMutations } from '../../sync/useRecordMutations.ts';
-import { assetCollection } from './collections.ts';
+import { assetCollection } from './queries.ts';
 
 interface AssetMutations {
   createAsset: (id: string, fields: AssetFields) => boolean;

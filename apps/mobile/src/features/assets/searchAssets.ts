@@ -1,5 +1,6 @@
 import type { AssetStatus, AssetSummary } from '@airfield/domain/assets/schemas';
 import { memoizeByIdentity } from '@airfield/domain/geometry/memoizeByIdentity';
+import { listSearchTerms, toSearchText } from '@airfield/domain/text/search';
 import { partition } from 'es-toolkit/array';
 import type { CatalogLayer } from './catalog.ts';
 
@@ -11,7 +12,7 @@ export interface AssetFilters {
 
 const listSearchTexts = memoizeByIdentity((assets: AssetSummary[]) =>
   assets.map(({ name, layer, attributes }) =>
-    [name, layer, ...Object.values(attributes)].join(' ').toLowerCase(),
+    toSearchText([name, layer, ...Object.values(attributes)].join(' ')),
   ),
 );
 
@@ -21,13 +22,13 @@ export function searchAssets(
   { search, layerName, status }: AssetFilters,
 ): AssetSummary[] {
   const phrase = search.trim().toLowerCase();
-  const words = phrase.split(/\s+/);
+  const terms = listSearchTerms(phrase);
   const matches = layers
     .filter((layer) => !layerName || layer.name === layerName)
     .flatMap(({ assets }) => {
       if (!phrase) return assets;
       const searchTexts = listSearchTexts(assets);
-      return assets.filter((_asset, index) => words.every((word) => searchTexts[index]?.includes(word)));
+      return assets.filter((_asset, index) => terms.every((term) => searchTexts[index]?.includes(term)));
     })
     .filter((asset) => !status || asset.status === status);
 

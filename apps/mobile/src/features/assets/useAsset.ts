@@ -2,7 +2,7 @@ import type { Asset, AssetSummary } from '@airfield/domain/assets/schemas';
 import { useRecord } from '../../sync/useRecord.ts';
 import type { LoadState } from '../../ui/loadState.ts';
 import { useAssetLookup } from './catalog.ts';
-import { assetCollection } from './collections.ts';
+import { assetCollection } from './queries.ts';
 
 /** A summary lacks the record's authors and times, which no asset screen shows. */
 function expandSummary(summary: AssetSummary, media: Asset['media'] = []): Asset {

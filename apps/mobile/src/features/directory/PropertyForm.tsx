@@ -5,7 +5,7 @@ import { useRecordMutations } from '../../sync/useRecordMutations.ts';
 import { FormScreen } from '../../ui/form/FormScreen.tsx';
 import { TextField } from '../../ui/form/TextField.tsx';
 import { goBack } from '../../ui/navigation.ts';
-import { ShapeField } from '../map/MapFields.tsx';
+import { ShapeField } from '../map/ShapeField.tsx';
 import { useCreateProperty } from './mutations.ts';
 import { propertyCollection } from './queries.ts';
 

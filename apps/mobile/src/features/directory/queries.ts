@@ -6,7 +6,7 @@ import {
   type LeaseStatus,
   type Property,
 } from '@airfield/domain/directory/schemas';
-import { matchesSearch } from '@airfield/domain/text/format';
+import { matchesSearch } from '@airfield/domain/text/search';
 import { sortBy } from 'es-toolkit/array';
 import { ALL_RECORDS, type Collection } from '../../sync/collection.ts';
 import { useActiveRecords } from '../../sync/useActiveRecords.ts';

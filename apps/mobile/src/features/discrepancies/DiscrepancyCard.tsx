@@ -14,9 +14,10 @@ import { MediaStrip } from '../media/MediaStrip.tsx';
 import { RecordThumbnail } from '../media/RecordThumbnail.tsx';
 import { DiscrepancyNotams } from '../notams/DiscrepancyNotams.tsx';
 import { SyncBadge } from '../sync/SyncBadge.tsx';
+import { WorkOrderLinkRow } from '../workOrders/WorkOrderLinkRow.tsx';
 import { DiscrepancyStatusBadge, SEVERITY_TONES, SeverityBadge } from './DiscrepancyBadges.tsx';
 import { DiscrepancyMap } from './DiscrepancyMap.tsx';
-import { ResolutionNote, WorkOrderLinkRow } from './DiscrepancyOutcome.tsx';
+import { ResolutionNote } from './ResolutionNote.tsx';
 import { TriageButtons } from './TriageButtons.tsx';
 
 const MAP_HEIGHT = 132;

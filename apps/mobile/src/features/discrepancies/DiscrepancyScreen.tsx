@@ -32,11 +32,12 @@ import { DiscrepancyNotams } from '../notams/DiscrepancyNotams.tsx';
 import { RecordHeading } from '../records/RecordHeading.tsx';
 import { RouteRecord } from '../records/RouteRecord.tsx';
 import { useDeleteMenuItem } from '../records/useDeleteMenuItem.tsx';
+import { WorkOrderLinkRow } from '../workOrders/WorkOrderLinkRow.tsx';
 import { DiscrepancyStatusBadge, SeverityBadge } from './DiscrepancyBadges.tsx';
 import { DiscrepancyMap } from './DiscrepancyMap.tsx';
-import { ResolutionNote, WorkOrderLinkRow } from './DiscrepancyOutcome.tsx';
 import { CorrectionSheet } from './DiscrepancySheets.tsx';
 import { discrepancyCollection } from './queries.ts';
+import { ResolutionNote } from './ResolutionNote.tsx';
 import { TriageButtons } from './TriageButtons.tsx';
 
 function CorrectionPrompt({ discrepancy }: { discrepancy: Discrepancy }): ReactElement {

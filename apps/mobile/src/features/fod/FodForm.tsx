@@ -27,7 +27,7 @@ import { SectionHeader } from '../../ui/Section.tsx';
 import { useLayerAssets } from '../assets/catalog.ts';
 import { CustomFieldsInput } from '../customFields/CustomFieldsInput.tsx';
 import { useCustomFields } from '../customFields/useCustomFields.ts';
-import { ShapeField } from '../map/MapFields.tsx';
+import { ShapeField } from '../map/ShapeField.tsx';
 import { useLocator } from '../map/useLocator.ts';
 import { MediaField } from '../media/MediaField.tsx';
 import { useEnqueueUploads } from '../media/mutations.ts';

@@ -8,7 +8,7 @@ import { TextField } from '../../ui/form/TextField.tsx';
 import { goBack } from '../../ui/navigation.ts';
 import { CustomFieldsInput } from '../customFields/CustomFieldsInput.tsx';
 import { useCustomFields } from '../customFields/useCustomFields.ts';
-import { ShapeField } from '../map/MapFields.tsx';
+import { ShapeField } from '../map/ShapeField.tsx';
 import { MediaField } from '../media/MediaField.tsx';
 import { useEnqueueUploads } from '../media/mutations.ts';
 import { useHazardEdits } from './mutations.ts';

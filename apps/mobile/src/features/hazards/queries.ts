@@ -1,3 +1,4 @@
+import { getRatingLabel } from '@airfield/domain/hazards/risk';
 import { ACTIVE_HAZARD_STATUSES, HAZARD_STATUS_LABELS, type Hazard } from '@airfield/domain/hazards/schemas';
 import { selectByStatus, type Collection } from '../../sync/collection.ts';
 
@@ -11,8 +12,8 @@ export const hazardCollection: Collection<Hazard> = {
     title: { label: 'Title' },
     description: { label: 'Description' },
     location: { label: 'Location' },
-    likelihood: { label: 'Likelihood' },
-    severity: { label: 'Severity' },
+    likelihood: { label: 'Likelihood', format: (rating) => getRatingLabel('likelihood', Number(rating)) },
+    severity: { label: 'Severity', format: (rating) => getRatingLabel('severity', Number(rating)) },
     status: { label: 'Status', format: HAZARD_STATUS_LABELS },
     correctiveActions: { label: 'Corrective actions' },
     note: { label: 'Reasoning' },

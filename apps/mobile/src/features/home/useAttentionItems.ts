@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit/array';
+import { sortBy, uniqBy } from 'es-toolkit/array';
 import type { LoadState } from '../../ui/loadState.ts';
 import { useDiscrepancyAttentionItems } from '../discrepancies/useDiscrepancyAttentionItems.tsx';
 import { useFodAttentionItems } from '../fod/useFodAttentionItems.tsx';
@@ -15,8 +15,8 @@ import { ATTENTION_LEVELS, type AttentionItem } from './attentionItem.ts';
 export function useAttentionItems(): LoadState<AttentionItem[]> {
   const sources = [
     useDiscrepancyAttentionItems(),
-    useLightingAttentionItems(),
     useFodAttentionItems(),
+    useLightingAttentionItems(),
     useWorkOrderAttentionItems(),
     useInspectionAttentionItems(),
     useTaskAttentionItems(),
@@ -25,7 +25,10 @@ export function useAttentionItems(): LoadState<AttentionItem[]> {
     useWarehouseAttentionItems(),
   ].filter((source) => source.status !== 'no_access');
   const items = sortBy(
-    sources.flatMap((source) => source.data ?? []),
+    uniqBy(
+      sources.flatMap((source) => source.data ?? []),
+      ({ id }) => id,
+    ),
     [(item) => ATTENTION_LEVELS.indexOf(item.level)],
   );
   const unavailableSource = sources.find((source) => source.status !== 'ready');

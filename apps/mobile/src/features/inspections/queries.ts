@@ -6,7 +6,7 @@ import {
   type InspectionStatus,
 } from '@airfield/domain/inspections/schemas';
 import { MAX_PAGE_SIZE } from '@airfield/domain/records/pagination';
-import { matchesSearch } from '@airfield/domain/text/format';
+import { matchesSearch } from '@airfield/domain/text/search';
 import { addDays, compareInstants, toInstant } from '@airfield/domain/time/airportTime';
 import { unionBy } from 'es-toolkit/array';
 import { useMemo } from 'react';

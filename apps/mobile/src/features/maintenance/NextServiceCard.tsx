@@ -11,7 +11,7 @@ import { Column } from '../../ui/layout.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { ProgressBar } from '../../ui/ProgressBar.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { WorkOrderLinkRow } from '../discrepancies/DiscrepancyOutcome.tsx';
+import { WorkOrderLinkRow } from '../workOrders/WorkOrderLinkRow.tsx';
 import { meterCollection } from './queries.ts';
 
 export function NextServiceCard({ schedule }: { schedule: PmSchedule }): ReactElement {

@@ -6,7 +6,8 @@ import { usePmSchedules } from './queries.ts';
 export function useMaintenanceAttentionItems(): LoadState<AttentionItem[]> {
   return mapLoadState(usePmSchedules({ status: 'overdue' }), (schedules) =>
     schedules.map((schedule) => ({
-      id: schedule.id,
+      // Home leaves out a schedule whose work order it lists.
+      id: schedule.dueOccurrence?.workOrderId ?? schedule.id,
       level: 'routine',
       row: <PmScheduleRow schedule={schedule} />,
     })),

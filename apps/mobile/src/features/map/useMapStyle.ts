@@ -2,6 +2,7 @@ import { isBaseLayer } from '@airfield/domain/assets/layers';
 import { use, useMemo } from 'react';
 import type { MapCamera, MapViewProps } from '../../platform/mapServices.ts';
 import { useIsDarkTheme } from '../../ui/theme.ts';
+import { useStableArray } from '../../ui/useStableArray.ts';
 import { useAssetLayers, useAssetLookup } from '../assets/catalog.ts';
 import { BaseMapContext } from './baseMap.ts';
 import { DARK_MAP_COLORS, LIGHT_MAP_COLORS } from './mapColors.ts';
@@ -16,7 +17,6 @@ import {
 } from './mapFeatures.ts';
 import { buildStyleLayers, buildTileLayer, FIRST_PAVEMENT_LAYER_ID, type SourceId } from './mapStyle.ts';
 import type { MapOverlays } from './overlays.ts';
-import { useStableArray } from './useStableArray.ts';
 
 type MapStyle = Pick<MapViewProps, 'backgroundColor' | 'sources' | 'tiles'>;
 

@@ -5,11 +5,12 @@ import { useAccount, useIsReadOnly } from '../../sync/accountContext.ts';
 import { useAirport } from '../../sync/airportContext.ts';
 import type { MediaTarget } from '../../sync/queuedUpload.ts';
 import { sendMediaFile } from '../../sync/sendMediaFile.ts';
+import { tryToStore } from '../../sync/tryToStore.ts';
 import { showReadOnlyToast, useEnqueueMutation } from '../../sync/useEnqueueMutation.ts';
 
 /**
  * Queues picked files under their own ids. Call it after enqueuing the record's creation. The function returns
- * false if the app is read-only.
+ * false if the app is read-only or cannot store the queue.
  */
 export function useEnqueueUploads(): (target: MediaTarget, files: MediaFile[]) => boolean {
   const { uploadQueue } = useAccount();
@@ -17,8 +18,7 @@ export function useEnqueueUploads(): (target: MediaTarget, files: MediaFile[]) =
   const isReadOnly = useIsReadOnly();
   return (target, files) => {
     if (isReadOnly) showReadOnlyToast();
-    else uploadQueue.enqueueUploads(airport.id, target, files);
-    return !isReadOnly;
+    return !isReadOnly && tryToStore(() => uploadQueue.enqueueUploads(airport.id, target, files));
   };
 }
 

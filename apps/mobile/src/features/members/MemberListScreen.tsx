@@ -1,5 +1,5 @@
 import { ROLE_LABELS, ROLES, SCOPE_LABELS, SCOPES, type Member } from '@airfield/domain/members/schemas';
-import { matchesSearch } from '@airfield/domain/text/format';
+import { matchesSearch } from '@airfield/domain/text/search';
 import { sortBy } from 'es-toolkit/array';
 import { router } from 'expo-router';
 import UserPlus from 'lucide-react-native/icons/user-plus';

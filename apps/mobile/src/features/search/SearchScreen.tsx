@@ -46,7 +46,7 @@ export function SearchScreen(): ReactElement {
         <EmptyState
           icon={Search}
           title="Find anything"
-          message="Work orders, assets, parts, tasks and contacts, by name or number."
+          message="Work orders, discrepancies, hazards, NOTAMs, assets, parts, tasks and contacts."
         />
       )}
     </Screen>

@@ -1,8 +1,10 @@
-import { matchesSearch } from '@airfield/domain/text/format';
+import type { BaseRecord } from '@airfield/domain/records/schemas';
+import { matchesSearch } from '@airfield/domain/text/search';
 import { ACTIVE_WORK_ORDER_STATUSES } from '@airfield/domain/workOrders/schemas';
 import { uniqBy } from 'es-toolkit/array';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import type { Collection } from '../../sync/collection.ts';
 import { useActiveRecords } from '../../sync/useActiveRecords.ts';
 import { useRecordHistory } from '../../sync/useRecordHistory.ts';
 import type { LoadState } from '../../ui/loadState.ts';
@@ -11,6 +13,12 @@ import { useAssetLayers } from '../assets/catalog.ts';
 import { searchAssets } from '../assets/searchAssets.ts';
 import { ContactRow } from '../directory/ContactRow.tsx';
 import { useContacts } from '../directory/queries.ts';
+import { DiscrepancyRow } from '../discrepancies/DiscrepancyRow.tsx';
+import { discrepancyCollection } from '../discrepancies/queries.ts';
+import { HazardRow } from '../hazards/HazardRow.tsx';
+import { hazardCollection } from '../hazards/queries.ts';
+import { NotamRow } from '../notams/NotamRow.tsx';
+import { notamCollection } from '../notams/queries.ts';
 import { taskCollection } from '../tasks/queries.ts';
 import { TaskRow } from '../tasks/TaskRow.tsx';
 import { PartRow } from '../warehouse/PartRow.tsx';
@@ -28,6 +36,14 @@ interface SearchResult {
   row: ReactElement;
 }
 
+function useActiveMatches<Item extends BaseRecord>(
+  collection: Collection<Item>,
+  search: string,
+  listTexts: (record: Item) => (string | null)[],
+): Item[] | undefined {
+  return useActiveRecords(collection).data?.filter((record) => matchesSearch(search, ...listTexts(record)));
+}
+
 /**
  * Searches what is on the phone at once, offline too. Finished work orders and tasks follow from the server.
  * Only the section `expandedTitle` shows more than its first few matches.
@@ -35,13 +51,17 @@ interface SearchResult {
 export function useSearchResults(search: string, expandedTitle: string | null): LoadState<SearchResult[]> {
   const activeWorkOrders = useWorkOrders({ search, status: ACTIVE_WORK_ORDER_STATUSES }, 'newest');
   const finishedWorkOrders = useWorkOrders({ search, status: ['closed', 'rejected'] }, 'newest');
-  const activeTasks = useActiveRecords(taskCollection).data?.filter((task) =>
-    matchesSearch(search, task.title, task.description),
-  );
+  const activeTasks = useActiveMatches(taskCollection, search, (task) => [task.title, task.description]);
   const finishedTasks = useRecordHistory(taskCollection, {
     query: { search, status: ['done', 'cancelled'] },
     matches: (task) => matchesSearch(search, task.title, task.description),
   });
+  const discrepancies = useActiveMatches(discrepancyCollection, search, (discrepancy) => [
+    discrepancy.description,
+    discrepancy.locationName,
+  ]);
+  const hazards = useActiveMatches(hazardCollection, search, (hazard) => [hazard.title, hazard.locationName]);
+  const notams = useActiveMatches(notamCollection, search, (notam) => [notam.number, notam.text]);
   const parts = useParts().data?.filter((part) => matchesSearch(search, part.name, part.sku));
   const assets = searchAssets(useAssetLayers(), { search });
   const contacts = useContacts(search);
@@ -68,6 +88,11 @@ export function useSearchResults(search: string, expandedTitle: string | null): 
     ...buildSection('Work orders', [activeWorkOrders.data, finishedWorkOrders.data], (workOrder) => (
       <WorkOrderRow workOrder={workOrder} />
     )),
+    ...buildSection('Open discrepancies', [discrepancies], (discrepancy) => (
+      <DiscrepancyRow discrepancy={discrepancy} />
+    )),
+    ...buildSection('Open hazards', [hazards], (hazard) => <HazardRow hazard={hazard} />),
+    ...buildSection('Current NOTAMs', [notams], (notam) => <NotamRow notam={notam} />),
     ...buildSection('Assets', [assets], (asset) => (
       <AssetRow asset={asset} onPress={() => router.push(`/assets/${asset.id}`)} />
     )),

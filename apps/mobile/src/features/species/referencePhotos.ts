@@ -6,7 +6,7 @@ import { useServices } from '../../platform/services.ts';
 import { useAccount, useIsOffline } from '../../sync/accountContext.ts';
 import { useAirport } from '../../sync/airportContext.ts';
 import { getFileCacheKey } from '../../sync/mediaLoader.ts';
-import { useStableArray } from '../map/useStableArray.ts';
+import { useStableArray } from '../../ui/useStableArray.ts';
 import { useSpeciesCatalog, useSpeciesUsage } from './queries.ts';
 
 /** Maps FAA codes to the URIs of photos in the file cache. */

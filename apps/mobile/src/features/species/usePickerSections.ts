@@ -1,5 +1,5 @@
 import { SPECIES_GROUP_LABELS, type SpeciesFields } from '@airfield/domain/species/schemas';
-import { matchesSearch } from '@airfield/domain/text/format';
+import { matchesSearch } from '@airfield/domain/text/search';
 import { differenceBy, sortBy } from 'es-toolkit/array';
 import { useActiveRecords } from '../../sync/useActiveRecords.ts';
 import { mapLoadState, type LoadState } from '../../ui/loadState.ts';

@@ -1,4 +1,6 @@
 import { postJson } from '@airfield/testing/apiClient';
+import { createAsset } from '@airfield/testing/factories/assets';
+import { reportDiscrepancy } from '@airfield/testing/factories/discrepancies';
 import { createTask } from '@airfield/testing/factories/tasks';
 import { createWorkOrder } from '@airfield/testing/factories/workOrders';
 import { screen, waitFor } from '@testing-library/react-native';
@@ -86,6 +88,42 @@ describe('a conflict', () => {
 
     expect(await screen.findByRole('heading', { name: 'Their title' })).toBeOnTheScreen();
   });
+});
+
+it('names the surface that a colleague moved a pin to', async () => {
+  const airport = await createAirport();
+  const geometry = {
+    type: 'LineString',
+    coordinates: [
+      [-105, 40],
+      [-105, 40.01],
+    ],
+  };
+  await createAsset(airport, { layer: 'Taxiways', name: 'Taxiway Q', geometry });
+  const { id, version } = await reportDiscrepancy(airport);
+  const phone = await renderApp(airport.supervisor, `/discrepancies/${id}/edit`);
+  phone.network.setOnline(false);
+  await fillField('Description', 'Deeper than reported');
+  await press('Save discrepancy');
+  await airport.manager.patch(`discrepancies/${id}`, { version, lat: 40.005, lng: -105 });
+
+  await reconnectPhone(phone);
+  await openRoute(`/discrepancies/${id}`);
+
+  expect(await screen.findByText(/Pin on the map to “Taxiway Q”/)).toBeOnTheScreen();
+});
+
+it("keeps a form open and says why when the phone's storage is full", async () => {
+  const phone = await renderApp((await createAirport()).supervisor, '/tasks/new');
+  await fillField('Title', 'Close Taxiway C');
+  phone.services.durableStorage.setItem = () => {
+    throw new Error('database or disk is full');
+  };
+
+  await press('Save task');
+
+  expect(await screen.findByText('Not saved')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Close Taxiway C');
 });
 
 it('shows an edit to a record deleted meanwhile as rejected, with its text', async () => {

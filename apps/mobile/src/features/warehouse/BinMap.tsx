@@ -1,4 +1,5 @@
-import { formatCount, matchesSearch } from '@airfield/domain/text/format';
+import { formatCount } from '@airfield/domain/text/format';
+import { matchesSearch } from '@airfield/domain/text/search';
 import { arrangeBins, getCell } from '@airfield/domain/warehouse/binLayout';
 import type { Bin } from '@airfield/domain/warehouse/binSchemas';
 import type { Part } from '@airfield/domain/warehouse/schemas';

@@ -1,4 +1,4 @@
-import { matchesSearch } from '@airfield/domain/text/format';
+import { matchesSearch } from '@airfield/domain/text/search';
 import { listSerials } from '@airfield/domain/warehouse/lots';
 import { hasExpiringLot, isLowStock } from '@airfield/domain/warehouse/rules';
 import type { Part } from '@airfield/domain/warehouse/schemas';

@@ -13,7 +13,7 @@ import { FormScreen } from '../../../ui/form/FormScreen.tsx';
 import { TextField } from '../../../ui/form/TextField.tsx';
 import { toOptions } from '../../../ui/OptionSheet.tsx';
 import { CustomFieldsInput } from '../../customFields/CustomFieldsInput.tsx';
-import { ShapeField } from '../../map/MapFields.tsx';
+import { ShapeField } from '../../map/ShapeField.tsx';
 import { MediaField } from '../../media/MediaField.tsx';
 import { SpeciesField } from '../../species/SpeciesField.tsx';
 import { CountField } from './CountField.tsx';

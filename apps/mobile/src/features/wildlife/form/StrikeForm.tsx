@@ -8,7 +8,7 @@ import { SwitchField } from '../../../ui/form/SwitchField.tsx';
 import { TextField } from '../../../ui/form/TextField.tsx';
 import { Text } from '../../../ui/Text.tsx';
 import { CustomFieldsInput } from '../../customFields/CustomFieldsInput.tsx';
-import { ShapeField } from '../../map/MapFields.tsx';
+import { ShapeField } from '../../map/ShapeField.tsx';
 import { MediaField } from '../../media/MediaField.tsx';
 import { SpeciesField } from '../../species/SpeciesField.tsx';
 import { AssessmentBanner } from '../AssessmentBanner.tsx';

@@ -17,5 +17,3 @@ export const assetCollection: Collection<Asset> = {
     status: { label: 'Status', format: ASSET_STATUS_LABELS },
   },
 };
-
-export const ASSET_COLLECTIONS: Collection[] = [assetCollection];

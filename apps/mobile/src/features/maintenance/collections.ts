@@ -1,4 +1,0 @@
-import type { Collection } from '../../sync/collection.ts';
-import { meterCollection, pmScheduleCollection } from './queries.ts';
-
-export const MAINTENANCE_COLLECTIONS: Collection[] = [pmScheduleCollection, meterCollection];
