@@ -28,10 +28,21 @@ it.for([
   expect(parseNotamText(text, SURFACES).assetIds).toEqual(expectedIds);
 });
 
+it('finds a runway that is named as NOTAMs write it', () => {
+  const surfaces = [{ id: 'runway', layer: 'Runways', name: 'Runway 09/27' }];
+
+  expect(parseNotamText('RWY 09/27 CLSD', surfaces).assetIds).toEqual(['runway']);
+});
+
 it.for([
   'TWY A BTN TWY B AND TWY C CLSD',
   'TWY A CLSD TO ACFT WINGSPAN MORE THAN 118FT',
   'RWY 04L/22R CLSD DLY 0300-0900 2701090300-2701120900',
+  'RWY 04L/22R CLSD WIP DLY 0300-0900 2701090300-2701120900',
+  'RWY 04L/22R CLSD WIP N 1000FT',
+  'RWY 04L/22R CLSD EXC TAX',
+  'RWY 04L FIRST 1000FT CLSD',
+  'RWY 22R CLSD',
 ])('does not read "%s" as a full closure', (text) => {
   expect(parseNotamText(text, SURFACES)).not.toHaveProperty('closesSurfaces');
 });

@@ -1,3 +1,4 @@
+import { createAsset } from '@airfield/testing/factories/assets';
 import { reportDiscrepancy } from '@airfield/testing/factories/discrepancies';
 import { reportFod } from '@airfield/testing/factories/fod';
 import {
@@ -64,6 +65,36 @@ describe('the NOTAM form', () => {
     expect(await airport.manager.list('notams')).toMatchObject([
       { number: '05/014', assetIds: [runway.id], closesSurfaces: true, endsAt: '2026-05-02T12:00:00.000Z' },
     ]);
+  });
+
+  it('does not close the preselected runway with the taxiway in the text', async () => {
+    const airport = await createAirport();
+    await createAsset(airport, { layer: 'Runways', name: 'Runway 9-27' });
+    await createAsset(airport, { layer: 'Taxiways', name: 'Taxiway A' });
+    const phone = await renderApp(airport.supervisor, '/notams/new?surfaceName=Runway 9-27');
+
+    await fillField('Text', 'TWY A CLSD');
+    await press('Fill in');
+    await press('Save NOTAM');
+    await waitUntilSynced(phone);
+
+    expect(await airport.manager.list('notams')).toMatchObject([{ surfaceNames: ['Taxiway A'] }]);
+  });
+
+  it('does not carry a closure over to the runway in a new text', async () => {
+    const airport = await createAirport();
+    await createAsset(airport, { layer: 'Runways', name: 'Runway 9-27' });
+    await createAsset(airport, { layer: 'Taxiways', name: 'Taxiway A' });
+    const phone = await renderApp(airport.supervisor, '/notams/new');
+    await fillField('Text', 'TWY A CLSD');
+    await press('Fill in');
+
+    await fillField('Text', 'RWY 27 PAPI U/S');
+    await press('Fill in');
+    await press('Save NOTAM');
+    await waitUntilSynced(phone);
+
+    expect(await airport.manager.list('notams')).toMatchObject([{ closesSurfaces: false }]);
   });
 
   it('unlinks a discrepancy', async () => {
