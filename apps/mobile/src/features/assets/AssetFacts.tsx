@@ -22,7 +22,7 @@ export function AssetFacts({ asset }: { asset: AssetSummary }): ReactElement {
       {isClosed && <Badge label="Closed" icon={X} tone="danger" />}
       {showsStatus && <AssetStatusBadge status={asset.status} />}
       {showsStatus && asset.statusChangedAt ? (
-        <Text variant="caption">since {formatDayAndTime(asset.statusChangedAt, clock)}</Text>
+        <Text variant="caption">Since {formatDayAndTime(asset.statusChangedAt, clock)}</Text>
       ) : null}
     </>
   );

@@ -1,5 +1,6 @@
 import { ASSET_STATUS_LABELS } from '@airfield/domain/assets/schemas';
 import { describeSize } from '@airfield/domain/geometry/measurements';
+import { isArea } from '@airfield/domain/geometry/positions';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useAirport, usePermission } from '../../sync/airportContext.ts';
@@ -68,7 +69,7 @@ export function AssetScreen(): ReactElement {
         <LightRowStatus asset={asset} />
         <Card>
           <DetailRow label="Layer" value={asset.layer} />
-          {size ? <DetailRow label="Size" value={size} /> : null}
+          {size ? <DetailRow label={isArea(asset.geometry) ? 'Size' : 'Mapped length'} value={size} /> : null}
           {listFormattedAttributes(asset.attributes, units).map(({ key, label, text }) => (
             <DetailRow key={key} label={label} value={text} />
           ))}

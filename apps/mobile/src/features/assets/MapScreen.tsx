@@ -50,8 +50,11 @@ export function MapScreen(): ReactElement {
   const selectedAsset = useAssetLookup()(selectedId);
   const shownItems = shownGroups.flatMap((group) => itemsByGroup[group]);
   const selectedSummary = shownItems.find((item) => item.id === selectedId)?.summary;
+  // A closed surface keeps its red and its cross while it is selected.
+  const isSelectionClosed = closureHighlights.some(({ assetId }) => assetId === selectedId);
+  const markedAsset = isSelectionClosed ? undefined : selectedAsset;
   const markers = uniqBy(
-    compact([selectedAsset && buildAssetMarker(selectedAsset), ...shownItems]),
+    compact([markedAsset && buildAssetMarker(markedAsset), ...shownItems]),
     (marker) => marker.id,
   );
 
@@ -105,7 +108,7 @@ export function MapScreen(): ReactElement {
             onPress: () => setSelectedId(marker.id),
           }))}
           highlights={compact([
-            selectedAsset && { assetId: selectedAsset.id, tone: 'primary' as const },
+            markedAsset && { assetId: markedAsset.id, tone: 'primary' as const },
             ...closureHighlights,
           ])}
           onSignPress={({ name, position }) => setSelectedId(findNamedAsset(name, position)?.id ?? null)}

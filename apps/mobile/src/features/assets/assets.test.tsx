@@ -15,7 +15,9 @@ import {
 } from '../../../test/renderApp.tsx';
 import { scanCode, tapMap } from '../../../test/testMap.tsx';
 import { fillField, press } from '../../../test/userActions.ts';
+import { listDesignatorCandidates } from '../map/signCandidates.ts';
 import { syncLayers } from './layerCache.ts';
+import { searchAssets } from './searchAssets.ts';
 import { listFormattedAttributes } from './shownAttributes.ts';
 
 const PIN = { type: 'Point', coordinates: [-105, 40] };
@@ -103,6 +105,29 @@ describe('a closed runway', () => {
 
     expect(screen.getByText(/^(Closed|In service)$/)).toHaveTextContent('Closed');
   });
+});
+
+it("keeps a taxiway's sign off the runway that it crosses", () => {
+  const buildLayer = (layer, name, ...coordinates) => ({
+    name: layer,
+    assets: [{ name, layer, attributes: {}, geometry: { type: 'LineString', coordinates } }],
+  });
+  const layers = [
+    buildLayer('Runways', 'Runway 9-27', [-105.01, 40], [-104.99, 40]),
+    buildLayer('Taxiways', 'Taxiway A', [-105, 39.998], [-105, 40.002]),
+  ];
+  const viewport = { center: [-105, 40], zoom: 15, width: 390, height: 800, topInset: 0, bottomInset: 0 };
+
+  const [, taxiwaySign] = listDesignatorCandidates(layers, viewport);
+
+  expect(taxiwaySign.positions[0][1]).not.toBeCloseTo(40, 3);
+});
+
+it('finds only the light on the side that its number names', () => {
+  const layer = 'Runway edge lights';
+  const assets = ['Edge light L-014', 'Edge light R-014'].map((name) => ({ name, layer, attributes: {} }));
+
+  expect(searchAssets([{ name: layer, assets }], { search: 'R-014' })).toEqual([assets[1]]);
 });
 
 it.each([

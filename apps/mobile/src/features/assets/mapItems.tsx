@@ -30,7 +30,7 @@ export interface MapItem extends MapMarker {
   summary?: { heading: string; row: ReactElement };
 }
 
-function placeItem(
+function buildMapItem(
   geometry: Geometry | null | undefined,
   item: Omit<MapItem, 'position'>,
 ): MapItem | undefined {
@@ -39,7 +39,7 @@ function placeItem(
 
 export function buildDiscrepancyItem(discrepancy: Discrepancy, asset?: AssetSummary): MapItem | undefined {
   const pin = getPin(discrepancy);
-  return placeItem(pin ? toPoint(pin) : asset?.geometry, {
+  return buildMapItem(pin ? toPoint(pin) : asset?.geometry, {
     id: discrepancy.id,
     icon: TriangleAlert,
     tone: SEVERITY_TONES[discrepancy.severity],
@@ -49,7 +49,7 @@ export function buildDiscrepancyItem(discrepancy: Discrepancy, asset?: AssetSumm
 }
 
 export function buildWorkOrderItem(workOrder: WorkOrder, asset?: AssetSummary): MapItem | undefined {
-  return placeItem(workOrder.mapPoint ? toPoint(workOrder.mapPoint) : asset?.geometry, {
+  return buildMapItem(workOrder.mapPoint ? toPoint(workOrder.mapPoint) : asset?.geometry, {
     id: workOrder.id,
     icon: Wrench,
     tone: 'primary',
@@ -59,7 +59,7 @@ export function buildWorkOrderItem(workOrder: WorkOrder, asset?: AssetSummary): 
 }
 
 export function buildDebrisItem(report: FodReport): MapItem | undefined {
-  return placeItem(report.location, {
+  return buildMapItem(report.location, {
     id: report.id,
     icon: Bolt,
     tone: getFodStatus(report).tone,
@@ -69,7 +69,7 @@ export function buildDebrisItem(report: FodReport): MapItem | undefined {
 }
 
 export function buildHazardItem(hazard: Hazard): MapItem | undefined {
-  return placeItem(hazard.location, {
+  return buildMapItem(hazard.location, {
     id: hazard.id,
     icon: ShieldAlert,
     tone: getRiskTone(hazard),
@@ -79,7 +79,7 @@ export function buildHazardItem(hazard: Hazard): MapItem | undefined {
 }
 
 export function buildWildlifeItem(event: WildlifeEvent): MapItem | undefined {
-  return placeItem(event.geometry, {
+  return buildMapItem(event.geometry, {
     id: event.id,
     ...EVENT_APPEARANCES[event.type],
     label: getEventTitle(event),

@@ -16,13 +16,18 @@ const listSearchTexts = memoizeByIdentity((assets: AssetSummary[]) =>
   ),
 );
 
+/** Keeps the parts of `word` adjacent. Otherwise the "r" of "r-014" would match "runway". */
+function toSearchTerm(word: string): string {
+  return listSearchTerms(word).join(' ').replace(/ +/g, ' ');
+}
+
 /** Matches each word of `search` against name, layer and attribute values. Names that contain it come first. */
 export function searchAssets(
   layers: CatalogLayer[],
   { search, layerName, status }: AssetFilters,
 ): AssetSummary[] {
   const phrase = search.trim().toLowerCase();
-  const terms = listSearchTerms(phrase);
+  const terms = phrase.split(/\s+/).map(toSearchTerm);
   const matches = layers
     .filter((layer) => !layerName || layer.name === layerName)
     .flatMap(({ assets }) => {

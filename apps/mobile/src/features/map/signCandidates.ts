@@ -71,11 +71,11 @@ function measureClearance(
   legend: string,
   zoom: number,
 ): AxisOffset {
-  const measureReach = (direction: number): number =>
+  const measureExtent = (direction: number): number =>
     (Math.abs(Math.sin(direction)) * estimateHalfWidth(legend) +
       Math.abs(Math.cos(direction)) * SIGN_HALF_HEIGHT) *
     getMetersPerPixel(start[1], zoom);
-  return { along: measureReach(heading), right: 0.7 * widthMeters + measureReach(heading + Math.PI / 2) };
+  return { along: measureExtent(heading), right: 0.7 * widthMeters + measureExtent(heading + Math.PI / 2) };
 }
 
 function coversRunway(position: Position, runway: RunwayAxis, clearance: AxisOffset): boolean {
@@ -110,8 +110,16 @@ function listRunwayCandidates(runway: RunwayAxis, otherRunways: RunwayAxis[], zo
   return { name, kind: 'runway', legend, positions };
 }
 
-function listTaxiwayCandidates({ name, geometry }: AssetSummary, zoom: number): SignCandidates {
-  const positions = sampleSurface(geometry, zoom, SIGN_SPACING_PIXELS);
+/** A taxiway's centerline continues across a runway, where its sign would seem to name the runway. */
+function listTaxiwayCandidates(
+  { name, geometry }: AssetSummary,
+  runways: RunwayAxis[],
+  zoom: number,
+): SignCandidates {
+  const positions = sampleSurface(geometry, zoom, SIGN_SPACING_PIXELS).filter(
+    (position) =>
+      !runways.some((runway) => coversRunway(position, runway, { along: 0, right: runway.widthMeters })),
+  );
   return { name, kind: 'taxiway', legend: getDesignator(name), positions };
 }
 
@@ -158,6 +166,6 @@ export function listDesignatorCandidates(layers: CatalogLayer[], viewport: Viewp
   );
   return [
     ...runways.map((runway) => listRunwayCandidates(runway, without(runways, runway), zoom)),
-    ...taxiways.map((taxiway) => listTaxiwayCandidates(taxiway, zoom)),
+    ...taxiways.map((taxiway) => listTaxiwayCandidates(taxiway, runways, zoom)),
   ].filter((candidates) => candidates.legend !== '');
 }
