@@ -27,7 +27,7 @@ export function SwitchRow({ label, hint, value, onChange, isDisabled }: SwitchRo
         disabled={isDisabled}
         hitSlop={SPACING.md}
         thumbColor={SIGN_COLORS.white}
-        trackColor={{ true: colors.primary, false: colors.textSecondary }}
+        trackColor={{ true: colors.primary, false: colors.switchTrack }}
       />
     </Row>
   );

@@ -23,7 +23,7 @@ import { SwitchField } from '../../ui/form/SwitchField.tsx';
 import { TextField } from '../../ui/form/TextField.tsx';
 import { goBack } from '../../ui/navigation.ts';
 import { toOptions } from '../../ui/OptionSheet.tsx';
-import { SectionHeader } from '../../ui/Section.tsx';
+import { Section } from '../../ui/Section.tsx';
 import { useLayerAssets } from '../assets/catalog.ts';
 import { CustomFieldsInput } from '../customFields/CustomFieldsInput.tsx';
 import { useCustomFields } from '../customFields/useCustomFields.ts';
@@ -122,48 +122,49 @@ export function FodForm({ report }: { report?: FodReport }): ReactElement {
         control={control}
         name="removed"
         label="Removed"
-        hint="Debris left on a runway alerts supervisors at once."
+        hint="Debris left on a runway alerts supervisors."
       />
-      <MediaField control={control} name="files" label="Photos" isOptional record={report} />
-      <SectionHeader title="Details" />
-      <SelectField
-        control={control}
-        name="type"
-        label="Type"
-        isOptional
-        placeholder={NOT_RECORDED_OPTION.label}
-        options={[NOT_RECORDED_OPTION, ...toOptions(FOD_TYPE_LABELS)]}
-      />
-      <SelectField
-        control={control}
-        name="detectionMethod"
-        label="Detected by"
-        isOptional
-        placeholder={NOT_RECORDED_OPTION.label}
-        options={[NOT_RECORDED_OPTION, ...toOptions(DETECTION_METHOD_LABELS)]}
-      />
-      <InstantField control={control} name="foundAt" label="Time found" clock={clock} />
-      {isRemoved && (
-        <InstantField
+      <MediaField control={control} name="files" label="Photos and files" isOptional record={report} />
+      <Section title="Details">
+        <SelectField
           control={control}
-          name="removedAt"
-          label="Time removed"
+          name="type"
+          label="Type"
           isOptional
-          hint="Without a time, it is now."
-          clock={clock}
+          placeholder={NOT_RECORDED_OPTION.label}
+          options={[NOT_RECORDED_OPTION, ...toOptions(FOD_TYPE_LABELS)]}
         />
-      )}
-      {TEXT_DETAILS.map(({ name, placeholder }) => (
-        <TextField
-          key={name}
+        <SelectField
           control={control}
-          name={name}
-          label={FOD_DETAIL_FIELDS[name].label}
-          placeholder={placeholder}
+          name="detectionMethod"
+          label="Detected by"
           isOptional
+          placeholder={NOT_RECORDED_OPTION.label}
+          options={[NOT_RECORDED_OPTION, ...toOptions(DETECTION_METHOD_LABELS)]}
         />
-      ))}
-      <CustomFieldsInput control={control} customFields={customFields} />
+        <InstantField control={control} name="foundAt" label="Time found" clock={clock} />
+        {isRemoved && (
+          <InstantField
+            control={control}
+            name="removedAt"
+            label="Time removed"
+            isOptional
+            hint="Without a time, it is now."
+            clock={clock}
+          />
+        )}
+        {TEXT_DETAILS.map(({ name, placeholder }) => (
+          <TextField
+            key={name}
+            control={control}
+            name={name}
+            label={FOD_DETAIL_FIELDS[name].label}
+            placeholder={placeholder}
+            isOptional
+          />
+        ))}
+        <CustomFieldsInput control={control} customFields={customFields} />
+      </Section>
     </FormScreen>
   );
 }

@@ -64,7 +64,7 @@ function FodReportDetail({
             tone={getFodStatus(report).tone}
           />
         )}
-        <MediaSection entity="fod_report" record={report} recordTitle={report.item} title="Photos" />
+        <MediaSection entity="fod_report" record={report} recordTitle={report.item} />
         <Section title="Details">
           <Card>
             {recordedFieldNames.map((name) => (

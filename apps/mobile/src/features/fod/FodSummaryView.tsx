@@ -64,7 +64,7 @@ function HotSpots({ summary: { positions, byLocation } }: { summary: FodSummary 
       <CountSection
         title="Where debris collects"
         groups={byLocation.map(({ locationName, reportCount }) => ({
-          label: locationName ?? 'Off the pavement',
+          label: locationName ?? 'Away from the pavement',
           reportCount,
         }))}
       />
@@ -83,7 +83,7 @@ function Counts({ summary, dayCount }: { summary: FodSummary; dayCount: number }
       <Row align="stretch">
         <StatTile label="Total" value={totalCount} />
         <StatTile label="Per week" value={round((7 * totalCount) / dayCount, 1)} />
-        <StatTile label="On runways" value={runwayCount} accent="danger" />
+        <StatTile label="On runway" value={runwayCount} accent="danger" />
       </Row>
       <CountSection
         title="By surface"

@@ -49,7 +49,14 @@ export function HazardForm({ hazard }: { hazard?: Hazard }): ReactElement {
       onDiscardDraft={discardDraft}
     >
       <TextField control={control} name="title" label="Title" placeholder="What could go wrong" />
-      <TextField control={control} name="description" label="Description" isOptional multiline />
+      <TextField
+        control={control}
+        name="description"
+        label="Description"
+        placeholder="Who is at risk, and when"
+        isOptional
+        multiline
+      />
       {!hazard && <RiskFields control={control} likelihoodName="likelihood" severityName="severity" />}
       <ShapeField control={control} name="location" label="Location" isOptional types={['Point']} />
       <MediaField control={control} name="files" label="Photos and files" isOptional record={hazard} />

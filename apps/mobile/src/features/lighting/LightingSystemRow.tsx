@@ -37,7 +37,7 @@ export const LightingSystemRow = memo(function LightingSystemRow({
       title={formatSystemName(system)}
       subtitle={
         isWithinLimit
-          ? joinDetails(describeWorkingCount(system), `${system.remainingOutageCount || 'none'} may fail`)
+          ? joinDetails(describeWorkingCount(system), `limit ${system.minWorkingPercent}%`)
           : describeMargin(system)
       }
       leading={<WorkingPercentTile system={system} />}

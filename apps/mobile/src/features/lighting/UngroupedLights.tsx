@@ -46,7 +46,7 @@ export function UngroupedLights({ systems }: { systems: LightingSystem[] }): Rea
             icon={Lightbulb}
             tone="warning"
             title={`${formatCount(lightCount, 'light is', 'lights are')} in no system`}
-            message="Choose a system for each, so that its outages count."
+            message="Choose a system, so that outages count toward its limit."
             onPress={() => setIsOpen(true)}
           />
         </Toolbar>

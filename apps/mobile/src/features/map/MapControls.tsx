@@ -34,7 +34,7 @@ export function getButtonBox({ width, topInset }: MapFrame, buttonCount: number)
 
 export function MapControls({
   topInset,
-  fallbackHint = 'Check Location in your phone’s Settings.',
+  fallbackHint = 'Check your phone’s Settings.',
   onShowAirfield,
   onLocate,
 }: MapControlsProps): ReactElement {

@@ -61,6 +61,7 @@ export function AddSpeciesSheet({ initialName, onAdd, onClose }: AddSpeciesSheet
         control={control}
         name="code"
         label="FAA code"
+        placeholder="Such as J2204"
         isOptional
         autoCapitalize="characters"
         autoCorrect={false}

@@ -51,7 +51,7 @@ export function SightingForm({ initialFields, event }: EventFormProps): ReactEle
         />
       )}
       <OccurrenceField control={control} />
-      <MediaField control={control} name="files" label="Photos" isOptional record={event} />
+      <MediaField control={control} name="files" label="Photos and files" isOptional record={event} />
       <CustomFieldsInput control={control} customFields={customFields} />
       {initialFields.remarks ? (
         <TextField control={control} name="remarks" label="Remarks" isOptional multiline />

@@ -54,7 +54,7 @@ export function StrikeForm({ initialFields, event }: EventFormProps): ReactEleme
       </Card>
       <LiveAssessmentBanner control={control} />
       <ShapeField control={control} name="geometry" label="Location" isOptional types={ALL_SHAPE_TYPES} />
-      <MediaField control={control} name="files" label="Photos" isOptional record={event} />
+      <MediaField control={control} name="files" label="Photos and files" isOptional record={event} />
       <CustomFieldsInput control={control} customFields={customFields} />
       <TextField control={control} name="remarks" label="Remarks" isOptional multiline />
     </FormScreen>
