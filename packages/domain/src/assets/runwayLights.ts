@@ -74,7 +74,7 @@ export function listRunwayLightRows<Light extends AssetFields>(
   const placedLights = assets
     .flatMap((light) => {
       const placement = findPlacement(light, runways);
-      return placement ? { ...placement, light } : [];
+      return placement ? { light, ...placement } : [];
     })
     .sort((first, second) => first.along - second.along);
   const rows = groupBy(placedLights, ({ runway, light, side }) => `${runway.name}|${light.layer}|${side}`);

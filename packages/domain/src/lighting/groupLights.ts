@@ -30,14 +30,15 @@ export function listLightIds({ rows }: Pick<LightingSystem, 'rows'>): string[] {
   return rows.flatMap((row) => row.lightIds);
 }
 
-function assignByGeometry(assets: IdentifiedAsset[], runways: RunwayAxis[]): Assignment[] {
+/** Assigns the lights among `assets` to the runways among them. */
+export function assignByGeometry(assets: IdentifiedAsset[]): Assignment[] {
   const systemLights = assets.filter((asset) => SYSTEM_TYPES.has(asset.layer));
-  return listRunwayLightRows(systemLights, runways).flatMap(({ runway, layer, lights }) =>
+  return listRunwayLightRows(systemLights, buildRunwayAxes(assets)).flatMap(({ runway, layer, lights }) =>
     lights.map((light) => {
-      const offset = measureAxisOffset(runway, getAnchorPosition(light.geometry));
-      const nearestEndIndex = offset.along < runway.lengthMeters / 2 ? 0 : 1;
+      const { along, right } = measureAxisOffset(runway, getAnchorPosition(light.geometry));
+      const nearestEndIndex = along < runway.lengthMeters / 2 ? 0 : 1;
       const runwayEndIndex = getSystemType(layer).isPerRunwayEnd ? nearestEndIndex : null;
-      return { ...offset, lightId: light.id, runwayName: runway.name, layer, runwayEndIndex };
+      return { along, right, lightId: light.id, runwayName: runway.name, layer, runwayEndIndex };
     }),
   );
 }
@@ -72,19 +73,24 @@ function buildRows(layer: string, assignments: Assignment[]): LightRow[] {
     .filter((row) => row.lightIds.length > 0);
 }
 
-/** Groups the lights among `assets` on the runways among them. The corrections in `systems` override geometry. */
-export function groupLights(assets: IdentifiedAsset[], systems: CorrectedSystem[]): LightGroup[] {
+/** Overrides `assignments` with the lights that a manager added to `systems` or excluded from them. */
+export function applyCorrections(
+  assignments: Assignment[],
+  assets: IdentifiedAsset[],
+  systems: CorrectedSystem[],
+): Assignment[] {
   const runways = buildRunwayAxes(assets);
   const addedAssignments = systems.flatMap((system) => assignAddedLights(system, assets, runways));
   const addedLightIds = new Set(addedAssignments.map(({ lightId }) => lightId));
   const excludedIdsByKey = new Map(
     systems.map((system) => [formatSystemKey(system), system.excludedLightIds]),
   );
-  const assignments = [
-    ...assignByGeometry(assets, runways).filter(({ lightId }) => !addedLightIds.has(lightId)),
-    ...addedAssignments,
-  ].filter((assignment) => !excludedIdsByKey.get(formatSystemKey(assignment))?.includes(assignment.lightId));
+  return [...assignments.filter(({ lightId }) => !addedLightIds.has(lightId)), ...addedAssignments].filter(
+    (assignment) => !excludedIdsByKey.get(formatSystemKey(assignment))?.includes(assignment.lightId),
+  );
+}
 
+export function groupLights(assignments: Assignment[]): LightGroup[] {
   return Object.values(groupBy(assignments, formatSystemKey)).map((group) => {
     const { runwayName, layer, runwayEndIndex } = group[0] as Assignment;
     return { runwayName, layer, runwayEndIndex, rows: buildRows(layer, group) };

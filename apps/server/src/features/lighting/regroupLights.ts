@@ -1,5 +1,7 @@
 import { getLayerNames } from '@airfield/domain/assets/layers';
 import {
+  applyCorrections,
+  assignByGeometry,
   formatSystemKey,
   groupLights,
   listLightIds,
@@ -59,12 +61,12 @@ export async function regroupLights(context: AirportContext): Promise<void> {
     .where(isAnyOf('layer', SOURCE_LAYER_NAMES))
     .orderBy('id')
     .execute();
-  await createMissingSystems(context, groupLights(assets, []));
+  const assignments = assignByGeometry(assets);
+  await createMissingSystems(context, groupLights(assignments));
 
   const systems = await listLightingSystems(context);
-  const rowsByKey = new Map(
-    groupLights(assets, systems).map((group) => [formatSystemKey(group), group.rows]),
-  );
+  const groups = groupLights(applyCorrections(assignments, assets, systems));
+  const rowsByKey = new Map(groups.map((group) => [formatSystemKey(group), group.rows]));
   for (const system of systems) {
     const rows = rowsByKey.get(formatSystemKey(system)) ?? [];
     if (isEqual(rows, system.rows)) continue;
