@@ -4,6 +4,9 @@ import { signInAs, test } from '../support/fixtures.ts';
 
 test('an open discrepancy', async ({ app, page }) => {
   await app.openPath('/discrepancies', await signInAs('supervisor'));
+  // The thumbnails load after the rows.
+  await page.getByRole('button', { name: 'Hole in pavement, loose stone' }).locator('img').waitFor();
+  await page.getByRole('button', { name: 'Lead-in line worn at gate 7' }).locator('img').waitFor();
   await app.captureScreen('discrepancies', 'Hole in pavement, loose stone');
 
   await app.press('Hole in pavement, loose stone');
@@ -48,6 +51,6 @@ test('a report beside an open discrepancy', async ({ app, airport }) => {
   const { id } = await createAsset(airport);
   await reportDiscrepancy(airport, { assetId: id, description: 'Windsock frayed' });
   await app.openPath(`/discrepancies/new?assetId=${id}`, airport.supervisor);
-  await app.getText('Add to that finding').scrollIntoViewIfNeeded();
-  await app.captureScreen('discrepancy-nearby', 'Add to that finding');
+  await app.getText('Add to that discrepancy').scrollIntoViewIfNeeded();
+  await app.captureScreen('discrepancy-nearby', 'Add to that discrepancy');
 });

@@ -85,7 +85,7 @@ export const ASSET_CHECK: TemplateFields = {
 
 /** Editable defaults: each airport's certification manual decides what it inspects. */
 export const STARTER_TEMPLATES: { template: TemplateFields; description: string }[] = [
-  { template: DAILY_SELF_INSPECTION, description: 'A default after FAA AC 150/5200-18C' },
+  { template: DAILY_SELF_INSPECTION, description: 'Based on FAA AC 150/5200-18C' },
   { template: NIGHT_LIGHTING_CHECK, description: 'Runway, taxiway and approach aids after dark' },
   { template: SPECIAL_INSPECTION, description: 'After an incident or unusual conditions, §139.327' },
   { template: ASSET_CHECK, description: 'One light, sign, gate or vehicle' },

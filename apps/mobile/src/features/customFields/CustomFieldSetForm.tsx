@@ -48,7 +48,7 @@ export function CustomFieldSetForm({
         control={control}
         name="fields"
         label="Custom fields"
-        hint="They follow the standard fields. Reports keep their answers to a field that you remove."
+        hint="Asked after the standard fields. If you remove one, earlier reports keep their answers."
       />
     </FormScreen>
   );

@@ -6,7 +6,6 @@ import { discrepancyFieldsSchema, type Discrepancy } from '@airfield/domain/disc
 import { getFieldPath } from '@airfield/domain/forms/fieldPath';
 import { toLatLng, toPoint, type LatLng } from '@airfield/domain/geometry/positions';
 import { mediaFilesSchema } from '@airfield/domain/media/schemas';
-import { joinDetails } from '@airfield/domain/text/format';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -14,9 +13,11 @@ import type { z } from 'zod';
 import { useDraftForm } from '../../sync/useDraftForm.ts';
 import { useRecord } from '../../sync/useRecord.ts';
 import { useReplacementId } from '../../sync/useReplacementId.ts';
-import { Banner } from '../../ui/Banner.tsx';
+import { Card } from '../../ui/Card.tsx';
 import { FormScreen } from '../../ui/form/FormScreen.tsx';
 import { SwitchField } from '../../ui/form/SwitchField.tsx';
+import { IconTile } from '../../ui/IconTile.tsx';
+import { ListRow } from '../../ui/ListRow.tsx';
 import { goBack } from '../../ui/navigation.ts';
 import { showToast } from '../../ui/toast.ts';
 import { AssetField } from '../assets/AssetFields.tsx';
@@ -64,6 +65,7 @@ export function DiscrepancyForm({ asset, ...source }: DiscrepancyFormProps): Rea
   });
   const inspectionId = useReplacementId(getValues('inspectionId')) ?? getValues('inspectionId');
   const { data: inspection } = useRecord(inspectionCollection, inspectionId);
+  const fieldPath = inspection && fieldKey && getFieldPath(inspection.fields, fieldKey);
   const pin = getPin({ lat, lng });
   const isLight = getLayerKind(useAssetLookup()(assetId)?.layer ?? '') === 'light';
 
@@ -93,7 +95,7 @@ export function DiscrepancyForm({ asset, ...source }: DiscrepancyFormProps): Rea
       recordTitle: suggestTitle(discrepancy),
     } as const;
     const isSaved = addComment(target, description) && enqueueUploads(target, files);
-    if (isSaved) showToast({ tone: 'success', title: 'Added to the finding', body: target.recordTitle });
+    if (isSaved) showToast({ tone: 'success', title: 'Added to the discrepancy', body: target.recordTitle });
     return isSaved;
   }
 
@@ -105,10 +107,13 @@ export function DiscrepancyForm({ asset, ...source }: DiscrepancyFormProps): Rea
       onDiscardDraft={discardDraft}
     >
       {inspection && (
-        <Banner
-          icon={ClipboardCheck}
-          message={joinDetails(inspection.name, fieldKey && getFieldPath(inspection.fields, fieldKey))}
-        />
+        <Card>
+          <ListRow
+            title={inspection.name}
+            subtitle={fieldPath ?? undefined}
+            leading={<IconTile icon={ClipboardCheck} />}
+          />
+        </Card>
       )}
       <DescriptionField control={control} name="description" />
       <SeverityField control={control} name="severity" sendsUrgentAlert={severity === 'high'} />
@@ -125,7 +130,7 @@ export function DiscrepancyForm({ asset, ...source }: DiscrepancyFormProps): Rea
           control={control}
           name="marksOutOfService"
           label="This light is out"
-          hint="It counts as out of service until the finding is corrected."
+          hint="It counts as out of service until the discrepancy is corrected."
         />
       )}
       <NearbyDiscrepancies

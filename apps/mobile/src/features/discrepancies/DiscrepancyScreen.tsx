@@ -20,6 +20,7 @@ import { LocationBadge } from '../../ui/LocationBadge.tsx';
 import { OverflowMenu } from '../../ui/OverflowMenu.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { ScrollContent } from '../../ui/ScrollContent.tsx';
+import { Section } from '../../ui/Section.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { AssetRow } from '../assets/AssetRow.tsx';
 import { useAssetLookup } from '../assets/catalog.ts';
@@ -112,17 +113,19 @@ function DiscrepancyDetail({
           </Card>
         )}
         <MediaSection entity="discrepancy" record={discrepancy} recordTitle={title} />
-        <Card>
-          <ListRow
-            title={reporterName}
-            subtitle={`Reported ${formatDayAndTime(discrepancy.reportedAt, clock)}`}
-            leading={<Avatar name={reporterName} />}
-          />
-          {asset && <AssetRow asset={asset} onPress={() => router.push(`/assets/${asset.id}`)} />}
-          {canManage && discrepancy.inspectionId ? (
-            <InspectionLinkRow inspectionId={discrepancy.inspectionId} detail={discrepancy.fieldLabel} />
-          ) : null}
-        </Card>
+        <Section title="Details">
+          <Card>
+            <ListRow
+              title={reporterName}
+              subtitle={`Reported ${formatDayAndTime(discrepancy.reportedAt, clock)}`}
+              leading={<Avatar name={reporterName} />}
+            />
+            {asset && <AssetRow asset={asset} onPress={() => router.push(`/assets/${asset.id}`)} />}
+            {canManage && discrepancy.inspectionId ? (
+              <InspectionLinkRow inspectionId={discrepancy.inspectionId} detail={discrepancy.fieldLabel} />
+            ) : null}
+          </Card>
+        </Section>
         {canDecide && <CorrectionPrompt discrepancy={discrepancy} />}
         <CommentSection
           entity="discrepancy"

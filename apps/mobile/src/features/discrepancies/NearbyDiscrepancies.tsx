@@ -34,7 +34,11 @@ export function NearbyDiscrepancies({ report, onSelect }: NearbyDiscrepanciesPro
           <DiscrepancyRow discrepancy={discrepancy} />
           <Column padding="md">
             <ButtonRow>
-              <Button label="Add to that finding" variant="tinted" onPress={() => onSelect(discrepancy)} />
+              <Button
+                label="Add to that discrepancy"
+                variant="tinted"
+                onPress={() => onSelect(discrepancy)}
+              />
             </ButtonRow>
           </Column>
         </Card>

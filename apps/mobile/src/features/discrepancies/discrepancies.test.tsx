@@ -141,7 +141,7 @@ it('adds a report to the open discrepancy beside it', async () => {
   const phone = await renderApp(airport.supervisor, `/discrepancies/new?assetId=${asset.id}`);
 
   await fillField('Description', 'Wider than yesterday');
-  await press('Add to that finding');
+  await press('Add to that discrepancy');
   await waitUntilSynced(phone);
 
   expect(await airport.manager.list('discrepancies')).toMatchObject([

@@ -35,7 +35,7 @@ function InlineAnswer({ label, children }: { label: string; children: ReactNode 
 function AnswerBlock({ label, children }: { label: string; children: ReactNode }): ReactElement {
   return (
     <Column gap="sm" padding="lg">
-      <Text color="textSecondary">{label}</Text>
+      <Text>{label}</Text>
       {children}
     </Column>
   );
@@ -44,7 +44,9 @@ function AnswerBlock({ label, children }: { label: string; children: ReactNode }
 function TextAnswer({ label, text }: { label: string; text: string }): ReactElement {
   return text.length > MAX_INLINE_TEXT_LENGTH ? (
     <AnswerBlock label={label}>
-      <Text selectable>{text}</Text>
+      <Text variant="bodyStrong" selectable>
+        {text}
+      </Text>
     </AnswerBlock>
   ) : (
     <InlineAnswer label={label}>

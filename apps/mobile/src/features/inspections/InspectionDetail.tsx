@@ -53,7 +53,7 @@ function StatusNotice({ inspection }: { inspection: Inspection }): ReactElement 
     return (
       <Banner
         icon={CalendarClock}
-        message={`Not due until ${formatDay(dueAt, clock)}. If you start early, nobody is asked to do it then.`}
+        message={`Not due until ${formatDay(dueAt, clock)}. Starting early counts as that day’s inspection.`}
       />
     );
   return null;

@@ -4,6 +4,7 @@ import { INSPECTION_STATUS_LABELS, type Inspection } from '@airfield/domain/insp
 import { capitalizeText, joinDetails } from '@airfield/domain/text/format';
 import { formatDayAndTime } from '@airfield/domain/time/format';
 import { useAirportClock, useMembership } from '../../sync/airportContext.ts';
+import { preventWrapping } from '../../ui/preventWrapping.ts';
 import type { Tone } from '../../ui/theme.ts';
 import { useAssigneeNames } from '../schedules/queries.ts';
 import { INSPECTION_STATUS_TONES } from './InspectionStatusBadge.tsx';
@@ -23,7 +24,7 @@ export function useInspectionSummary(inspection: Inspection): InspectionSummary 
   const clock = useAirportClock();
   const { userId } = useMembership();
   const names = useAssigneeNames(inspectorId ? [inspectorId] : inspection.assigneeIds);
-  const dueText = `${occurrenceDate ? 'due' : 'started'} ${formatDayAndTime(dueAt, clock)}`;
+  const dueText = preventWrapping(`${occurrenceDate ? 'due' : 'started'} ${formatDayAndTime(dueAt, clock)}`);
 
   function formatCaption(): string {
     if (submittedAt) return joinDetails(names, formatDayAndTime(submittedAt, clock));

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useAirportClock } from '../../sync/airportContext.ts';
 import { Avatar } from '../../ui/Avatar.tsx';
 import { Row } from '../../ui/layout.tsx';
+import { preventWrapping } from '../../ui/preventWrapping.ts';
 import { Text } from '../../ui/Text.tsx';
 import { useMemberNames } from './queries.ts';
 
@@ -14,7 +15,9 @@ export function Byline({ userId, instant }: { userId: string | null; instant: st
   return (
     <Row>
       {name ? <Avatar name={name} size={24} /> : null}
-      <Text variant="caption">{joinDetails(name, instant && formatDayAndTime(instant, clock))}</Text>
+      <Text variant="caption">
+        {joinDetails(name, instant && preventWrapping(formatDayAndTime(instant, clock)))}
+      </Text>
     </Row>
   );
 }

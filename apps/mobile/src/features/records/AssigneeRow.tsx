@@ -21,9 +21,7 @@ export function AssigneeRow({ assigneeId, dueAt, action }: AssigneeRowProps): Re
   return (
     <ListRow
       title={name ?? 'Unassigned'}
-      subtitle={
-        dueAt ? `Due ${formatDay(dueAt, clock)}, ${formatTime(dueAt, clock.timezone)}` : 'No due date'
-      }
+      subtitle={dueAt ? `Due ${formatDay(dueAt, clock)} ${formatTime(dueAt, clock.timezone)}` : 'No due date'}
       leading={name ? <Avatar name={name} /> : <IconTile icon={UserRound} tone="neutral" isRound />}
       trailing={action}
     />

@@ -4,6 +4,7 @@ import { compact, sortBy } from 'es-toolkit/array';
 import { ALL_RECORDS, type Collection } from '../../sync/collection.ts';
 import { useActiveRecords } from '../../sync/useActiveRecords.ts';
 import { mapLoadState, type LoadState } from '../../ui/loadState.ts';
+import { preventWrapping } from '../../ui/preventWrapping.ts';
 import { useMemberNames } from '../members/queries.ts';
 
 export const scheduleCollection: Collection<Schedule> = {
@@ -36,5 +37,5 @@ export function useAssigneeNames(assigneeIds: string[]): string {
   const getMemberName = useMemberNames();
   return assigneeIds.length === 0
     ? 'Any inspector'
-    : compact(assigneeIds.map(getMemberName)).sort().join(', ');
+    : compact(assigneeIds.map(getMemberName)).sort().map(preventWrapping).join(', ');
 }

@@ -4,11 +4,13 @@ import { unionBy } from 'es-toolkit/array';
 import { router } from 'expo-router';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
+import UsersRound from 'lucide-react-native/icons/users-round';
 import { useState, type ReactElement } from 'react';
 import { useAirportClock, usePermission } from '../../sync/airportContext.ts';
 import { ChipBar } from '../../ui/Chip.tsx';
 import { EmptyState, NoMatches } from '../../ui/EmptyState.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
+import { IconTile } from '../../ui/IconTile.tsx';
 import { mapLoadState } from '../../ui/loadState.ts';
 import { toOptions } from '../../ui/OptionSheet.tsx';
 import { RecordList } from '../../ui/RecordList.tsx';
@@ -21,6 +23,11 @@ import { TaskRow } from './TaskRow.tsx';
 
 const DEFAULT_FILTERS: TaskFilters = { assigneeId: null, status: 'not_done' };
 const STATUS_FILTER_LABELS = { not_done: 'Not done', ...TASK_STATUS_LABELS };
+const ANY_ASSIGNEE_OPTION = {
+  value: null,
+  label: 'Anyone',
+  leading: <IconTile icon={UsersRound} tone="neutral" isRound />,
+};
 
 function openNewTask(): void {
   router.push('/tasks/new');
@@ -58,7 +65,11 @@ export function TaskListScreen(): ReactElement {
     <EmptyState
       icon={ListChecks}
       title="No open tasks"
-      message={canWrite ? 'Give your team a task and follow it live.' : 'Tasks given to you appear here.'}
+      message={
+        canWrite
+          ? 'Give someone on your team a task, and follow its progress here.'
+          : 'Tasks given to you appear here.'
+      }
       action={canWrite && { label: 'Add a task', onPress: openNewTask }}
     />
   );
@@ -72,7 +83,7 @@ export function TaskListScreen(): ReactElement {
         {canWrite && (
           <SelectChip
             title="Assignee"
-            options={[{ value: null, label: 'Anyone' }, ...memberOptions]}
+            options={[ANY_ASSIGNEE_OPTION, ...memberOptions]}
             value={filters.assigneeId}
             onChange={(assigneeId) => setFilters({ ...filters, assigneeId })}
           />

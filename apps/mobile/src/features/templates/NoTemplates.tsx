@@ -19,8 +19,8 @@ export function NoTemplates({
         title="No templates yet"
         message={
           canWrite
-            ? 'Every inspection follows a template. Pick a ready-made one, or build your own.'
-            : 'Every inspection follows a template. Ask a manager to add one.'
+            ? 'Inspections follow a template. Pick a ready-made one, or build your own.'
+            : 'Inspections follow a template. Ask a manager to add one.'
         }
         action={canWrite && { label: 'Add a template', onPress: () => setIsChoosing(true) }}
       />

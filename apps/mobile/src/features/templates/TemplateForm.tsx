@@ -58,7 +58,7 @@ export function TemplateForm({ draftKey, defaultValues, template }: TemplateForm
         control={control}
         name="part139"
         label="Part 139"
-        hint="Its records are kept for 12 months."
+        hint="Inspections are kept for 12 months."
       />
       <FieldListEditor
         control={control}

@@ -10,6 +10,7 @@ import { Column, Row } from '../../ui/layout.tsx';
 import { RecordList } from '../../ui/RecordList.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { Text } from '../../ui/Text.tsx';
+import { SPACING } from '../../ui/theme.ts';
 import { PermissionGuard } from '../records/PermissionGuard.tsx';
 import { SyncBadge } from '../sync/SyncBadge.tsx';
 import { useTerminalMaps } from './queries.ts';
@@ -24,7 +25,7 @@ function renderTerminalMap(terminalMap: TerminalMap): ReactElement {
   return (
     <Column padding="md" style={{ paddingBottom: 0 }}>
       <TerminalMapPreview terminalMap={terminalMap} />
-      <Row>
+      <Row style={{ marginLeft: SPACING.xs, marginRight: -SPACING.sm }}>
         <Text variant="rowTitle" numberOfLines={2} style={{ flex: 1 }}>
           {name}
         </Text>

@@ -16,27 +16,33 @@ import { useAirportClock, useMembership } from '../../sync/airportContext.ts';
 import { Card } from '../../ui/Card.tsx';
 import { Icon } from '../../ui/Icon.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
+import { preventWrapping } from '../../ui/preventWrapping.ts';
 import { Section } from '../../ui/Section.tsx';
+import { useIsNarrowScreen } from '../../ui/useIsNarrowScreen.ts';
 import { useMemberNames } from '../members/queries.ts';
 import { SignatureImage } from './SignatureImage.tsx';
+
+const SIGNATURE_SIZE = { width: 88, height: 44 };
+const NARROW_SIGNATURE_SIZE = { width: 64, height: 32 };
 
 function ReviewStepRow({ workOrder, step }: { workOrder: WorkOrder; step: ReviewStep }): ReactElement {
   const clock = useAirportClock();
   const canSign = canSignWorkOrder(useMembership(), workOrder);
   const signerName = useMemberNames()(step.signedBy);
+  const signatureSize = useIsNarrowScreen() ? NARROW_SIGNATURE_SIZE : SIGNATURE_SIZE;
   const title = ROLE_LABELS[step.role];
   const isInReview = workOrder.status === 'in_review';
 
   if (step.signature && step.signedAt) {
     const signatureImage = (
-      <View accessible role="img" aria-label={`Signed by ${signerName}`} style={{ width: 88, height: 44 }}>
+      <View accessible role="img" aria-label={`Signed by ${signerName}`} style={signatureSize}>
         <SignatureImage signature={step.signature} strokeWidth={6} />
       </View>
     );
     return (
       <ListRow
         title={title}
-        subtitle={joinDetails(signerName, formatDayAndTime(step.signedAt, clock))}
+        subtitle={joinDetails(signerName, preventWrapping(formatDayAndTime(step.signedAt, clock)))}
         leading={<Icon icon={CircleCheck} size={24} color="success" />}
         trailing={signatureImage}
       />

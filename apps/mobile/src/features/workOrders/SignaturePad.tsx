@@ -3,6 +3,7 @@ import { SIGNATURE_HEIGHT, SIGNATURE_WIDTH } from '@airfield/domain/workOrders/s
 import { useState, type Dispatch, type ReactElement, type SetStateAction } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DrawingSurface, type SurfacePoint } from '../../ui/DrawingSurface.tsx';
+import { Text } from '../../ui/Text.tsx';
 import { RADIUS, SPACING, useColors } from '../../ui/theme.ts';
 import { SignatureImage } from './SignatureImage.tsx';
 
@@ -33,6 +34,9 @@ export function SignaturePad({ signature, onChange, isInvalid }: SignaturePadPro
       ]}
     >
       <View style={[styles.baseline, { borderColor: colors.textSecondary }]} />
+      <Text variant="caption" align="center" maxFontSizeMultiplier={1.2} style={styles.hint}>
+        Sign above the line
+      </Text>
       <SignatureImage signature={signature} strokeWidth={2.5} />
       <DrawingSurface
         label="Signature pad"
@@ -54,4 +58,5 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     opacity: 0.4,
   },
+  hint: { position: 'absolute', left: 0, right: 0, top: '81%' },
 });

@@ -7,6 +7,7 @@ import type { ReactElement } from 'react';
 import { useAirportClock } from '../../sync/airportContext.ts';
 import { Card } from '../../ui/Card.tsx';
 import { DetailRow } from '../../ui/DetailRow.tsx';
+import { preventWrapping } from '../../ui/preventWrapping.ts';
 import { Section } from '../../ui/Section.tsx';
 import { useMemberNames } from '../members/queries.ts';
 
@@ -17,24 +18,19 @@ export function WorkOrderFacts({ workOrder }: { workOrder: WorkOrder }): ReactEl
   const assigneeName = getMemberName(workOrder.assigneeId);
   // WorkOrderSummary shows the assignee and the due time of unfinished work.
   const isFinished = !isWorkOrderUnfinished(workOrder);
+
+  function formatByline(userId: string | null, instant: string): string {
+    return joinDetails(getMemberName(userId), preventWrapping(formatDayAndTime(instant, clock)));
+  }
   return (
     <Section title="Details">
       <Card>
         {isFinished && assigneeName ? <DetailRow label="Assignee" value={assigneeName} /> : null}
         {isFinished && dueAt ? <DetailRow label="Due" value={formatDateTime(dueAt, clock.timezone)} /> : null}
         <DetailRow label="Category" value={joinDetails(workOrder.category, SCOPE_LABELS[workOrder.scope])} />
-        <DetailRow
-          label="Raised"
-          value={joinDetails(
-            getMemberName(workOrder.createdBy),
-            formatDayAndTime(workOrder.createdAt, clock),
-          )}
-        />
+        <DetailRow label="Raised" value={formatByline(workOrder.createdBy, workOrder.createdAt)} />
         {approvedAt ? (
-          <DetailRow
-            label="Approval"
-            value={joinDetails(getMemberName(workOrder.approvedBy), formatDayAndTime(approvedAt, clock))}
-          />
+          <DetailRow label="Approved" value={formatByline(workOrder.approvedBy, approvedAt)} />
         ) : null}
       </Card>
     </Section>

@@ -18,13 +18,15 @@ import { LocationBadge } from '../../ui/LocationBadge.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { SPACING } from '../../ui/theme.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
+import { useIsNarrowScreen } from '../../ui/useIsNarrowScreen.ts';
 import { useMemberNames } from '../members/queries.ts';
 import { PriorityBadge } from '../records/PriorityBadge.tsx';
 import { SyncBadge } from '../sync/SyncBadge.tsx';
 import { useWorkOrderMutations } from './mutations.ts';
 
-/** The room that the badges leave for the Approve button, at the default text size. */
-const APPROVE_BUTTON_WIDTH = 108;
+/** `width` is the space that the badges leave for the button, at the default text size. */
+const APPROVE_BUTTON = { icon: Check, width: 108 };
+const NARROW_APPROVE_BUTTON = { icon: undefined, width: 88 };
 
 export const WorkOrderRow = memo(function WorkOrderRow({
   workOrder,
@@ -35,7 +37,8 @@ export const WorkOrderRow = memo(function WorkOrderRow({
   const assigneeName = useMemberNames()(workOrder.assigneeId);
   const canApprove = canPerformAction(useMembership(), workOrder, 'approve');
   const { approveWorkOrder } = useWorkOrderMutations(workOrder);
-  const buttonMargin = { marginRight: APPROVE_BUTTON_WIDTH * useWindowDimensions().fontScale };
+  const approveButton = useIsNarrowScreen() ? NARROW_APPROVE_BUTTON : APPROVE_BUTTON;
+  const buttonMargin = { marginRight: approveButton.width * useWindowDimensions().fontScale };
   const { closedAt, dueAt } = workOrder;
   const dateText = closedAt
     ? `closed ${formatDay(closedAt, clock)}`
@@ -63,7 +66,7 @@ export const WorkOrderRow = memo(function WorkOrderRow({
           <Button
             label="Approve"
             accessibilityLabel={`Approve ${workOrder.title}`}
-            icon={Check}
+            icon={approveButton.icon}
             variant="tinted"
             isCompact
             onPress={approveWorkOrder}

@@ -2,15 +2,15 @@ import type { Media, MediaFile } from '@airfield/domain/media/schemas';
 import { isWorkOrderUnfinished } from '@airfield/domain/workOrders/rules';
 import type { WorkOrder } from '@airfield/domain/workOrders/schemas';
 import { router } from 'expo-router';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { usePermission } from '../../sync/airportContext.ts';
 import { useRecord } from '../../sync/useRecord.ts';
 import { Card } from '../../ui/Card.tsx';
-import { Icon } from '../../ui/Icon.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
+import { RowChevron } from '../../ui/RowChevron.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { Touchable } from '../../ui/Touchable.tsx';
+import { useIsNarrowScreen } from '../../ui/useIsNarrowScreen.ts';
 import { discrepancyCollection } from '../discrepancies/queries.ts';
 import { InspectionLinkRow } from '../inspections/InspectionLinkRow.tsx';
 import { MediaGrid } from '../media/MediaGrid.tsx';
@@ -23,14 +23,16 @@ import { useDiscrepancyNotams } from '../notams/queries.ts';
 import { AssigneeRow } from '../records/AssigneeRow.tsx';
 
 const PHOTO_SIZE = 76;
+const NARROW_PHOTO_SIZE = 56;
 
 /** Shows the first of `photos` beside its children. A tap opens them all. */
 function PhotoRow({ photos, children }: { photos: MediaFile[]; children: ReactNode }): ReactElement {
   const [isViewerOpen, setIsViewerOpen] = useState(false);
+  const photoSize = useIsNarrowScreen() ? NARROW_PHOTO_SIZE : PHOTO_SIZE;
   return (
     <Row align="flex-start" gap="md" padding="lg">
       {photos[0] && (
-        <Column style={{ width: PHOTO_SIZE, height: PHOTO_SIZE }}>
+        <Column style={{ width: photoSize, height: photoSize }}>
           <MediaTile file={photos[0]} onPress={() => setIsViewerOpen(true)} />
         </Column>
       )}
@@ -62,7 +64,7 @@ function SourceDiscrepancy({
               <Text numberOfLines={3}>{discrepancy?.description ?? 'See what was reported'}</Text>
               {discrepancy && <Byline userId={discrepancy.createdBy} instant={discrepancy.reportedAt} />}
             </Column>
-            <Icon icon={ChevronRight} size={18} color="textSecondary" />
+            <RowChevron />
           </Row>
         </Touchable>
       </PhotoRow>

@@ -92,7 +92,7 @@ export function AnnotationEditor({
         label={title}
         renderOverlay={renderDrawingArea}
       />
-      <Column gap="sm" padding="md">
+      <Column gap="md" padding="lg">
         <Text variant="caption" align="center">
           {isFull
             ? 'No more marks fit. Undo one to draw another.'

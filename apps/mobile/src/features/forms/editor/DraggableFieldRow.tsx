@@ -29,9 +29,11 @@ function FieldSummary({ field }: { field: FormField }): ReactElement {
           {field.label}
         </Text>
         {!isSection && (
-          <Text variant="caption" numberOfLines={1}>
-            {describeField(field)}
-          </Text>
+          <View style={styles.caption}>
+            <Text variant="caption" numberOfLines={1}>
+              {describeField(field)}
+            </Text>
+          </View>
         )}
       </Column>
     </>
@@ -156,5 +158,7 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingLeft: SPACING.lg,
   },
+  // Extends into the handle's empty margin, so that the longest caption fits at 320 points.
+  caption: { marginRight: -SPACING.lg },
   handle: { width: TOUCH_TARGET_SIZE, alignItems: 'center', justifyContent: 'center' },
 });

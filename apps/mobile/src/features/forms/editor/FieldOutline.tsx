@@ -3,6 +3,7 @@ import { formatCount, joinDetails } from '@airfield/domain/text/format';
 import type { ReactElement } from 'react';
 import { Icon } from '../../../ui/Icon.tsx';
 import { ListRow } from '../../../ui/ListRow.tsx';
+import { preventWrapping } from '../../../ui/preventWrapping.ts';
 import { SectionCards } from '../SectionCards.tsx';
 import { describeField, FIELD_TYPES } from './fieldTypes.ts';
 
@@ -17,7 +18,7 @@ export function FieldOutline({ fields }: { fields: FormField[] }): ReactElement 
           titleVariant="body"
           subtitle={joinDetails(
             describeField(field),
-            hasOptions(field.type) && formatCount(field.options?.length ?? 0, 'option'),
+            hasOptions(field.type) && preventWrapping(formatCount(field.options?.length ?? 0, 'option')),
           )}
           leading={<Icon icon={FIELD_TYPES[field.type].icon} color="textSecondary" />}
         />

@@ -86,7 +86,7 @@ export function DropdownInput({ field, answer, isInvalid, onChange }: InputProps
       <PickerButton
         label={field.label}
         text={answer as string | null}
-        placeholder={isSearchable ? 'Search and choose' : 'Choose'}
+        placeholder={isSearchable ? 'Search and choose' : 'Choose an option'}
         icon={isSearchable ? Search : undefined}
         isInvalid={isInvalid}
         onPress={() => setIsOpen(true)}

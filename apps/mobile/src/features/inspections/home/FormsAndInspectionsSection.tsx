@@ -22,6 +22,7 @@ import { ListRow } from '../../../ui/ListRow.tsx';
 import { OptionSheet, toOptions } from '../../../ui/OptionSheet.tsx';
 import { Section } from '../../../ui/Section.tsx';
 import { SPACING } from '../../../ui/theme.ts';
+import { useIsNarrowScreen } from '../../../ui/useIsNarrowScreen.ts';
 import { describeTemplate } from '../../templates/describeTemplate.ts';
 import { useAvailableTemplates } from '../../templates/queries.ts';
 import { InspectionRow } from '../InspectionRow.tsx';
@@ -106,10 +107,13 @@ export function FormsAndInspectionsSection(): ReactElement | null {
   const [filter, setFilter] = useState<Filter>('all');
   const [isChoosingFilter, setIsChoosingFilter] = useState(false);
   const itemsByFilter = useItemsByFilter();
+  const isNarrowScreen = useIsNarrowScreen();
   if (isEmpty(itemsByFilter.all)) return null;
 
   const items = itemsByFilter[filter];
   const Items = view === 'grid' ? HomeTiles : HomeRows;
+  // On a narrow screen, a third button would wrap the heading.
+  const offeredViews = isNarrowScreen ? VIEWS.filter(({ value }) => value !== view) : VIEWS;
   const actions = (
     <View style={{ flexDirection: 'row', margin: -SPACING.sm }}>
       <IconButton
@@ -118,7 +122,7 @@ export function FormsAndInspectionsSection(): ReactElement | null {
         color={filter === 'all' ? 'textSecondary' : 'primary'}
         onPress={() => setIsChoosingFilter(true)}
       />
-      {VIEWS.map(({ value, label, icon }) => (
+      {offeredViews.map(({ value, label, icon }) => (
         <IconButton
           key={value}
           icon={icon}
