@@ -18,11 +18,15 @@ export function ChangePasswordScreen(): ReactElement {
   });
   const { control, formState } = form;
 
-  const changePassword = submitRequest(form, async (body) => {
-    await api.request({ method: 'POST', path: '/auth/change-password', body });
-    showToast({ tone: 'success', title: 'Password changed' });
-    goBack();
-  });
+  const changePassword = submitRequest(
+    form,
+    async (body) => {
+      await api.request({ method: 'POST', path: '/auth/change-password', body });
+      showToast({ tone: 'success', title: 'Password changed' });
+      goBack();
+    },
+    { incorrect_password: 'currentPassword' },
+  );
 
   return (
     <FormScreen
@@ -42,7 +46,7 @@ export function ChangePasswordScreen(): ReactElement {
         control={control}
         name="newPassword"
         label="New password"
-        hint={`At least ${MIN_PASSWORD_LENGTH} characters. Your other phones are signed out.`}
+        hint={`At least ${MIN_PASSWORD_LENGTH} characters. Saving signs you out on your other phones.`}
         autoComplete="new-password"
       />
     </FormScreen>

@@ -54,14 +54,18 @@ export function SetPasswordForm({
   });
   const { control, formState } = form;
 
-  const setPassword = submitRequest(form, async ({ serverUrl, code, ...credentials }) => {
-    await sendRequest(services, serverUrl, {
-      method: 'POST',
-      path: '/auth/set-password',
-      body: { ...credentials, code },
-    });
-    await sessionManager.signIn(serverUrl, credentials);
-  });
+  const setPassword = submitRequest(
+    form,
+    async ({ serverUrl, code, ...credentials }) => {
+      await sendRequest(services, serverUrl, {
+        method: 'POST',
+        path: '/auth/set-password',
+        body: { ...credentials, code },
+      });
+      await sessionManager.signIn(serverUrl, credentials);
+    },
+    { invalid_code: 'code' },
+  );
 
   return (
     <FormScreen
@@ -77,6 +81,7 @@ export function SetPasswordForm({
         control={control}
         name="code"
         label="Code"
+        placeholder="XXXX-XXXX"
         autoCapitalize="characters"
         autoCorrect={false}
         autoComplete="one-time-code"

@@ -26,7 +26,9 @@ export function InviteMemberScreen(): ReactElement {
       <FormScreen
         title="Invite a member"
         submitLabel="Send invitation"
-        onSubmit={submitRequest(form, (invitation) => inviteMember(invitation).then(closeForm))}
+        onSubmit={submitRequest(form, (invitation) => inviteMember(invitation).then(closeForm), {
+          already_member: 'email',
+        })}
         isBusy={formState.isSubmitting}
         onDiscardDraft={form.discardDraft}
       >

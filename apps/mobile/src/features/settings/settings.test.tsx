@@ -74,3 +74,16 @@ it('changes the password', async () => {
     }),
   ).toHaveProperty('accessToken');
 });
+
+it('clears the error of an incorrect current password when that field is edited', async () => {
+  const { supervisor } = await createAirport();
+  await renderApp(supervisor, '/account/password');
+  await fillField('Current password', 'incorrect');
+  await fillField('New password', 'a brand new password');
+  await press('Save password');
+  await screen.findByText('That is not your current password.');
+
+  await fillField('Current password', TEST_PASSWORD);
+
+  expect(screen.queryByText('That is not your current password.')).not.toBeOnTheScreen();
+});

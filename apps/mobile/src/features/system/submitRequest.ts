@@ -1,13 +1,20 @@
-import type { FieldValues, UseFormReturn } from 'react-hook-form';
-import { getErrorMessage } from '../../api/errors.ts';
+import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
+import { ApiError, getErrorMessage } from '../../api/errors.ts';
 
-/** Returns the press handler of a form that waits for the server. `RequestError` shows its failure. */
+/**
+ * Returns the press handler of a form that waits for the server. An error whose code is in
+ * `fieldNamesByErrorCode` is set on that field. `RequestError` shows any other error.
+ */
 export function submitRequest<Values extends FieldValues>(
   form: UseFormReturn<Values, unknown, Values>,
   sendValues: (values: Values) => Promise<unknown>,
+  fieldNamesByErrorCode: Record<string, FieldPath<Values>> = {},
 ): () => void {
-  const submitForm = form.handleSubmit((values) =>
-    sendValues(values).catch((error: unknown) => form.setError('root', { message: getErrorMessage(error) })),
-  );
+  function showError(error: unknown): void {
+    const fieldName = error instanceof ApiError ? fieldNamesByErrorCode[error.problem.code] : undefined;
+    form.setError(fieldName ?? 'root', { message: getErrorMessage(error) }, { shouldFocus: true });
+  }
+
+  const submitForm = form.handleSubmit((values) => sendValues(values).catch(showError));
   return () => void submitForm();
 }

@@ -46,8 +46,10 @@ export function FieldFrame({
       </Row>
       {children}
       {errorMessage ? (
-        <Row role="alert" gap="xs">
-          <Icon icon={CircleAlert} size={15} color="danger" />
+        <Row role="alert" gap="xs" align="flex-start">
+          <View style={{ paddingTop: SPACING.xxs }}>
+            <Icon icon={CircleAlert} size={15} color="danger" />
+          </View>
           <Text variant="caption" color="danger">
             {errorMessage}
           </Text>
