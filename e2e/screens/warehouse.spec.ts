@@ -8,7 +8,7 @@ test('parts', async ({ app }) => {
   await app.captureScreen('part', 'Movements');
 
   await app.press('Issue');
-  await app.captureScreen('counter-work-order', 'Which work order?');
+  await app.captureScreen('counter-work-order', 'Choose work order');
 
   await app.press('Back');
   await app.press('Bin C2');

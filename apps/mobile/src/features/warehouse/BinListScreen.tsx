@@ -1,21 +1,17 @@
-import { formatCount } from '@airfield/domain/text/format';
-import type { Bin } from '@airfield/domain/warehouse/binSchemas';
 import { sortBy } from 'es-toolkit/array';
 import { router } from 'expo-router';
-import Archive from 'lucide-react-native/icons/archive';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useActiveRecords } from '../../sync/useActiveRecords.ts';
 import { EmptyState } from '../../ui/EmptyState.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
-import { IconTile } from '../../ui/IconTile.tsx';
-import { ListRow } from '../../ui/ListRow.tsx';
 import { mapLoadState } from '../../ui/loadState.ts';
 import { RecordList } from '../../ui/RecordList.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { useFlags } from '../system/queries.ts';
 import { BinMap } from './BinMap.tsx';
+import { BinRow } from './BinRow.tsx';
 import { binCollection, partCollection } from './queries.ts';
 
 function openNewBin(): void {
@@ -28,17 +24,6 @@ export function BinListScreen(): ReactElement {
   const { data: parts = [] } = useActiveRecords(partCollection);
   const hasBinMap = useFlags().warehouse_map_dnd;
 
-  function renderBinRow(bin: Bin): ReactElement {
-    return (
-      <ListRow
-        title={binCollection.getTitle(bin)}
-        subtitle={formatCount(parts.filter((part) => part.binId === bin.id).length, 'part')}
-        leading={<IconTile icon={Archive} />}
-        onPress={() => router.push(`/bins/${bin.id}`)}
-      />
-    );
-  }
-
   return (
     <Screen
       title={hasBinMap ? 'Bin map' : 'Bins'}
@@ -49,7 +34,7 @@ export function BinListScreen(): ReactElement {
       ) : (
         <RecordList
           state={mapLoadState(bins, (allBins) => sortBy(allBins, ['name']))}
-          renderRow={renderBinRow}
+          renderRow={(bin) => <BinRow bin={bin} binParts={parts.filter((part) => part.binId === bin.id)} />}
           empty={
             <EmptyState
               icon={LayoutGrid}

@@ -18,15 +18,17 @@ const MAX_ROW_COUNT = 5;
 
 interface DemandSectionProps {
   part: Part;
+  /** Shown when no work order needs `part`. */
+  fallback?: ReactElement;
   onSelect: (workOrderId: string) => void;
 }
 
 /** The most urgent work orders that wait for a part. */
-export function DemandSection({ part, onSelect }: DemandSectionProps): ReactElement | null {
+export function DemandSection({ part, fallback, onSelect }: DemandSectionProps): ReactElement | undefined {
   const today = useAirportDate();
   const demands = usePartDemands().filter(({ partId }) => partId === part.id);
   const shortfall = sumBy(demands, getMissingQuantity) - getUsableQuantity(part, today);
-  if (demands.length === 0) return null;
+  if (demands.length === 0) return fallback;
 
   return (
     <Section

@@ -110,15 +110,21 @@ export function PartsCounterScreen(): ReactElement {
         <CountForm {...formProps} initialKind={parameters.adjustment === 'writeOff' ? 'writeOff' : 'count'} />
       );
     if (!workOrder) {
-      const continueButton = { label: 'Continue', onPress: () => setOpenPicker('workOrder') };
+      const chooseButton = { label: 'Choose work order', onPress: () => setOpenPicker('workOrder') };
+      const emptyState = (
+        <EmptyState
+          icon={Wrench}
+          title="Which work order?"
+          message={`The cost of the part is ${mode === 'issue' ? 'charged' : 'credited'} to it.`}
+        />
+      );
       return (
-        <CounterLayout selectionRows={selectionRows} submitButton={continueButton}>
-          {mode === 'issue' && <DemandSection part={part} onSelect={setWorkOrderId} />}
-          <EmptyState
-            icon={Wrench}
-            title="Which work order?"
-            message={`The cost of the part is ${mode === 'issue' ? 'charged' : 'credited'} to it.`}
-          />
+        <CounterLayout selectionRows={selectionRows} submitButton={chooseButton}>
+          {mode === 'issue' ? (
+            <DemandSection part={part} fallback={emptyState} onSelect={setWorkOrderId} />
+          ) : (
+            emptyState
+          )}
         </CounterLayout>
       );
     }

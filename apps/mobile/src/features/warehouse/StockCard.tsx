@@ -67,7 +67,7 @@ export function StockCard({ part }: { part: Part }): ReactElement {
         <Banner
           icon={PackageX}
           tone="warning"
-          message={`Write off ${formatQuantity(onHandQuantity - usableQuantity, unit)} that expired`}
+          message="Write off expired stock"
           onPress={() => openCounter({ mode: 'count', adjustment: 'writeOff', partId: part.id })}
         />
       )}

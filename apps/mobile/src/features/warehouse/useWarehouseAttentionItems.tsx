@@ -6,13 +6,13 @@ import Package from 'lucide-react-native/icons/package';
 import type { ReactElement } from 'react';
 import { useMembership } from '../../sync/airportContext.ts';
 import { useAirportDate } from '../../sync/useAirportDate.ts';
-import { Badge } from '../../ui/Badge.tsx';
-import { IconTile } from '../../ui/IconTile.tsx';
 import { Row } from '../../ui/layout.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { mapLoadState, type LoadState } from '../../ui/loadState.ts';
 import { Text } from '../../ui/Text.tsx';
 import type { AttentionItem } from '../home/attentionItem.ts';
+import { RecordThumbnail } from '../media/RecordThumbnail.tsx';
+import { LowStockBadge } from './PartBadges.tsx';
 import { useLowStockParts } from './queries.ts';
 
 function LowStockRow({ part }: { part: Part }): ReactElement {
@@ -20,11 +20,11 @@ function LowStockRow({ part }: { part: Part }): ReactElement {
   return (
     <ListRow
       title={part.name}
-      leading={<IconTile icon={Package} tone="warning" size={48} />}
+      leading={<RecordThumbnail record={part} icon={Package} tone="danger" />}
       onPress={() => router.push(`/parts/${part.id}`)}
     >
       <Row wrap>
-        <Badge label="Low stock" tone="danger" />
+        <LowStockBadge usableQuantity={usableQuantity} />
         <Text variant="caption">{`${formatNumber(usableQuantity)} usable, minimum ${formatNumber(part.minQuantity)}`}</Text>
       </Row>
     </ListRow>

@@ -35,6 +35,15 @@ it('filters to the parts that are low', async () => {
   expect(screen.getByText(/^Lamp/)).toHaveTextContent('Lamp, low');
 });
 
+it('labels a part below its minimum with no usable stock as out of stock', async () => {
+  const airport = await createAirport();
+  await createPart(airport, { minQuantity: 2 });
+
+  await renderApp(airport.supervisor, '/parts');
+
+  expect(await screen.findByText('Out of stock')).toBeOnTheScreen();
+});
+
 it('issues the unit whose serial is scanned', async () => {
   const airport = await createAirport();
   const workOrder = await createWorkOrder(airport);

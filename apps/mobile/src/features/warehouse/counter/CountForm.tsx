@@ -28,6 +28,7 @@ const ADJUSTMENTS = {
     label: 'Count the shelf',
     quantityTitle: 'Found',
     serialsTitle: 'Check the units you found',
+    reasonPlaceholder: 'Such as Monthly count',
     submitVerb: 'Record',
     confirmation: 'Count recorded',
     endpoint: 'count_part',
@@ -37,6 +38,7 @@ const ADJUSTMENTS = {
     label: 'Write off',
     quantityTitle: 'Quantity',
     serialsTitle: 'Check the units to write off',
+    reasonPlaceholder: 'Such as Expired or damaged',
     submitVerb: 'Write off',
     confirmation: 'Stock written off',
     endpoint: 'write_off_part',
@@ -79,7 +81,8 @@ export function CountForm({
   const [steppedQuantity, setSteppedQuantity] = useState<number | null>(null);
   const isWriteOff = kind === 'writeOff';
 
-  const { quantityTitle, serialsTitle, submitVerb, confirmation, endpoint, planChange } = ADJUSTMENTS[kind];
+  const { quantityTitle, serialsTitle, reasonPlaceholder, submitVerb, confirmation, endpoint, planChange } =
+    ADJUSTMENTS[kind];
   const lot = part.lots.find((candidate) => getLotKey(candidate) === lotKey) ?? part.lots[0] ?? EMPTY_LOT;
   const defaultQuantity = isWriteOff && !isLotExpired(lot, today) ? Math.min(1, lot.quantity) : lot.quantity;
   const quantity = part.serialized ? serials.length : (steppedQuantity ?? defaultQuantity);
@@ -144,7 +147,13 @@ export function CountForm({
       />
       {change && !isEmptyWriteOff && <ChangeBanner lot={lot} change={change} />}
       <SerialChecklist title={serialsTitle} lots={[lot]} serials={serials} onChange={onSerialsChange} />
-      <TextField control={control} name="reason" label="Reason" isOptional={!needsReason} />
+      <TextField
+        control={control}
+        name="reason"
+        label="Reason"
+        placeholder={reasonPlaceholder}
+        isOptional={!needsReason}
+      />
     </CounterLayout>
   );
 }

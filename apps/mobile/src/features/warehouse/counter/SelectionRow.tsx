@@ -1,8 +1,8 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
-import { Icon, type IconComponent } from '../../../ui/Icon.tsx';
+import type { IconComponent } from '../../../ui/Icon.tsx';
 import { IconTile } from '../../../ui/IconTile.tsx';
 import { Column, Row } from '../../../ui/layout.tsx';
+import { RowChevron } from '../../../ui/RowChevron.tsx';
 import { Text } from '../../../ui/Text.tsx';
 import { SPACING } from '../../../ui/theme.ts';
 import { Touchable } from '../../../ui/Touchable.tsx';
@@ -35,7 +35,7 @@ export function SelectionRow({
             {title ?? placeholder}
           </Text>
         </Column>
-        <Icon icon={ChevronRight} size={18} color="textSecondary" />
+        <RowChevron />
       </Row>
     </Touchable>
   );

@@ -4,6 +4,7 @@ import { formatIssuedQuantity, getMissingQuantity } from '@airfield/domain/workO
 import type { WorkOrderPart } from '@airfield/domain/workOrders/costSchemas';
 import { formatWorkOrderNumber } from '@airfield/domain/workOrders/rules';
 import type { WorkOrder } from '@airfield/domain/workOrders/schemas';
+import Package from 'lucide-react-native/icons/package';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import type { ReactElement } from 'react';
 import { useAirportDate } from '../../../sync/useAirportDate.ts';
@@ -11,6 +12,7 @@ import { useRecord } from '../../../sync/useRecord.ts';
 import { Badge } from '../../../ui/Badge.tsx';
 import { Card } from '../../../ui/Card.tsx';
 import { EmptyState } from '../../../ui/EmptyState.tsx';
+import { IconTile } from '../../../ui/IconTile.tsx';
 import { Row } from '../../../ui/layout.tsx';
 import { ListRow } from '../../../ui/ListRow.tsx';
 import { Section } from '../../../ui/Section.tsx';
@@ -35,7 +37,12 @@ function NeededPartRow({ neededPart, subtitle, onPress }: NeededPartRowProps): R
   const missingQuantity = getMissingQuantity(neededPart);
   const isShort = part !== undefined && getUsableQuantity(part, today) < missingQuantity;
   return (
-    <ListRow title={neededPart.name} subtitle={subtitle} onPress={onPress}>
+    <ListRow
+      title={neededPart.name}
+      subtitle={subtitle}
+      leading={<IconTile icon={Package} />}
+      onPress={onPress}
+    >
       <Row wrap>
         <Badge label={`Needs ${formatNumber(missingQuantity)}`} tone={isShort ? 'danger' : 'primary'} />
         {part && <Text variant="caption">{getStockCaption(part)}</Text>}
@@ -90,6 +97,7 @@ export function SuggestedParts({
               key={part.partId}
               title={part.name}
               subtitle={formatIssuedQuantity(part)}
+              leading={<IconTile icon={Package} />}
               onPress={() => onSelectPart(part.partId)}
             />
           ))}
@@ -118,7 +126,7 @@ export function SuggestedParts({
         <NeededPartRow
           key={`${demand.workOrder.id}|${demand.partId}`}
           neededPart={demand}
-          subtitle={joinDetails(demand.workOrder.title, formatWorkOrderNumber(demand.workOrder))}
+          subtitle={joinDetails(formatWorkOrderNumber(demand.workOrder), demand.workOrder.title)}
           onPress={() => {
             onSelectWorkOrder(demand.workOrder.id);
             onSelectPart(demand.partId);
