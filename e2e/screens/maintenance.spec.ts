@@ -41,7 +41,7 @@ test('meters', async ({ app, page }) => {
   await app.captureScreen('meter-reading-lower', 'The meter was replaced');
 
   await page.keyboard.press('Escape');
-  await app.press('Undo latest');
+  await app.press('Remove latest');
   await app.captureScreen('meter-reading-remove', 'Remove reading');
 
   await app.press('Go back');
@@ -51,7 +51,10 @@ test('meters', async ({ app, page }) => {
 });
 
 test('a new airport', async ({ app, airport }) => {
-  await app.openPath('/pm-schedules', airport.manager);
+  await app.openPath('/pm-schedules?status=overdue', airport.manager);
+  await app.captureScreen('pm-schedules-none-overdue', 'Nothing is overdue');
+
+  await app.press('See all schedules');
   await app.captureScreen('pm-schedules-empty', 'Add a schedule');
 
   await app.press('Compliance');

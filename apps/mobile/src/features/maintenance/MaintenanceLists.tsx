@@ -2,6 +2,7 @@ import { matchesCategory } from '@airfield/domain/maintenance/classification';
 import { pmScheduleQuerySchema } from '@airfield/domain/maintenance/schemas';
 import { sortBy } from 'es-toolkit/array';
 import { router, useLocalSearchParams } from 'expo-router';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Gauge from 'lucide-react-native/icons/gauge';
 import { useState, type ReactElement } from 'react';
@@ -32,13 +33,25 @@ export function PmScheduleList({ filter, onFilterChange }: CategoryFilterProps):
     onFilterChange({});
   }
 
-  const emptyState =
-    status || filter.category ? (
-      <NoMatches
-        filterLabels={[status && STATUS_LABELS[status], filter.category, filter.subCategory]}
-        onClear={clearFilters}
-      />
-    ) : (
+  function renderEmptyState(): ReactElement {
+    if (status === 'overdue' && !filter.category)
+      return (
+        <EmptyState
+          icon={CalendarCheck}
+          tone="success"
+          title="Nothing is overdue"
+          message="No schedule is past its due date."
+          action={{ label: 'See all schedules', onPress: clearFilters }}
+        />
+      );
+    if (status || filter.category)
+      return (
+        <NoMatches
+          filterLabels={[status && STATUS_LABELS[status], filter.category, filter.subCategory]}
+          onClear={clearFilters}
+        />
+      );
+    return (
       <EmptyState
         icon={CalendarClock}
         title="No schedules yet"
@@ -46,6 +59,7 @@ export function PmScheduleList({ filter, onFilterChange }: CategoryFilterProps):
         action={canWrite && { label: 'Add a schedule', onPress: () => router.push('/pm-schedules/new') }}
       />
     );
+  }
   return (
     <>
       <ChipBar>
@@ -60,7 +74,7 @@ export function PmScheduleList({ filter, onFilterChange }: CategoryFilterProps):
       <RecordList
         state={schedules}
         renderRow={(schedule) => <PmScheduleRow schedule={schedule} />}
-        empty={emptyState}
+        empty={renderEmptyState()}
       />
     </>
   );

@@ -32,15 +32,14 @@ export const MeterRow = memo(function MeterRow({ meter, onAddReading }: MeterRow
       <Row padding="lg" style={{ paddingTop: 0 }}>
         <Column fill align="flex-start">
           <Text variant="title" numberOfLines={1} adjustsFontSizeToFit style={{ alignSelf: 'stretch' }}>
-            {latestReading ? formatNumber(latestReading.reading) : '–'}
+            {latestReading ? formatNumber(latestReading.reading) : '–'}{' '}
+            <Text color="textSecondary">{meter.unit}</Text>
           </Text>
           <SyncBadge
             recordId={meter.id}
             fallback={
               <Text variant="caption">
-                {latestReading
-                  ? joinDetails(meter.unit, formatAge(latestReading.readAt, clock))
-                  : 'No reading yet'}
+                {latestReading ? `Read ${formatAge(latestReading.readAt, clock)}` : 'No reading yet'}
               </Text>
             }
           />

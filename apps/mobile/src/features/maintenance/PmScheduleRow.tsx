@@ -43,8 +43,10 @@ export function PmScheduleBadges({
 
 export const PmScheduleRow = memo(function PmScheduleRow({
   schedule,
+  iconSize,
 }: {
   schedule: PmSchedule;
+  iconSize?: number;
 }): ReactElement {
   const isOverdue = isScheduleOverdue(schedule, useAirportDate());
   const asset = useAssetLookup()(schedule.assetId);
@@ -57,7 +59,7 @@ export const PmScheduleRow = memo(function PmScheduleRow({
         <IconTile
           icon={schedule.meterId ? Gauge : CalendarClock}
           tone={isOverdue ? 'danger' : 'primary'}
-          size={48}
+          size={iconSize}
         />
       }
       onPress={() => router.push(`/pm-schedules/${schedule.id}`)}

@@ -117,7 +117,7 @@ function PmScheduleDetail({
   const workOrderId = schedule.dueOccurrence?.workOrderId;
   const isUnattended = workOrderId === null;
   return (
-    <Screen title="Maintenance" actions={canWrite && <PmScheduleMenu schedule={schedule} />}>
+    <Screen title="Maintenance schedule" actions={canWrite && <PmScheduleMenu schedule={schedule} />}>
       <ScrollContent onRefresh={onRefresh}>
         <RecordHeading recordId={schedule.id} title={schedule.title}>
           <PmScheduleBadges schedule={schedule} />

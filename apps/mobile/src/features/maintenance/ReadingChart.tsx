@@ -1,5 +1,5 @@
 import type { MeterReading } from '@airfield/domain/maintenance/meterSchemas';
-import { formatNumber } from '@airfield/domain/text/format';
+import { capitalizeText, formatNumber } from '@airfield/domain/text/format';
 import { formatDay } from '@airfield/domain/time/format';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -21,7 +21,7 @@ export function ReadingChart({ readings }: { readings: MeterReading[] }): ReactE
   return (
     <ChartFrame
       yLabels={[3, 2, 1, 0].map((stepCount) => formatNumber(minimum + stepCount * step))}
-      xLabels={edgeReadings.map(({ readAt }) => formatDay(readAt, clock))}
+      xLabels={edgeReadings.map(({ readAt }) => capitalizeText(formatDay(readAt, clock)))}
       xLabelLayout="edges"
     >
       <CartesianChart

@@ -47,7 +47,7 @@ export function ReadingSection({ meter }: { meter: Meter }): ReactElement {
       title="Recent readings"
       action={
         canRemoveReading(membership, latestReading) && (
-          <TextButton label="Undo latest" onPress={() => setReadingToRemove(latestReading)} />
+          <TextButton label="Remove latest" onPress={() => setReadingToRemove(latestReading)} />
         )
       }
     >
@@ -64,7 +64,7 @@ export function ReadingSection({ meter }: { meter: Meter }): ReactElement {
       {readingToRemove && (
         <ConfirmSheet
           title={`Remove the reading of ${formatReading(readingToRemove)}?`}
-          message="Its usage no longer counts towards a service. A work order that it raised stays."
+          message="It will no longer count toward a service. Any work order that it raised is kept."
           confirmLabel="Remove reading"
           onConfirm={() => removeReading(readingToRemove.id)}
           onClose={() => setReadingToRemove(null)}

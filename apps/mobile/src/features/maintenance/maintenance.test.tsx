@@ -80,7 +80,7 @@ it('takes back a mistyped reading offline', async () => {
   await press('Save reading');
   await screen.findByText('+9,100');
 
-  await press('Undo latest');
+  await press('Remove latest');
   await press('Remove reading');
   await reconnectPhone(phone);
 

@@ -9,7 +9,7 @@ export function useMaintenanceAttentionItems(): LoadState<AttentionItem[]> {
       // Home leaves out a schedule whose work order it lists.
       id: schedule.dueOccurrence?.workOrderId ?? schedule.id,
       level: 'routine',
-      row: <PmScheduleRow schedule={schedule} />,
+      row: <PmScheduleRow schedule={schedule} iconSize={48} />,
     })),
   );
 }
