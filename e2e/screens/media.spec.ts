@@ -40,7 +40,7 @@ test('picking and uploading', async ({ app, page, airport }) => {
   await app.captureScreen('media-preview', 'Attach 4 files');
 
   await app.press('Attach 4 files');
-  await app.captureScreen('media-waiting', 'Waiting');
+  await app.captureScreen('media-waiting', 'Pending');
 
   await airport.manager.delete(`tasks/${task.id}`);
   await app.setOnline(true);

@@ -8,6 +8,7 @@ import { Text } from './Text.tsx';
 import { SPACING, type Tone } from './theme.ts';
 
 const MAX_TEXT_WIDTH = 300;
+const MIN_BUTTON_WIDTH = 200;
 
 interface EmptyStateProps {
   icon: IconComponent;
@@ -36,7 +37,7 @@ export function EmptyState({
         </Text>
       </Column>
       {action && (
-        <Row style={{ minWidth: 160 }}>
+        <Row style={{ minWidth: MIN_BUTTON_WIDTH }}>
           <Button variant="tinted" {...action} />
         </Row>
       )}

@@ -29,8 +29,15 @@ export function ContactForm({ contact }: { contact?: Contact }): ReactElement {
       onDiscardDraft={discardDraft}
     >
       <TextField control={control} name="name" label="Name" autoCapitalize="words" />
-      <TextField control={control} name="org" label="Organization" isOptional autoCapitalize="words" />
-      <TextField control={control} name="role" label="Role" isOptional />
+      <TextField
+        control={control}
+        name="org"
+        label="Organization"
+        placeholder="Such as Air traffic control"
+        isOptional
+        autoCapitalize="words"
+      />
+      <TextField control={control} name="role" label="Role" placeholder="Such as Tower manager" isOptional />
       <TextField control={control} name="phone" label="Phone" isOptional keyboardType="phone-pad" />
       <EmailField control={control} name="email" isOptional />
     </FormScreen>

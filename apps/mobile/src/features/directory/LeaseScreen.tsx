@@ -52,9 +52,11 @@ function LeaseDetail({
         ))}
         <LeaseTermCard lease={lease} />
         {property && (
-          <Card>
-            <PropertyRow property={property} />
-          </Card>
+          <Section title="Property">
+            <Card>
+              <PropertyRow property={property} />
+            </Card>
+          </Section>
         )}
         <TenantSection contactId={lease.tenantContactId} />
         {laterLeases.length > 0 && (

@@ -1,7 +1,6 @@
 import { getLeaseStatus } from '@airfield/domain/directory/rules';
 import type { LeaseTerm, Property } from '@airfield/domain/directory/schemas';
 import { formatArea, measureArea } from '@airfield/domain/geometry/measurements';
-import { compact } from 'es-toolkit/array';
 import { router } from 'expo-router';
 import LandPlot from 'lucide-react-native/icons/land-plot';
 import { memo, type ReactElement } from 'react';
@@ -9,7 +8,9 @@ import { useAirport } from '../../sync/airportContext.ts';
 import { useAirportDate } from '../../sync/useAirportDate.ts';
 import { Badge } from '../../ui/Badge.tsx';
 import { IconTile } from '../../ui/IconTile.tsx';
+import { Row } from '../../ui/layout.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
+import { Text } from '../../ui/Text.tsx';
 import { SyncBadge } from '../sync/SyncBadge.tsx';
 import { useTenantName } from './queries.ts';
 
@@ -39,10 +40,14 @@ export const PropertyRow = memo(function PropertyRow({
   return (
     <ListRow
       title={property.name}
-      subtitle={compact([currentLease?.tenantContactId && tenantName, areaText]).join('\n')}
+      subtitle={currentLease?.tenantContactId ? tenantName : undefined}
       leading={<IconTile icon={LandPlot} />}
-      trailing={<SyncBadge recordId={property.id} fallback={<OccupancyBadge property={property} />} />}
       onPress={onPress}
-    />
+    >
+      <Row wrap>
+        <SyncBadge recordId={property.id} fallback={<OccupancyBadge property={property} />} />
+        {areaText ? <Text variant="caption">{areaText}</Text> : null}
+      </Row>
+    </ListRow>
   );
 });

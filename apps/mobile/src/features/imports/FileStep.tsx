@@ -83,7 +83,11 @@ export function FileStep({ kind, onChangeKind, onUpload }: FileStepProps): React
           <DetailRow label="Needs" value={IMPORT_KINDS[kind].requirement} />
           <DetailRow label="Up to" value="50 MB and 100,000 rows" />
         </Card>
-        <Banner icon={Info} tone="primary" message="You see what changes before anything is imported." />
+        <Banner
+          icon={Info}
+          tone="primary"
+          message="You review the changes first. Nothing is imported until you confirm."
+        />
       </ScrollContent>
       <BottomBar>
         <Button

@@ -70,7 +70,7 @@ export function PreviewStep({ kind, file, onRestart, onImport }: PreviewStepProp
         <EmptyState
           icon={CircleAlert}
           tone="danger"
-          title="The file was not checked"
+          title="The preview did not load"
           message={getErrorMessage(error)}
           action={
             isRetryableError(error) ? retryAction : { label: 'Choose another file', onPress: onRestart }

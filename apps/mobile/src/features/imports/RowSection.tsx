@@ -17,17 +17,8 @@ function OutcomeRows({ report, outcome }: { report: ImportReport; outcome: Impor
   return (
     <ExpandableCard expandLabel={expandLabel}>
       {rows.map(({ rowNumber, name, reason }) => (
-        <ListRow
-          key={rowNumber}
-          title={name || 'No name'}
-          titleVariant="body"
-          trailing={<Text variant="caption">{formatRowNumber(report, rowNumber)}</Text>}
-        >
-          {reason ? (
-            <Text variant="caption" color={outcome === 'refused' ? 'danger' : 'textSecondary'}>
-              {reason}
-            </Text>
-          ) : null}
+        <ListRow key={rowNumber} title={name || 'No name'} subtitle={formatRowNumber(report, rowNumber)}>
+          {reason ? <Text color={outcome === 'refused' ? 'danger' : 'textSecondary'}>{reason}</Text> : null}
         </ListRow>
       ))}
     </ExpandableCard>
@@ -41,17 +32,19 @@ export function RowSection({ report }: { report: ImportReport }): ReactElement {
 
   return (
     <Section title="Rows">
-      <Row wrap gap="md" role="radiogroup" aria-label="Rows">
-        {outcomes.map((outcome) => (
-          <Chip
-            key={outcome}
-            role="radio"
-            label={`${OUTCOME_LABELS[outcome]} ${formatNumber(report.counts[outcome])}`}
-            isSelected={outcome === visibleOutcome}
-            onPress={() => setSelectedOutcome(outcome)}
-          />
-        ))}
-      </Row>
+      {outcomes.length > 1 && (
+        <Row wrap role="radiogroup" aria-label="Rows">
+          {outcomes.map((outcome) => (
+            <Chip
+              key={outcome}
+              role="radio"
+              label={`${OUTCOME_LABELS[outcome]} ${formatNumber(report.counts[outcome])}`}
+              isSelected={outcome === visibleOutcome}
+              onPress={() => setSelectedOutcome(outcome)}
+            />
+          ))}
+        </Row>
+      )}
       {visibleOutcome && <OutcomeRows key={visibleOutcome} report={report} outcome={visibleOutcome} />}
     </Section>
   );

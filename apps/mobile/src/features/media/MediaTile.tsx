@@ -26,7 +26,7 @@ function UploadStatus({ file }: { file: MediaFile }): ReactElement | null {
           {upload.status === 'failed' ? (
             <Badge label="Not sent" tone="danger" />
           ) : (
-            <Badge label="Waiting" tone="warning" />
+            <Badge label="Pending" tone="warning" />
           )}
         </Row>
       ) : (

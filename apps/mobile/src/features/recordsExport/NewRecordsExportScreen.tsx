@@ -17,6 +17,7 @@ import { useAirportDate } from '../../sync/useAirportDate.ts';
 import { Card } from '../../ui/Card.tsx';
 import { Chip } from '../../ui/Chip.tsx';
 import { DateField } from '../../ui/form/DateFields.tsx';
+import { FieldFrame } from '../../ui/form/FieldFrame.tsx';
 import { FormScreen } from '../../ui/form/FormScreen.tsx';
 import { Icon } from '../../ui/Icon.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
@@ -84,17 +85,19 @@ export function NewRecordsExportScreen(): ReactElement {
         isBusy={formState.isSubmitting}
       >
         <RequestError control={control} />
-        <Row wrap>
-          {Object.entries(getPeriodsByLabel(today)).map(([label, period]) => (
-            <Chip
-              key={label}
-              role="radio"
-              label={label}
-              isSelected={isEqual(period, selectedPeriod)}
-              onPress={() => form.reset(period)}
-            />
-          ))}
-        </Row>
+        <FieldFrame label="Period">
+          <Row wrap>
+            {Object.entries(getPeriodsByLabel(today)).map(([label, period]) => (
+              <Chip
+                key={label}
+                role="radio"
+                label={label}
+                isSelected={isEqual(period, selectedPeriod)}
+                onPress={() => form.reset(period)}
+              />
+            ))}
+          </Row>
+        </FieldFrame>
         <DateField control={control} name="startDate" label="First day" clock={clock} />
         <DateField control={control} name="endDate" label="Last day" clock={clock} />
         <Section title="What it holds">

@@ -35,7 +35,7 @@ export function ViewerHeader({ file, onRemove, onClose }: ViewerHeaderProps): Re
           <Text variant="rowTitle" numberOfLines={1} style={{ color: OVERLAY_COLORS.text }}>
             {file.fileName}
           </Text>
-          <Text variant="caption" numberOfLines={1} style={{ color: OVERLAY_COLORS.textSecondary }}>
+          <Text variant="caption" numberOfLines={2} style={{ color: OVERLAY_COLORS.textSecondary }}>
             {isUploaded
               ? joinDetails(getMemberName(file.createdBy), formatDayAndTime(file.createdAt, clock))
               : 'Only on this phone so far'}
