@@ -9,6 +9,7 @@ import { useAirportClock } from '../../sync/airportContext.ts';
 import { useAirportDate } from '../../sync/useAirportDate.ts';
 import { Badge } from '../../ui/Badge.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
+import { preventWrapping } from '../../ui/preventWrapping.ts';
 
 /** Returns a formatter of captions such as "3 in stock · expires 31 May". */
 export function useLotCaptions(quantityLabel = 'in stock'): (lot: Lot) => string {
@@ -18,7 +19,9 @@ export function useLotCaptions(quantityLabel = 'in stock'): (lot: Lot) => string
     joinDetails(
       `${formatNumber(lot.quantity)} ${quantityLabel}`,
       lot.expiresOn &&
-        `${isLotExpired(lot, today) ? 'expired' : 'expires'} ${formatDay(lot.expiresOn, clock)}`,
+        preventWrapping(
+          `${isLotExpired(lot, today) ? 'expired' : 'expires'} ${formatDay(lot.expiresOn, clock)}`,
+        ),
     );
 }
 

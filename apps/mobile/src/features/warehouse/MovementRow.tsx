@@ -16,6 +16,7 @@ import type { BadgeProps } from '../../ui/Badge.tsx';
 import { IconTile } from '../../ui/IconTile.tsx';
 import { Column } from '../../ui/layout.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
+import { preventWrapping } from '../../ui/preventWrapping.ts';
 import { Text } from '../../ui/Text.tsx';
 import { useMemberNames } from '../members/queries.ts';
 
@@ -60,7 +61,7 @@ export const MovementRow = memo(function MovementRow({
       title={joinDetails(label, workOrderId && formatWorkOrderNumber({ number: workOrderNumber }))}
       subtitle={joinDetails(
         getMemberName(movement.performedBy),
-        formatDayAndTime(movement.performedAt, clock),
+        preventWrapping(formatDayAndTime(movement.performedAt, clock)),
       )}
       leading={<IconTile icon={icon} tone={tone} />}
       trailing={quantities}

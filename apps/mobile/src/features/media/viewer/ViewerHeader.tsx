@@ -10,6 +10,7 @@ import { useServices } from '../../../platform/services.ts';
 import { useAirportClock } from '../../../sync/airportContext.ts';
 import { Banner } from '../../../ui/Banner.tsx';
 import { Column, Row } from '../../../ui/layout.tsx';
+import { preventWrapping } from '../../../ui/preventWrapping.ts';
 import { Text } from '../../../ui/Text.tsx';
 import { useMemberNames } from '../../members/queries.ts';
 import { OVERLAY_COLORS } from '../overlayColors.ts';
@@ -37,7 +38,10 @@ export function ViewerHeader({ file, onRemove, onClose }: ViewerHeaderProps): Re
           </Text>
           <Text variant="caption" numberOfLines={2} style={{ color: OVERLAY_COLORS.textSecondary }}>
             {isUploaded
-              ? joinDetails(getMemberName(file.createdBy), formatDayAndTime(file.createdAt, clock))
+              ? joinDetails(
+                  getMemberName(file.createdBy),
+                  preventWrapping(formatDayAndTime(file.createdAt, clock)),
+                )
               : 'Only on this phone so far'}
           </Text>
         </Column>
