@@ -14,7 +14,8 @@ import { useIsDelayed } from './useIsDelayed.ts';
 
 function describeUnsentChanges(unsentCount: number): string {
   if (unsentCount === 0) return 'Showing what is saved on this phone.';
-  return `${unsentCount === 1 ? 'One change is' : `${unsentCount} changes are`} saved on this phone and will sync by ${unsentCount === 1 ? 'itself' : 'themselves'}.`;
+  if (unsentCount === 1) return 'One change is saved on this phone and will sync by itself.';
+  return `${unsentCount} changes are saved on this phone and will sync later.`;
 }
 
 /** Returns the most serious thing that the user should know about syncing. */
